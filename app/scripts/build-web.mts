@@ -1,0 +1,20 @@
+import { execFileSync } from 'node:child_process';
+import { glob, readFile, writeFile } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+
+execFileSync('expo', ['export', '--platform', 'web', '--output-dir', 'dist', ...process.argv.slice(2)], {
+  stdio: 'inherit',
+  shell: process.platform === 'win32',
+  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+});
+
+// Compressed once here, at the best setting, so that the server only has to send files.
+const files = await Array.fromAsync(glob('dist/**/*.{html,js,mjs,css,json,svg}'));
+await Promise.all(
+  files.map(async (file) => {
+    const content = await readFile(file);
+    await writeFile(`${file}.br`, await promisify(brotliCompress)(content));
+    await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
+  }),
+);
