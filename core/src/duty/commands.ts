@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { id, instant, text } from '../api/fields.ts';
+import { limits } from '../api/limits.ts';
+import { driverStatus } from '../fleet/drivers.ts';
+import { fare, payment } from '../trips/schema.ts';
+
+const tap = z.object({ clientId: id, at: instant });
+const onTrip = tap.extend({ tripId: id });
+
+/** What a driver can tap. */
+export const driverCommand = z.discriminatedUnion('type', [
+  tap.extend({ type: z.literal('status'), status: driverStatus }),
+  onTrip.extend({ type: z.literal('start') }),
+  onTrip.extend({ type: z.literal('end'), fare: fare.optional(), payment: payment.optional() }),
+  onTrip.extend({ type: z.literal('accept') }),
+  onTrip.extend({ type: z.literal('decline'), reason: text(limits.text.name).optional() }),
+  onTrip.extend({ type: z.literal('arrived') }),
+  onTrip.extend({ type: z.literal('no_show') }),
+]);
+export type DriverCommand = z.infer<typeof driverCommand>;
