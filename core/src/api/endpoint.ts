@@ -20,8 +20,10 @@ export interface Endpoint {
   body?: z.ZodType;
   /** The body is a file, sent as `application/octet-stream`. */
   upload?: true;
-  /** Without one, the reply is an empty 204. */
+  /** Without this or `download`, the reply is an empty 204. */
   response?: z.ZodType;
+  /** The media type of a reply that is a file. */
+  download?: string;
   status?: 201 | 202;
   /** What a read depends on, or what a write changes. */
   topics?: readonly Topic[];

@@ -9,7 +9,7 @@ export const limits = {
   socketsPerSession: 20,
   socketBacklogBytes: 2 * 1024 * 1024,
   requestsInFlight: 2000,
-  requestsPerMinute: { session: 600, signedOutClient: 3000 },
+  requestsPerMinute: { session: 600, uploads: 120, signedOutClient: 12_000 },
   signInCodes: { perMinute: 1, perHour: 5, perAddressDaily: 200, perClientHourly: 600, attempts: 5 },
   inviteGuesses: { perUserHourly: 10, perClientHourly: 300 },
 } as const;

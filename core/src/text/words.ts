@@ -10,6 +10,11 @@ export function fold(text: string): string {
     .replace(/[ßæœøłđıς]/g, (letter) => SPELLED[letter] ?? letter);
 }
 
+/** Puts names in alphabetical order whatever the database's locale. */
+export function sortKeyOf(name: string): string {
+  return Array.from(fold(name).replace(/\s+/g, ' ')).slice(0, 120).join('').trim();
+}
+
 /** The distinct words by which a text is found. */
 export function wordsOf(text: string): string[] {
   const words = fold(text).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];

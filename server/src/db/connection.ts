@@ -1,0 +1,41 @@
+import pg from 'pg';
+import { isLoopback } from '../settings/loopback.ts';
+import { SetupError } from '../settings/setup-error.ts';
+
+const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
+const readTimestamp: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPTZ);
+
+// Rows come out as the API spells them: instants and days as ISO text, counts and money as numbers.
+const types = new pg.TypeOverrides();
+types.setTypeParser(TIMESTAMPTZ, (text) => readTimestamp(text).toISOString());
+types.setTypeParser(DATE, String);
+types.setTypeParser(INT8, Number);
+types.setTypeParser(NUMERIC, Number);
+
+/** How every connection is made. Off loopback TLS is verified, unless the address has an `sslmode` of its own. */
+export function connectionOptions(url: string): pg.ClientConfig {
+  const { host } = new pg.Client(url);
+  return {
+    connectionString: url,
+    ssl: !isLoopback(host),
+    types,
+    keepAlive: true,
+    connectionTimeoutMillis: 10_000,
+  };
+}
+
+/** One connection as the login role, for commands. */
+export async function connect(url: string): Promise<pg.Client> {
+  const client = new pg.Client(connectionOptions(url));
+  try {
+    await client.connect();
+    return client;
+  } catch (cause) {
+    const { message, code } = cause as NodeJS.ErrnoException;
+    throw new SetupError(
+      `PostgreSQL at ${client.host}:${client.port} can't be used: ${message || code}.\n` +
+        "Start it, make the role as the README says, or set DATABASE_URL to your server's address.",
+      { cause },
+    );
+  }
+}

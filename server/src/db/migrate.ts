@@ -1,0 +1,54 @@
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import { type Migration, Migrator } from 'kysely/migration';
+import pg from 'pg';
+import { SetupError } from '../settings/setup-error.ts';
+import { connect, connectionOptions } from './connection.ts';
+import { ALL_COMPANIES, PLAIN_ROLE } from './database.ts';
+import { accounts } from './migrations/001-accounts.ts';
+import { fleet } from './migrations/002-fleet.ts';
+import { trips } from './migrations/003-trips.ts';
+import { tracking } from './migrations/004-tracking.ts';
+import { gazetteer } from './migrations/005-gazetteer.ts';
+import { map } from './migrations/006-map.ts';
+import { places } from './migrations/007-places.ts';
+import { imports } from './migrations/008-imports.ts';
+
+const steps = [accounts, fleet, trips, tracking, gazetteer, map, places, imports];
+const extensions = ['pg_trgm', 'btree_gist', 'btree_gin'];
+
+const migrations = Object.fromEntries(
+  steps.map((step, index): [string, Migration] => [
+    String(index + 1).padStart(3, '0'),
+    { up: async (db) => void (await sql.raw(step).execute(db)) },
+  ]),
+);
+
+// Only the login role may create extensions.
+async function createExtensions(url: string): Promise<void> {
+  const client = await connect(url);
+  try {
+    const { rows } = await client.query("select pg_has_role('pg_database_owner', 'member') as owns");
+    if (!rows[0].owns)
+      throw new SetupError(`The role ${client.user} must own the database ${client.database}.`);
+    const statements = extensions.map((name) => `create extension if not exists ${name}`);
+    await client.query(["select pg_advisory_xact_lock(hashtext('extensions'))", ...statements].join(';'));
+  } finally {
+    await client.end();
+  }
+}
+
+/** Brings the database up to date, under a lock and in one transaction. A backfill sees every company. */
+export async function migrate(url: string): Promise<void> {
+  await createExtensions(url);
+  const pool = new pg.Pool({
+    ...connectionOptions(url),
+    onConnect: async (client) => void (await client.query(`${PLAIN_ROLE}; ${ALL_COMPANIES}`)),
+  });
+  const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
+  const { error } = await new Migrator({
+    db,
+    provider: { getMigrations: async () => migrations },
+  }).migrateToLatest();
+  await db.destroy();
+  if (error) throw error;
+}

@@ -1,0 +1,155 @@
+import type { Readable } from 'node:stream';
+import { API_ROOT, type Endpoint, type Output, type Parsed } from '@cab/core/api/endpoint';
+import { id } from '@cab/core/api/fields';
+import { limits } from '@cab/core/api/limits';
+import { Refusal } from '@cab/core/api/problem';
+import { toInstant } from '@cab/core/time/calendar';
+import type { WebSocket } from '@fastify/websocket';
+import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
+import type { Tx } from '../db/database.ts';
+import { publishing, type Work } from '../live/work.ts';
+import type { Services } from '../services.ts';
+import { accessGuard } from './access.ts';
+import type { Caller, MemberCaller } from './find-caller.ts';
+import { idempotencyKey, type Outcome, writeOnce } from './idempotency.ts';
+import { routeSchema } from './openapi.ts';
+import { overloadGate } from './overload.ts';
+
+type CompanyEndpoint = Endpoint & { access: 'member' | 'driver' | 'office' | 'owner' };
+type CallerOf<E extends Endpoint> = E['access'] extends 'public'
+  ? null
+  : E['access'] extends 'user'
+    ? Caller
+    : MemberCaller;
+
+/** A request that has passed the access check and validation. */
+export type Asked<E extends Endpoint> = Parsed<E> & {
+  caller: CallerOf<E>;
+  now: string;
+  /** The id for a record that this request creates: its `clientId`, if it sent one. */
+  newId(): string;
+  request: FastifyRequest;
+  reply: FastifyReply;
+};
+
+type CsvHandler<E extends Endpoint> = (asked: Asked<E>) => Promise<Readable | string>;
+
+/** How a feature registers its endpoints. */
+export interface Api {
+  app: FastifyInstance;
+  services: Services;
+  endpoints: Endpoint[];
+  /** Runs in one transaction, confined to the caller's company. */
+  route<E extends CompanyEndpoint>(
+    endpoint: E,
+    handler: (work: Work, asked: Asked<E>) => Promise<Output<E>>,
+  ): void;
+  /** Runs in one transaction across companies, for a user who may belong to none. `before` runs outside it. */
+  userRoute<E extends Endpoint & { access: 'user' }>(
+    endpoint: E,
+    handler: (tx: Tx, asked: Asked<E>) => Promise<Output<E>>,
+    before?: (asked: Asked<E>) => Promise<void>,
+  ): void;
+  /** Opens no transaction. The handler may send the reply itself, and return it. */
+  bareRoute<E extends Endpoint>(
+    endpoint: E,
+    handler: (asked: Asked<E>) => Promise<Output<E> | FastifyReply>,
+  ): void;
+  socketRoute(endpoint: CompanyEndpoint, handler: (socket: WebSocket, caller: MemberCaller) => void): void;
+  /** Answers a list or report in place of its route when the caller accepts CSV. Opens no transaction. */
+  csv<E extends CompanyEndpoint>(endpoint: E, handler: CsvHandler<E>): void;
+}
+
+function settle(outcome: Outcome): never {
+  if (outcome.refused) throw new Refusal(outcome.reply);
+  return outcome.reply as never;
+}
+
+export function createApi(app: FastifyInstance, services: Services): Api {
+  const { database, clock } = services;
+  const guard = accessGuard(services);
+  const gate = overloadGate();
+  const endpoints: Endpoint[] = [];
+  const csvHandlers = new Map<Endpoint, unknown>();
+  app.decorateRequest('caller', null);
+
+  function register(endpoint: Endpoint, handlers: Pick<RouteOptions, 'handler' | 'wsHandler'>): void {
+    endpoints.push(endpoint);
+    app.route({
+      method: endpoint.method,
+      url: API_ROOT + endpoint.path,
+      config: { access: endpoint.access },
+      schema: routeSchema(endpoint),
+      bodyLimit: endpoint.upload ? limits.uploadBytes : limits.bodyBytes,
+      onRequest: async (request) =>
+        request.setDecorator('caller', await gate(() => guard(request, endpoint))),
+      ...handlers,
+    });
+  }
+
+  const bareRoute: Api['bareRoute'] = (endpoint, handler) =>
+    register(endpoint, {
+      handler: (request, reply) => {
+        const { params, query, body } = request;
+        const newId = (): string => id.safeParse(idempotencyKey(request)).data ?? crypto.randomUUID();
+        const caller = request.getDecorator('caller');
+        const asked = {
+          params,
+          query,
+          body,
+          caller,
+          now: toInstant(clock()),
+          newId,
+          request,
+          reply,
+        } as Asked<typeof endpoint>;
+        reply
+          .code(endpoint.status ?? (endpoint.response || endpoint.download ? 200 : 204))
+          .header('cache-control', 'no-store');
+        const csv = request.headers.accept?.includes('text/csv') && csvHandlers.get(endpoint);
+        if (!csv) return gate(() => handler(asked));
+        reply.type('text/csv; charset=utf-8');
+        return gate(() => (csv as CsvHandler<typeof endpoint>)(asked));
+      },
+    });
+
+  return {
+    app,
+    services,
+    endpoints,
+    bareRoute,
+    route: (endpoint, handler) =>
+      bareRoute(endpoint, (asked) => {
+        const caller = asked.caller as MemberCaller;
+        const scope = {
+          companyId: caller.company.id,
+          company: caller.company,
+          actor: caller.member,
+          now: asked.now,
+        };
+        return database
+          .inCompany(scope.companyId, (tx) =>
+            writeOnce(tx, { ...asked, caller }, () =>
+              publishing({ ...scope, tx }, (work) => handler(work, asked)),
+            ),
+          )
+          .then(settle);
+      }),
+    userRoute: (endpoint, handler, before) =>
+      bareRoute(endpoint, async (asked) => {
+        await before?.(asked);
+        return database.acrossCompanies
+          .transaction()
+          .execute((tx) =>
+            writeOnce(tx, { ...asked, caller: asked.caller as Caller }, () => handler(tx, asked)),
+          )
+          .then(settle);
+      }),
+    socketRoute: (endpoint, handler) =>
+      register(endpoint, {
+        wsHandler: (socket, request) => handler(socket, request.getDecorator('caller')),
+        handler: (_request, reply) => reply.code(426).header('upgrade', 'websocket').send(),
+      }),
+    csv: (endpoint, handler) => void csvHandlers.set(endpoint, handler),
+  };
+}

@@ -1,0 +1,29 @@
+import type { LiveMessage } from '@cab/core/live/messages';
+import { sql } from 'kysely';
+import type { Queries } from '../db/database.ts';
+
+export const CHANNEL = 'live';
+
+/** Who in a company hears a message. */
+export type Audience =
+  'everyone' | 'office' | { driverId: string } | { memberId: string } | { sessionId: string };
+
+export interface Envelope {
+  companyId: string;
+  to: Audience;
+  message: LiveMessage;
+}
+
+// NOTIFY carries under 8,000 bytes, and a code point takes four at most.
+const PART = /.{1,1950}/gsu;
+
+/**
+ * Tells every server process, once the transaction commits. The JSON goes in parts, each led by the number of parts
+ * still to come and a space. PostgreSQL delivers one transaction's notifications together and in order.
+ */
+export async function notify(tx: Queries, envelopes: Envelope[]): Promise<void> {
+  if (envelopes.length === 0) return;
+  const parts = JSON.stringify(envelopes).match(PART) ?? [];
+  const numbered = parts.map((part, index) => `${parts.length - 1 - index} ${part}`);
+  await sql`select pg_notify(${CHANNEL}, part) from unnest(${numbered}::text[]) part`.execute(tx);
+}

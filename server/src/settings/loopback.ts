@@ -1,0 +1,4 @@
+/** Whether traffic to this host stays on the machine. A path is a Unix socket. */
+export function isLoopback(host: string): boolean {
+  return /^(localhost|127(\.\d{1,3}){3}|\[?::1\]?|\/.*)$/i.test(host);
+}
