@@ -31,7 +31,7 @@ const line = classifier([
   ['highway', 'secondary', 'road', 'secondary', 10],
   ['highway', 'motorway_link trunk_link primary_link', 'road', 'link', 11],
   ['highway', 'tertiary secondary_link tertiary_link', 'road', 'tertiary', 11],
-  ['highway', 'residential unclassified living_street road', 'road', 'street', 12],
+  ['highway', 'residential unclassified living_street road', 'road', 'street', 11],
   ['highway', 'pedestrian', 'road', 'pedestrian', 13],
   ['highway', 'service', 'road', 'service', 14],
   ['highway', 'footway path cycleway track steps', 'road', 'path', 15],
