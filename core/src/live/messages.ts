@@ -5,6 +5,9 @@ import type { Position } from '../tracking/schema.ts';
 import type { TripEvent } from '../trips/events.ts';
 import type { Trip } from '../trips/schema.ts';
 
+/** A socket that has heard nothing for twice this long is dead: open another. */
+export const HEARTBEAT_MS = 25_000;
+
 export type LiveMessage =
   /** Every change from here on will be heard: fetch again now. Sent after each gap, too. */
   | { type: 'ready' }
@@ -14,6 +17,7 @@ export type LiveMessage =
   | { type: 'alert'; alert: Alert }
   | { type: 'positions'; positions: Position[] }
   | { type: 'changed'; topics: Topic[] }
+  | { type: 'heartbeat' }
   /** The last message of a socket whose session or membership is over. */
   | { type: 'access_ended' };
 

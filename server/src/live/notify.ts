@@ -27,3 +27,15 @@ export async function notify(tx: Queries, envelopes: Envelope[]): Promise<void> 
   const numbered = parts.map((part, index) => `${parts.length - 1 - index} ${part}`);
   await sql`select pg_notify(${CHANNEL}, part) from unnest(${numbered}::text[]) part`.execute(tx);
 }
+
+/** Takes one connection's parts in turn, and gives the envelopes with the last part of each set. */
+export function reassembler(): (part: string) => Envelope[] {
+  let json = '';
+  return (part) => {
+    json += part.slice(part.indexOf(' ') + 1);
+    if (!part.startsWith('0 ')) return [];
+    const whole = json;
+    json = '';
+    return JSON.parse(whole) as Envelope[];
+  };
+}

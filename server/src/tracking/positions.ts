@@ -1,0 +1,27 @@
+import type { FleetDriver } from '@cab/core/tracking/endpoints';
+import type { Scope } from '../db/database.ts';
+import { selectDrivers } from '../fleet/driver-queries.ts';
+
+/** Whatever stores a driver's fixes holds this lock until it commits. */
+export async function lockPosition({ tx, companyId }: Scope, driverId: string): Promise<void> {
+  await tx
+    .selectFrom('driverPositions')
+    .select('driverId')
+    .where((is) => is.and({ companyId, driverId }))
+    .forNoKeyUpdate()
+    .execute();
+}
+
+export async function listFleet(scope: Scope): Promise<FleetDriver[]> {
+  const { tx, companyId } = scope;
+  const drivers = await selectDrivers(scope).where('archived', '=', false).orderBy('sortKey').execute();
+  const started = await tx
+    .selectFrom('trips')
+    .select(['driverId', 'id'])
+    .where((is) => is.and({ companyId, state: 'started' }))
+    .execute();
+  const tripOf = new Map(started.map(({ driverId, id }) => [driverId, id]));
+  return drivers
+    .filter((driver) => driver.userId)
+    .map((driver) => ({ ...driver, startedTripId: tripOf.get(driver.id) ?? null }));
+}
