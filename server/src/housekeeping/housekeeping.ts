@@ -1,0 +1,62 @@
+import { DAY, MINUTE, toInstant } from '@cab/core/time/calendar';
+import { sql } from 'kysely';
+import type { Tx } from '../db/database.ts';
+import { remindOfLongShifts } from '../fleet/long-shifts.ts';
+import { SESSION_LIFE_MS } from '../http/find-caller.ts';
+import type { Services } from '../services.ts';
+
+const PERIOD_MS = 5 * MINUTE;
+const KEPT_MS = 30 * DAY;
+
+/** True for one process in each period. */
+async function claimPeriod(tx: Tx, now: number): Promise<boolean> {
+  const at = toInstant(now - (now % PERIOD_MS));
+  const { rows } = await sql`
+    insert into housekeeping_runs select ${at} where pg_try_advisory_xact_lock(hashtext('housekeeping'))
+    on conflict do nothing returning at`.execute(tx);
+  return rows.length > 0;
+}
+
+async function forgetExpired(tx: Tx, now: number): Promise<void> {
+  await tx
+    .deleteFrom('sessions')
+    .where('lastUsedAt', '<', toInstant(now - SESSION_LIFE_MS))
+    .execute();
+  await tx
+    .deleteFrom('writeOutcomes')
+    .where('createdAt', '<', toInstant(now - KEPT_MS))
+    .execute();
+  await tx
+    .deleteFrom('alerts')
+    .where('createdAt', '<', toInstant(now - KEPT_MS))
+    .execute();
+  await tx.deleteFrom('signInCodes').where('expiresAt', '<', toInstant(now)).execute();
+  await tx.deleteFrom('rateLimits').where('expire', '<', now).execute();
+  await tx
+    .deleteFrom('housekeepingRuns')
+    .where('at', '<', toInstant(now - DAY))
+    .execute();
+}
+
+/** Does this period's housekeeping unless another process has, and says whether it did. */
+export function keepHouse({ database, clock }: Services): Promise<boolean> {
+  const now = clock();
+  return database.acrossCompanies.transaction().execute(async (tx) => {
+    if (!(await claimPeriod(tx, now))) return false;
+    await forgetExpired(tx, now);
+    await remindOfLongShifts(tx, toInstant(now));
+    return true;
+  });
+}
+
+/** Keeps house now and from here on. The function that it gives stops that, after any run under way. */
+export function startHousekeeping(services: Services): () => Promise<unknown> {
+  const run = (): Promise<unknown> =>
+    keepHouse(services).catch((err) => services.log.warn({ err }, 'Housekeeping failed'));
+  let latest = run();
+  const timer = setInterval(() => (latest = run()), MINUTE);
+  return () => {
+    clearInterval(timer);
+    return latest;
+  };
+}

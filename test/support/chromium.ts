@@ -1,0 +1,17 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import type { LaunchOptions } from '@playwright/test';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** The system's Chromium: the one that CHROMIUM names, or the first on PATH. */
+export function chromiumOptions(): LaunchOptions {
+  const onPath = NAMES.flatMap((name) =>
+    (process.env.PATH ?? '').split(delimiter).map((folder) => join(folder, name)),
+  );
+  const executablePath = process.env.CHROMIUM || onPath.find((path) => existsSync(path));
+  if (!executablePath)
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM to its executable.');
+  // Software WebGL, so that the map is drawn on a machine with no GPU.
+  return { executablePath, args: ['--enable-unsafe-swiftshader'] };
+}
