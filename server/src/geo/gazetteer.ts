@@ -1,0 +1,40 @@
+import type { GeoService, LatLng, Place } from '@cab/core/geo/schema';
+import DataLoader from 'dataloader';
+import { LRUCache } from 'lru-cache';
+import type pg from 'pg';
+import { metresApart, toPoint } from './mercator.ts';
+import { namePositions, REACH_M } from './reverse.ts';
+import { searchGazetteer } from './search/search.ts';
+
+type Bounds = Record<'west' | 'south' | 'east' | 'north', number>;
+
+/** How long a running server may take to notice a newly imported region. */
+const REGIONS_FRESH_MS = 1000;
+const POSITIONS_PER_QUERY = 100;
+
+function isInReach(position: LatLng, { west, south, east, north }: Bounds): boolean {
+  const lat = Math.max(south, Math.min(north, position.lat));
+  const lng = Math.max(west, Math.min(east, position.lng));
+  return metresApart(toPoint(position), toPoint({ lat, lng })) <= REACH_M.locality;
+}
+
+export function createGazetteer(pool: pg.Pool): GeoService {
+  const regions = new LRUCache<'all', Bounds[]>({
+    max: 1,
+    ttl: REGIONS_FRESH_MS,
+    fetchMethod: async () =>
+      (await pool.query<Bounds>('SELECT west, south, east, north FROM geo_regions')).rows,
+  });
+  const names = new DataLoader<LatLng, Place | null>((positions) => namePositions(pool, positions), {
+    cache: false,
+    maxBatchSize: POSITIONS_PER_QUERY,
+  });
+
+  return {
+    search: (text, near) => searchGazetteer(pool, text, near),
+    async reverse(lat, lng) {
+      const covered = (await regions.forceFetch('all')).some((bounds) => isInReach({ lat, lng }, bounds));
+      return covered ? names.load({ lat, lng }) : null;
+    },
+  };
+}

@@ -1,0 +1,89 @@
+import { MOST_PLACES_FOUND, type LatLng, type Place, type PlaceKind } from '@cab/core/geo/schema';
+import type pg from 'pg';
+import { describePlace } from '../describe.ts';
+import { metresApart, toPoint } from '../mercator.ts';
+import { fetchCandidates, type Candidate } from './candidates.ts';
+import { matchCandidate, NEIGHBOURING_DOORS, type Match } from './match.ts';
+import { looseQueries, strictQueries } from './queries.ts';
+import { kmFrom, scoreOf, textScore } from './score.ts';
+import { doubtTokens, readTokens, type Token } from './tokens.ts';
+import { digitsAround, typedNumbers } from './typed-numbers.ts';
+
+interface Ranked extends Match {
+  score: number;
+}
+
+/** A station, its forecourt and its tram stop are one destination to a driver. */
+const EXTENT_M: Partial<Record<PlaceKind, number>> = { airport: 2500, locality: 1500, station: 600 };
+const USUAL_EXTENT_M = 200;
+/** A match that fits the text this much worse than the first would only be noise under it. */
+const FAR_WORSE = 0.45;
+/** What matches only further away than this may be a slip for something near. */
+const LONGEST_USUAL_TRIP_KM = 60;
+
+function isPlausible({ isWhole, ofText, ofName }: Match): boolean {
+  return ofName > 0 && (isWhole || ofName >= 0.7 || (ofText >= 0.5 && ofText + ofName >= 1));
+}
+
+function isApart(a: Match, b: Match): boolean {
+  return metresApart(toPoint(a.place), toPoint(b.place)) > (EXTENT_M[a.place.kind] ?? USUAL_EXTENT_M);
+}
+
+function isExact(first: Ranked, matches: Ranked[]): boolean {
+  const isRival = (other: Ranked): boolean => {
+    const isNamedAsWell = other.ofName > first.ofName - 0.15;
+    return (
+      other.ofText === 1 && other.score > first.score - (isNamedAsWell ? 0.25 : 0.08) && isApart(first, other)
+    );
+  };
+  return first.ofText === 1 && first.ofName >= 0.75 && !matches.some(isRival);
+}
+
+function describe({ place }: Match, withDistrict: boolean, exact = false): Place {
+  return describePlace({ ...place, district: withDistrict ? place.district : null }, exact);
+}
+
+function present(matches: Ranked[]): Place[] {
+  const shown: (Match & { label: string })[] = [];
+  for (const match of matches) {
+    if (shown.length === MOST_PLACES_FOUND) break;
+    const { label } = describe(match, false);
+    const isRepeat = shown.some((other) => other.label === label && !isApart(match, other));
+    if (!isRepeat && textScore(match) > textScore(matches[0]!) - FAR_WORSE) shown.push({ ...match, label });
+  }
+  return shown.map((match, index) => {
+    const hasTwin = shown.some((other) => other !== match && other.label === match.label);
+    return describe(match, hasTwin, index === 0 && isExact(match, matches));
+  });
+}
+
+function rank(candidates: Candidate[], tokens: Token[], text: string, near?: LatLng): Ranked[] {
+  const numbers = typedNumbers(tokens, text);
+  return [...new Map(candidates.map((place) => [place.id, place])).values()]
+    .flatMap((place) => matchCandidate(place, tokens, numbers))
+    .filter(isPlausible)
+    .map((match) => ({ ...match, score: scoreOf(match, match.importance, match.place, near) }))
+    .sort((a, b) => b.score - a.score);
+}
+
+/** The places that a dispatcher may mean by the text, likeliest first. */
+export async function searchGazetteer(pool: pg.Pool, typed: string, near?: LatLng): Promise<Place[]> {
+  const text = typed.normalize('NFKC').trim();
+  const tokens = await readTokens(pool, text);
+  const numbers = typedNumbers(tokens, text);
+  const strict = await fetchCandidates(
+    pool,
+    strictQueries(tokens, near),
+    tokens,
+    digitsAround(numbers, 0),
+    near,
+  );
+  const matches = rank(strict, tokens, text, near);
+  if (matches.some(({ isWhole, place }) => isWhole && kmFrom(near, place) <= LONGEST_USUAL_TRIP_KM))
+    return present(matches);
+
+  const doubted = await doubtTokens(pool, tokens);
+  const digits = digitsAround(numbers, NEIGHBOURING_DOORS);
+  const loose = await fetchCandidates(pool, looseQueries(doubted, near), doubted, digits, near);
+  return present(rank([...strict, ...loose], doubted, text, near));
+}
