@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { importRegion } from '@cab/server/geo/import/import-region';
 import { readFeatures } from '@cab/server/geo/import/read-features';
 import { parse } from 'csv-parse/sync';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { metresBetween, startGazetteer, type TestGazetteer } from '../support/gazetteer.ts';
 

@@ -3,6 +3,7 @@ import { notFound } from '@cab/core/api/problem';
 import type { SavedPlace, SavedPlaceFields } from '@cab/core/places/schema';
 import { sortKeyOf } from '@cab/core/text/words';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { z } from 'zod';
 import type { Scope } from '../db/database.ts';
 import { hasWord, wordsColumn } from '../db/directories.ts';
 import { readCursor, toPage } from '../db/pages.ts';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { nameKey } from './abbreviations.ts';
 import { houseNumberKeys } from './house-numbers.ts';

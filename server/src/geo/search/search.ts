@@ -44,7 +44,7 @@ function describe({ place }: Match, withDistrict: boolean, exact = false): Place
 }
 
 function present(matches: Ranked[]): Place[] {
-  const shown: (Match & { label: string })[] = [];
+  const shown: (Ranked & { label: string })[] = [];
   for (const match of matches) {
     if (shown.length === MOST_PLACES_FOUND) break;
     const { label } = describe(match, false);
