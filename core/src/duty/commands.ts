@@ -18,3 +18,5 @@ export const driverCommand = z.discriminatedUnion('type', [
   onTrip.extend({ type: z.literal('no_show') }),
 ]);
 export type DriverCommand = z.infer<typeof driverCommand>;
+export type StatusCommand = Extract<DriverCommand, { type: 'status' }>;
+export type TripCommand = Exclude<DriverCommand, StatusCommand>;

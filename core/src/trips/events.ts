@@ -15,6 +15,7 @@ export const eventType = z.enum([
   'no_show',
   'start_undone',
   'offline_conflict',
+  'conflict_settled',
 ]);
 export type EventType = z.infer<typeof eventType>;
 
@@ -32,8 +33,9 @@ export const tripEvent = z.object({
   /** Who caused it. */
   actorName: z.string(),
   byOffice: z.boolean(),
-  /** A reason that was given, or what a late tap was. */
+  /** A reason that was given, or for an offline conflict the tap: `start` or `end`. */
   note: z.string().nullable(),
   changes: z.array(z.object({ field: z.string(), from: value, to: value })),
 });
 export type TripEvent = z.infer<typeof tripEvent>;
+export type FieldChange = TripEvent['changes'][number];

@@ -23,8 +23,13 @@ export const stateNames: Record<TripState, string> = {
   cancelled: 'Cancelled',
 };
 
-export const payment = z.enum(['cash', 'card', 'account']);
+export const OPEN_STATES: TripState[] = ['unassigned', 'assigned', 'started'];
+export const FINAL_STATES: TripState[] = ['completed', 'cancelled'];
+
+export const payment = z.enum(['cash', 'card', 'account'], 'Choose cash, card or account.');
 export type Payment = z.infer<typeof payment>;
+
+export const paymentNames: Record<Payment, string> = { cash: 'Cash', card: 'Card', account: 'Account' };
 
 /** In whole units of the company's currency, such as 48.5. */
 export const fare = z
@@ -87,10 +92,13 @@ export const trip = z.object({
   endedAt: when,
   cancelledAt: when,
   cancelReason: z.string().nullable(),
+  /** Set while a driver's offline tap contradicts the office, until the office settles it. */
+  conflictAt: when,
   distanceKm: z.number(),
   notes: z.string(),
   passengers: z.number().nullable(),
   flightNumber: z.string().nullable(),
+  /** On a cancelled trip, the fee that was charged. */
   fare: z.number().nullable(),
   payment: payment.nullable(),
   billToId: storedId.nullable(),

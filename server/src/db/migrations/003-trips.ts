@@ -30,6 +30,8 @@ export const trips: string = `
     ended_at timestamptz,
     cancelled_at timestamptz,
     cancel_reason text,
+    finished_at timestamptz generated always as (coalesce(ended_at, cancelled_at)) stored,
+    conflict_at timestamptz,
     distance_km double precision not null default 0,
     notes text not null default '',
     passengers integer,
@@ -39,6 +41,7 @@ export const trips: string = `
     bill_to_id uuid,
     bill_to_name text,
     series_id uuid,
+    words text not null default '',
     version integer not null default 1,
     created_at timestamptz not null,
     updated_at timestamptz not null,
@@ -49,10 +52,75 @@ export const trips: string = `
     foreign key (company_id, car_id) references cars
   );
   create unique index one_started_trip on trips (company_id, driver_id) where state = 'started';
-  create index on trips (company_id, scheduled_at, id);
-  create index on trips (company_id, driver_id, scheduled_at, id);
-  create index on trips (company_id, customer_id, scheduled_at, id);
-  create index on trips (company_id, car_id);
-  create index on trips (company_id, bill_to_id) where bill_to_id is not null;
+  create unique index trips_by_reference on trips (company_id, reference);
+  create index trips_by_time on trips (company_id, scheduled_at, id);
+  create index trips_by_state on trips (company_id, state, scheduled_at, id);
+  create index trips_by_finish on trips (company_id, finished_at, id) where finished_at is not null;
+  create index trips_by_driver on trips (company_id, driver_id, scheduled_at, id);
+  create index open_trips_by_driver on trips (company_id, driver_id, scheduled_at, id)
+    where state in ('assigned', 'started');
+  create index trips_by_customer on trips (company_id, customer_id, scheduled_at, id);
+  create index trips_by_car on trips (company_id, car_id, scheduled_at);
+  create index trips_by_bill_to on trips (company_id, bill_to_id) where bill_to_id is not null;
+  create index trips_by_series on trips (company_id, series_id, scheduled_at) where series_id is not null;
+  create index flagged_trips on trips (company_id, scheduled_at)
+    where conflict_at is not null or state = 'assigned' and coalesce(declined_at, no_show_at) is not null;
   ${wall('trips')}
+
+  -- Under row-level security only plain comparisons use an index, so search goes by ranges of words.
+  create table trip_words (
+    company_id uuid not null,
+    trip_id uuid not null,
+    scheduled_at timestamptz not null,
+    word text collate "C" not null,
+    primary key (company_id, word, scheduled_at, trip_id)
+  );
+  ${wall('trip_words')}
+
+  create table events (
+    company_id uuid not null,
+    trip_id uuid not null,
+    ordinal bigint generated always as identity,
+    id uuid not null default gen_random_uuid(),
+    at timestamptz not null,
+    type text not null check (type in (
+      'trip_booked', 'trip_assigned', 'trip_unassigned', 'trip_updated', 'trip_cancelled', 'trip_started',
+      'trip_ended', 'trip_accepted', 'trip_declined', 'driver_arrived', 'no_show', 'start_undone',
+      'offline_conflict', 'conflict_settled'
+    )),
+    driver_id uuid,
+    driver_name text,
+    actor_name text not null,
+    by_office boolean not null,
+    note text,
+    changes jsonb not null default '[]',
+    primary key (company_id, trip_id, ordinal),
+    foreign key (company_id, trip_id) references trips on delete cascade
+  );
+  create index starts_and_ends on events (company_id, at, ordinal) where type in ('trip_started', 'trip_ended');
+  create index past_drivers on events (company_id, driver_id, trip_id) where type = 'trip_unassigned';
+  ${wall('events')}
+
+  -- The verdict on each tap of a driver, so that a repeat gets the same one.
+  create table command_verdicts (
+    company_id uuid not null,
+    driver_id uuid not null,
+    client_id uuid not null,
+    problem jsonb,
+    primary key (company_id, driver_id, client_id),
+    foreign key (company_id, driver_id) references drivers on delete cascade
+  );
+  ${wall('command_verdicts')}
+
+  -- The driver drove all the same, so this is duty until ended_at or the next status, whichever is first.
+  create table refused_starts (
+    company_id uuid not null,
+    driver_id uuid not null,
+    at timestamptz not null,
+    trip_id uuid not null,
+    ended_at timestamptz,
+    primary key (company_id, driver_id, at, trip_id),
+    foreign key (company_id, driver_id) references drivers on delete cascade
+  );
+  ${wall('refused_starts')}
 `;

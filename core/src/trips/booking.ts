@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { day } from '../api/fields.ts';
+import { addDays, clockTimeOf, DAY, dayOf, instantsAt, toInstant, weekdayOf } from '../time/calendar.ts';
+import { tripFields } from './schema.ts';
+
+/** How far past its first trip a series may run. */
+export const LONGEST_SERIES_DAYS = 366;
+
+const WEEKDAYS = 'Choose at least one day of the week.';
+
+const repeat = z.object({
+  /** 1 for Monday to 7 for Sunday. */
+  weekdays: z.array(z.int().min(1).max(7), WEEKDAYS).min(1, WEEKDAYS).max(7),
+  until: day,
+});
+export type Repeat = z.output<typeof repeat>;
+
+export const booking = tripFields.extend({ repeat: repeat.nullish() });
+export type Booking = z.output<typeof booking>;
+
+/**
+ * A series' time on one of its days. Nobody is there to ask when the clocks change, so a time that they skip moves
+ * forward with them, and a time that occurs twice is the first: a driver who is early can wait.
+ */
+export function seriesInstant(date: string, clockTime: string, zone: string): string {
+  const [first] = instantsAt(date, clockTime, zone);
+  return first ?? toInstant(Date.parse(seriesInstant(addDays(date, -1), clockTime, zone)) + DAY);
+}
+
+function seriesDays(first: string, { weekdays, until }: Repeat): string[] {
+  const days: string[] = [];
+  for (let date = first; date <= until; date = addDays(date, 1)) {
+    if (weekdays.includes(weekdayOf(date))) days.push(date);
+  }
+  return days;
+}
+
+/** When each trip of a series is due: the chosen weekdays from the booked day on, at the same local time. */
+export function seriesTimes(scheduledAt: string, pattern: Repeat, zone: string): string[] {
+  const first = dayOf(scheduledAt, zone);
+  const clockTime = clockTimeOf(scheduledAt, zone);
+  return seriesDays(first, pattern).map((date) =>
+    date === first ? toInstant(scheduledAt) : seriesInstant(date, clockTime, zone),
+  );
+}
+
+function repeatErrors(first: string, pattern: Repeat): Record<string, string> {
+  if (pattern.until < first) return { 'repeat.until': "The last day can't be before the first trip." };
+  if (pattern.until > addDays(first, LONGEST_SERIES_DAYS)) {
+    return { 'repeat.until': 'A trip can repeat for a year at most.' };
+  }
+  if (seriesDays(first, pattern).length > 0) return {};
+  return { 'repeat.weekdays': 'None of these days falls between the first trip and the last day.' };
+}
+
+/** A stop has both of its coordinates, or neither. */
+export function stopErrors(fields: Partial<Booking>): Record<string, string> {
+  const errors: Record<string, string> = {};
+  for (const stop of ['pickup', 'drop'] as const) {
+    const [hasLat, hasLng] = [fields[`${stop}Lat`], fields[`${stop}Lng`]].map(Number.isFinite);
+    if (hasLat !== hasLng) errors[stop + (hasLat ? 'Lng' : 'Lat')] = 'Give both coordinates, or neither.';
+  }
+  return errors;
+}
+
+/** The rules that span a booking's fields, as a message for each field at fault. For the form and the server. */
+export function bookingErrors(fields: Booking, zone: string): Record<string, string> {
+  return {
+    ...(!fields.customerId && !fields.customer && { customer: 'Choose a customer, or enter a new one.' }),
+    ...stopErrors(fields),
+    ...(fields.repeat && repeatErrors(dayOf(fields.scheduledAt, zone), fields.repeat)),
+  };
+}
