@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
-import { glob, readFile, writeFile } from 'node:fs/promises';
+import { hash } from 'node:crypto';
+import { copyFile, glob, readFile, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 
@@ -8,6 +9,17 @@ execFileSync('expo', ['export', '--platform', 'web', '--output-dir', 'dist', ...
   shell: process.platform === 'win32',
   env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
 });
+
+// The map runs this in a worker of its own, outside the bundle.
+await copyFile(
+  new URL(import.meta.resolve('maplibre-gl/dist/maplibre-gl-worker.mjs')),
+  'dist/maplibre-gl-worker.mjs',
+);
+
+const page = await readFile('dist/index.html', 'utf8');
+const build = { name: hash('sha1', page), files: ['/', ...new Set(page.match(/\/_expo\/[^"]+/g))] };
+const worker = await readFile('scripts/service-worker.js', 'utf8');
+await writeFile('dist/service-worker.js', `const BUILD = ${JSON.stringify(build)};\n${worker}`);
 
 // Compressed once here, at the best setting, so that the server only has to send files.
 const files = await Array.fromAsync(glob('dist/**/*.{html,js,mjs,css,json,svg}'));

@@ -1,3 +1,4 @@
+import { fold } from '@cab/core/text/words';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
@@ -30,22 +31,15 @@ export type SelectProps<V extends string> = FieldProps & {
 const MOST_SHOWN = 50;
 const NO_MATCH = 'Nothing matches. Try fewer letters.';
 
-function plain(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
 /** Labels that begin with the search come first. A long list starts with the current choice. */
 function matching<V extends string>({ options, value }: SelectProps<V>, search: string): SelectOption<V>[] {
-  const wanted = plain(search.trim());
+  const wanted = fold(search.trim());
   const leads = (option: SelectOption<V>): boolean =>
-    wanted ? plain(option.label).startsWith(wanted) : options.length > MOST_SHOWN && option.value === value;
+    wanted ? fold(option.label).startsWith(wanted) : options.length > MOST_SHOWN && option.value === value;
   return options
     .filter(
       ({ label, detail = '', keywords = '' }) =>
-        !wanted || plain(`${label} ${detail} ${keywords}`).includes(wanted),
+        !wanted || fold(`${label} ${detail} ${keywords}`).includes(wanted),
     )
     .sort((a, b) => Number(leads(b)) - Number(leads(a)))
     .slice(0, MOST_SHOWN);

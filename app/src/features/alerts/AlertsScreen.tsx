@@ -1,0 +1,57 @@
+import { listAlerts, markAlertsRead } from '@cab/core/alerts/schema';
+import type { ReactNode } from 'react';
+import { useFormat } from '../../store/member';
+import { usePages } from '../../store/read';
+import { useAction } from '../../store/write';
+import { Button } from '../../ui/Button';
+import { List } from '../../ui/List';
+import { ListRow } from '../../ui/ListRow';
+import { Screen } from '../../ui/Screen';
+import { Slip } from '../../ui/Slip';
+import { EmptyState } from '../../ui/states';
+import { Text } from '../../ui/Text';
+import { useNow } from '../../ui/timing';
+import { useOpenAlert } from './open';
+
+export function AlertsScreen(): ReactNode {
+  const format = useFormat();
+  const now = useNow();
+  const open = useOpenAlert();
+  const pages = usePages(listAlerts, {});
+  const [markRead, marking] = useAction(markAlertsRead);
+  return (
+    <Screen
+      title="Alerts"
+      width="form"
+      scroll={false}
+      actions={
+        !!pages.items?.length && (
+          <Button label="Mark all read" kind="quiet" busy={marking} onPress={() => markRead({ body: {} })} />
+        )
+      }
+    >
+      <List
+        source={pages}
+        keyOf={({ id }) => id}
+        renderItem={(alert) => (
+          <Slip ruled>
+            <ListRow
+              title={alert.title}
+              detail={alert.body}
+              trailing={<Text variant="label">{format.ago(alert.createdAt, now)}</Text>}
+              chevron={false}
+              onPress={() => open(alert)}
+            />
+          </Slip>
+        )}
+        empty={
+          <EmptyState
+            drawing="bell"
+            title="No unread alerts"
+            body="News of your trips waits here until you have read it."
+          />
+        }
+      />
+    </Screen>
+  );
+}

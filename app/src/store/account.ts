@@ -1,0 +1,79 @@
+import type { Topic } from '@cab/core/api/endpoint';
+import {
+  getMe,
+  me as meSchema,
+  signIn as signInCall,
+  signOut as signOutCall,
+  type Me,
+} from '@cab/core/auth/schema';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
+import { api, EVERYTHING } from './api';
+import type { Thunk } from './context';
+import { ME } from './last-data';
+import { problemFrom } from './problems';
+import { forgotten, identified } from './session';
+
+/** Every change of user or membership passes here, and takes the last one's data with it. */
+function become(me: Me | null): Thunk<Promise<void>> {
+  return (dispatch, getState, { lastData }) => {
+    const before = getState().session.me;
+    if (before && (before.user.id !== me?.user.id || before.member?.id !== me.member?.id)) {
+      for (const running of dispatch(api.util.getRunningQueriesThunk())) running.abort();
+      dispatch(forgotten());
+      dispatch(api.util.resetApiState());
+      void lastData.clear();
+    }
+    dispatch(identified(copyWithStructuralSharing(before, me)));
+    if (me) lastData.put(ME, me);
+    return lastData.save();
+  };
+}
+
+/** Opens at once as whoever was last signed in, and then asks the server. */
+export function openSession(): Thunk<Promise<void>> {
+  return async (dispatch, _, { lastData, services }) => {
+    await lastData.load();
+    const known = meSchema.safeParse(lastData.get(ME)).data;
+    if (known) dispatch(identified(known));
+    else if ((await services.token?.read().catch(() => undefined)) === null) return dispatch(become(null));
+    await dispatch(refreshSession());
+  };
+}
+
+export function refreshSession(): Thunk<Promise<void>> {
+  return async (dispatch, getState, { call }) => {
+    const asked = getState().session.me?.user.id;
+    const answer = await call(getMe, {}).catch((error: unknown) =>
+      problemFrom(error).status === 401 ? null : (getState().session.me ?? null),
+    );
+    // An answer that was overtaken by a sign-in or sign-out is about somebody else.
+    if (asked === getState().session.me?.user.id) await dispatch(become(answer));
+  };
+}
+
+/** Fetches again what is on screen of these topics. */
+export function changed(topics: readonly (Topic | typeof EVERYTHING)[]): Thunk<Promise<void>> {
+  return async (dispatch) => {
+    dispatch(api.util.invalidateTags([...topics]));
+    if (topics.includes('me') || topics.includes(EVERYTHING)) await dispatch(refreshSession());
+  };
+}
+
+export function signIn(email: string, code: string): Thunk<Promise<void>> {
+  return async (dispatch, _, { call, services }) => {
+    const { token } = await call(signInCall, { body: { email, code, cookie: services.token === null } });
+    await services.token?.write(token ?? null);
+    await dispatch(become(await call(getMe, {})));
+  };
+}
+
+/** Throws if a browser can't reach the server, which alone can take its cookie away. */
+export function signOut(): Thunk<Promise<void>> {
+  return async (dispatch, _, { call, services }) => {
+    await call(signOutCall, {}).catch((error: unknown) => {
+      if (services.token === null && problemFrom(error).status !== 401) throw error;
+    });
+    await services.token?.write(null);
+    await dispatch(become(null));
+  };
+}

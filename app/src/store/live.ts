@@ -1,0 +1,65 @@
+import { pathOf } from '@cab/client/api/caller';
+import type { Topic } from '@cab/core/api/endpoint';
+import { live, type LiveMessage } from '@cab/core/live/messages';
+import type { Position } from '@cab/core/tracking/schema';
+import { createAction } from '@reduxjs/toolkit';
+import ReconnectingWebSocket from 'partysocket/ws';
+import { changed, refreshSession } from './account';
+import { alertArrived } from './alerts';
+import { EVERYTHING } from './api';
+import type { Thunk } from './context';
+import { eachFrame, gently } from './pace';
+import { positionsMoved } from './positions';
+
+type Stale = Topic | typeof EVERYTHING;
+
+/** For listeners. Positions are left out. */
+export const heard = createAction<LiveMessage>('live/heard');
+
+const staleAfter: Partial<Record<LiveMessage['type'], Stale[]>> = {
+  ready: [EVERYTHING],
+  trip: ['trips'],
+  event: ['trips'],
+  driver: ['drivers'],
+  alert: ['alerts'],
+  access_ended: ['me'],
+};
+
+/** Keeps the store in step with the server, until the function that it returns is called. */
+export function listen(): Thunk<() => void> {
+  return (dispatch, _, { services }) => {
+    const refetch = gently<Stale>((topics) => void dispatch(changed(topics)));
+    const moves = eachFrame<Position>(
+      ({ driverId }) => driverId,
+      (positions) => dispatch(positionsMoved(positions)),
+    );
+
+    let token: string | null = null;
+    const address = async (): Promise<string> => {
+      token = (await services.token?.read()) ?? null;
+      return services.serverUrl.replace(/^http/, 'ws') + pathOf(live, {});
+    };
+    const socket = new ReconnectingWebSocket(address, undefined, {
+      WebSocket: services.socketClass(() => token),
+      // Spread out, so that a restarted server doesn't meet all of its clients at once.
+      minReconnectionDelay: 500 + Math.random() * 1500,
+    });
+
+    socket.onmessage = ({ data }) => {
+      const message = JSON.parse(data as string) as LiveMessage;
+      if (message.type === 'positions') return moves.add(message.positions);
+      refetch.add(message.type === 'changed' ? message.topics : (staleAfter[message.type] ?? []));
+      dispatch(heard(message));
+      if (message.type === 'alert') dispatch(alertArrived(message.alert));
+    };
+    // A socket doesn't say why it failed. A request does: no network, or no session.
+    socket.onclose = () => void dispatch(refreshSession());
+
+    return () => {
+      socket.onclose = null;
+      socket.close();
+      refetch.stop();
+      moves.stop();
+    };
+  };
+}

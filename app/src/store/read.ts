@@ -1,0 +1,87 @@
+import { pathOf } from '@cab/client/api/caller';
+import type { Endpoint, Input, Output } from '@cab/core/api/endpoint';
+import type { Page } from '@cab/core/api/fields';
+import type { Problem } from '@cab/core/api/problem';
+import type { SerializedError } from '@reduxjs/toolkit';
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import { createContext, use, useMemo } from 'react';
+import type { z } from 'zod';
+import { api, isGone, requestOf } from './api';
+
+/** A screen that is out of view stays mounted. It keeps what it shows, and catches up when it returns. */
+export const InViewContext = createContext(true);
+
+type Options = {
+  /** Goes on showing the last reply while a changed input is fetched, as under a search box. */
+  keepPrevious?: boolean;
+  /** For what changes with the clock alone. */
+  pollMs?: number;
+};
+
+type Status = {
+  error: (Problem & { message: string }) | undefined;
+  fetching: boolean;
+  refetch: () => unknown;
+};
+export type Read<T> = Status & { data: T | undefined };
+export type Pages<T> = Status & {
+  items: T[] | undefined;
+  hasMore: boolean;
+  loadMore: () => void;
+  loadingMore: boolean;
+};
+
+function statusOf(query: {
+  error?: Problem | SerializedError;
+  isFetching: boolean;
+  isUninitialized: boolean;
+  refetch: () => unknown;
+}): Status {
+  const problem = query.error && 'detail' in query.error ? query.error : undefined;
+  return {
+    error: problem && { ...problem, message: problem.detail },
+    fetching: query.isFetching,
+    refetch: () => query.isUninitialized || query.refetch(),
+  };
+}
+
+/** Reads an endpoint and keeps the reply fresh. With a null input it reads nothing. */
+export function useRead<E extends Endpoint>(
+  endpoint: E,
+  input: Input<E> | null,
+  options: Options = {},
+): Read<Output<E>> {
+  const inView = use(InViewContext);
+  const query = api.useReadQuery(input && inView ? requestOf(endpoint, input) : skipToken, {
+    pollingInterval: options.pollMs,
+    refetchOnMountOrArgChange: options.pollMs !== undefined,
+  });
+  const status = statusOf(query);
+  const answers =
+    input &&
+    !isGone(status.error) &&
+    (query.data?.path === pathOf(endpoint, input) || (options.keepPrevious && !status.error));
+  return { ...status, data: answers ? (query.data?.value as Output<E>) : undefined };
+}
+
+type ItemOf<E extends Endpoint> = Output<E> extends { items: (infer T)[] } ? T : never;
+
+/** Reads a list page by page. While another filter loads, the last list stays. */
+export function usePages<E extends Endpoint & { query: z.ZodObject }>(
+  endpoint: E,
+  filter: z.input<E['query']> | null,
+): Pages<ItemOf<E>> {
+  const inView = use(InViewContext);
+  const input = { query: filter } as unknown as Input<E>;
+  const query = api.usePagesInfiniteQuery(filter && inView ? requestOf(endpoint, input) : skipToken);
+  const status = statusOf(query);
+  const answers = filter && (!status.error || query.data?.pages[0]?.path === pathOf(endpoint, input));
+  const pages = answers ? query.data?.pages : undefined;
+  return {
+    ...status,
+    items: useMemo(() => pages?.flatMap(({ value }) => (value as Page<ItemOf<E>>).items), [pages]),
+    hasMore: query.hasNextPage,
+    loadingMore: query.isFetchingNextPage,
+    loadMore: () => void (query.hasNextPage && query.fetchNextPage()),
+  };
+}

@@ -1,0 +1,14 @@
+import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
+import { alertsSlice } from './alerts';
+import { api } from './api';
+import { positionsSlice } from './positions';
+import { forgotten, sessionSlice } from './session';
+
+const combined = combineSlices(api, sessionSlice, positionsSlice, alertsSlice);
+
+export type RootState = ReturnType<typeof combined>;
+
+/** Every slice starts again when a membership ends, so that none can keep one user's data for the next. */
+export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
+  return combined(forgotten.match(action) ? undefined : state, action);
+}

@@ -1,0 +1,49 @@
+import { createCaller, Unreachable, type Call } from '@cab/client/api/caller';
+import { Refusal } from '@cab/core/api/problem';
+import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
+import type { Services } from '../platform/types';
+import { refreshSession } from './account';
+import { api } from './api';
+import type { AppDispatch, Context } from './context';
+import { createLastData } from './last-data';
+import { offlineChanged } from './session';
+import { rootReducer, type RootState } from './state';
+
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+export function createStore(services: Services): AppStore {
+  const send = createCaller({ serverUrl: services.serverUrl, token: () => services.token?.read() ?? null });
+
+  // Every call tells whether the server can be reached, and whether the session still stands.
+  const call: Call = async (endpoint, input, options) => {
+    try {
+      const reply = await send(endpoint, input, options);
+      store.dispatch(offlineChanged(false));
+      return reply;
+    } catch (error) {
+      const probe = endpoint.method === 'GET' && endpoint.path === '/me';
+      const shutOut = error instanceof Refusal && [401, 403].includes(error.problem.status);
+      // One call that fails may be that call's fault, so the probe decides whether we are offline.
+      if (probe) store.dispatch(offlineChanged(error instanceof Unreachable));
+      else if (
+        shutOut
+          ? endpoint.access !== 'public'
+          : error instanceof Unreachable && !store.getState().session.offline
+      ) {
+        void store.dispatch(refreshSession());
+      }
+      throw error;
+    }
+  };
+
+  const extraArgument: Context = { services, call, lastData: createLastData(services.lastData) };
+  const store: AppStore = configureStore({
+    reducer: rootReducer,
+    // The development checks walk the whole state at each action, which a moving fleet makes too slow.
+    middleware: (defaults) =>
+      defaults({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false })
+        .prepend(createListenerMiddleware().middleware)
+        .concat(api.middleware),
+  });
+  return store;
+}
