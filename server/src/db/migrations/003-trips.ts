@@ -111,16 +111,4 @@ export const trips: string = `
     foreign key (company_id, driver_id) references drivers on delete cascade
   );
   ${wall('command_verdicts')}
-
-  -- The driver drove all the same, so this is duty until ended_at or the next status, whichever is first.
-  create table refused_starts (
-    company_id uuid not null,
-    driver_id uuid not null,
-    at timestamptz not null,
-    trip_id uuid not null,
-    ended_at timestamptz,
-    primary key (company_id, driver_id, at, trip_id),
-    foreign key (company_id, driver_id) references drivers on delete cascade
-  );
-  ${wall('refused_starts')}
 `;
