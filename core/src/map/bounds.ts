@@ -1,3 +1,5 @@
+import type { LatLng } from '../geo/schema.ts';
+
 export type Bounds = [west: number, south: number, east: number, north: number];
 
 /** Tiles hold every detail at this zoom, and the map enlarges them beyond it. */
@@ -15,6 +17,6 @@ export function boundsOf(positions: readonly (readonly number[])[]): Bounds {
   return bounds;
 }
 
-export function overlap(a: Bounds, b: Bounds): boolean {
-  return a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
+export function contains([west, south, east, north]: Bounds, { lat, lng }: LatLng): boolean {
+  return west <= lng && lng <= east && south <= lat && lat <= north;
 }

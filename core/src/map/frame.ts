@@ -1,0 +1,21 @@
+import type { LatLng } from '../geo/schema.ts';
+import { boundsOf, type Bounds } from './bounds.ts';
+
+const METRES_PER_DEGREE = 111_195;
+const MERCATOR_LIMIT = 85;
+
+/** A view that holds every point, and is wide enough to show the streets round a lone one. */
+export function frameAround(points: readonly LatLng[], leastMetres = 900): Bounds | undefined {
+  if (points.length === 0) return undefined;
+  const [west, south, east, north] = boundsOf(
+    points.map(({ lat, lng }) => [lng, Math.max(-MERCATOR_LIMIT, Math.min(MERCATOR_LIMIT, lat))]),
+  );
+  const least = leastMetres / METRES_PER_DEGREE;
+  const taller = Math.max(0, least - (north - south)) / 2;
+  const wider = Math.max(0, least / Math.cos((south * Math.PI) / 180) - (east - west)) / 2;
+  return [west - wider, south - taller, east + wider, north + taller];
+}
+
+export function pointAt(lat: number | null | undefined, lng: number | null | undefined): LatLng | null {
+  return typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null;
+}
