@@ -1,0 +1,102 @@
+import { Layer, Map, Source, type LayerProps, type MapRef } from '@vis.gl/react-maplibre';
+import { Asset } from 'expo-asset';
+import type { Map as MapLibre, MapMouseEvent } from 'maplibre-gl';
+import 'maplibre-gl/dist/maplibre-gl.css';
+import { useImperativeHandle, useRef, useState, type ReactNode } from 'react';
+import { FIT_PADDING, GLIDE_MS, icons, ZOOM_RANGE, type CanvasProps } from './canvas-contract';
+
+const REACH_PX = 22;
+const FAILURES_IN_A_ROW = 4;
+
+async function addIcon(map: MapLibre, name: string): Promise<void> {
+  if (!(name in icons)) return;
+  const { data } = await map.loadImage(Asset.fromModule(icons[name as keyof typeof icons]).uri);
+  if (!map.hasImage(name)) map.addImage(name, data, { sdf: true });
+}
+
+/** What lies under the pointer, or else within a thumb's reach of it. */
+function featureAt({ target: map, point }: MapMouseEvent, layerIds: string[]): string | null {
+  const layers = layerIds.filter((id) => map.getLayer(id));
+  const [feature] = [0, REACH_PX].flatMap((reach) =>
+    map.queryRenderedFeatures(
+      [
+        [point.x - reach, point.y - reach],
+        [point.x + reach, point.y + reach],
+      ],
+      { layers },
+    ),
+  );
+  return (feature?.properties.id as string | undefined) ?? null;
+}
+
+export function BrowserCanvas({
+  label,
+  mapStyle,
+  initialBounds,
+  overlays,
+  onPress,
+  onUserMove,
+  onFail,
+  ref,
+}: CanvasProps): ReactNode {
+  const [map, setMap] = useState<MapRef | null>(null);
+  const [overFeature, setOverFeature] = useState(false);
+  // Until a first tile arrives, one failure is enough. After that a lone gap is better than no map.
+  const failuresLeft = useRef(1);
+  const pressable = overlays.flatMap((overlay) =>
+    overlay.pressable ? overlay.layers.map(({ id }) => id) : [],
+  );
+
+  const [attach] = useState(() => (attached: MapRef | null) => {
+    const created = attached?.getMap();
+    created?.setMissingStyleImageResolver((name) => addIcon(created, name));
+    created?.touchZoomRotate.disableRotation();
+    created?.keyboard.disableRotation();
+    setMap(attached);
+  });
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      fit: (bounds) => map?.fitBounds(bounds, { padding: FIT_PADDING, duration: GLIDE_MS }),
+      centreOn: (center, covered = 0) =>
+        map?.easeTo({ center, offset: [0, -covered / 2], duration: GLIDE_MS }),
+      zoomBy: (levels) => map?.zoomTo(map.getZoom() + levels, { duration: GLIDE_MS / 2 }),
+      centre: () => Promise.resolve(map?.getCenter().wrap()),
+    }),
+    [map],
+  );
+
+  return (
+    <Map
+      ref={attach}
+      {...ZOOM_RANGE}
+      mapStyle={mapStyle}
+      workerUrl="/maplibre-gl-worker.mjs"
+      initialViewState={{ bounds: initialBounds, fitBoundsOptions: { padding: FIT_PADDING } }}
+      style={{ position: 'absolute' }}
+      locale={{ 'Map.Title': label }}
+      attributionControl={false}
+      dragRotate={false}
+      touchPitch={false}
+      interactiveLayerIds={pressable}
+      cursor={overFeature ? 'pointer' : undefined}
+      onMouseEnter={() => setOverFeature(true)}
+      onMouseLeave={() => setOverFeature(false)}
+      onClick={(event) => onPress?.(event.lngLat.wrap(), featureAt(event, pressable))}
+      onMoveStart={(event) => event.originalEvent && onUserMove?.()}
+      onSourceData={(event) => {
+        if (event.tile && event.source.type === 'vector') failuresLeft.current = FAILURES_IN_A_ROW;
+      }}
+      onError={() => --failuresLeft.current === 0 && onFail()}
+    >
+      {overlays.map(({ id, data, layers }) => (
+        <Source key={id} id={id} type="geojson" data={data}>
+          {layers.map((layer) => (
+            <Layer key={layer.id} {...(layer as LayerProps)} />
+          ))}
+        </Source>
+      ))}
+    </Map>
+  );
+}

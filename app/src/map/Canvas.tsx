@@ -1,0 +1,95 @@
+import {
+  Camera,
+  GeoJSONSource,
+  Images,
+  Layer,
+  Map,
+  type CameraRef,
+  type LayerProps,
+  type MapProps,
+  type MapRef,
+} from '@maplibre/maplibre-react-native';
+import { useImperativeHandle, useRef, useState, type ReactNode } from 'react';
+import { FIT_PADDING, GLIDE_MS, icons, ZOOM_RANGE, type CanvasProps } from './canvas-contract';
+
+const images = Object.fromEntries(
+  Object.entries(icons).map(([name, source]) => [name, { source, sdf: true }]),
+);
+const glide = { duration: GLIDE_MS, easing: 'ease' } as const;
+
+export function Canvas({
+  label,
+  mapStyle,
+  initialBounds,
+  overlays,
+  onPress,
+  onUserMove,
+  onFail,
+  ref,
+}: CanvasProps): ReactNode {
+  const map = useRef<MapRef>(null);
+  const camera = useRef<CameraRef>(null);
+  const [initialViewState] = useState({ bounds: initialBounds, padding: FIT_PADDING });
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      fit: (bounds) => camera.current?.fitBounds(bounds, { ...glide, padding: FIT_PADDING }),
+      centreOn: ({ lat, lng }, covered = 0) =>
+        camera.current?.easeTo({
+          ...glide,
+          center: [lng, lat],
+          padding: { top: 0, right: 0, bottom: covered, left: 0 },
+        }),
+      zoomBy: (levels) =>
+        void map.current?.getZoom().then((zoom) => camera.current?.zoomTo(zoom + levels, glide)),
+      centre: async () => map.current?.getCenter().then(([lng, lat]) => ({ lat, lng })),
+    }),
+    [],
+  );
+
+  return (
+    <Map
+      ref={map}
+      aria-label={label}
+      // The two libraries pin different releases of the style's types.
+      mapStyle={mapStyle as MapProps['mapStyle']}
+      // A surface view would show through dialogs and screen transitions.
+      androidView="texture"
+      attribution={false}
+      logo={false}
+      compass={false}
+      touchRotate={false}
+      touchPitch={false}
+      onDidFailLoadingMap={onFail}
+      onRegionWillChange={({ nativeEvent }) => nativeEvent.userInteraction && onUserMove?.()}
+      onPress={({ nativeEvent: { lngLat } }) => onPress?.({ lat: lngLat[1], lng: lngLat[0] }, null)}
+    >
+      <Camera ref={camera} initialViewState={initialViewState} {...ZOOM_RANGE} />
+      <Images images={images} />
+      {overlays.map(({ id, data, layers, pressable }) => (
+        <GeoJSONSource
+          key={id}
+          id={id}
+          data={data}
+          onPress={
+            pressable
+              ? (event) => {
+                  const { lngLat, features } = event.nativeEvent;
+                  event.stopPropagation();
+                  onPress?.(
+                    { lat: lngLat[1], lng: lngLat[0] },
+                    (features[0]?.properties?.id as string | undefined) ?? null,
+                  );
+                }
+              : undefined
+          }
+        >
+          {layers.map((layer) => (
+            <Layer key={layer.id} {...(layer as LayerProps)} />
+          ))}
+        </GeoJSONSource>
+      ))}
+    </Map>
+  );
+}

@@ -1,0 +1,39 @@
+import type { LatLng } from '@cab/core/geo/schema';
+import { frameAround } from '@cab/core/map/frame';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import type { Camera } from './canvas-contract';
+
+/** What a map should keep in view. */
+export type Aim = {
+  points: readonly LatLng[];
+  /** What the user picked. A new one moves the map, even after they have moved it themselves. */
+  subject?: string;
+  /** When this changes the map aims again, unless the user has moved it. */
+  revision?: string | number;
+  /** Keeps the zoom and centres on the first point, above this many covered pixels. */
+  followAbove?: number;
+};
+
+/** Gives the function to call when the user takes the map in hand. */
+export function useAim(camera: Camera | null, { points, subject, revision, followAbove }: Aim): () => void {
+  const held = useRef(false);
+  const lastSubject = useRef(subject);
+
+  const look = useEffectEvent(() => {
+    const frame = frameAround(points);
+    if (!frame) return;
+    if (followAbove === undefined) camera?.fit(frame);
+    else camera?.centreOn(points[0]!, followAbove);
+  });
+
+  useEffect(() => {
+    // Letting go of a subject leaves the map where it is.
+    if (subject !== lastSubject.current) held.current = subject === undefined;
+    lastSubject.current = subject;
+    if (!held.current) look();
+  }, [camera, subject, revision, followAbove]);
+
+  return () => {
+    held.current = true;
+  };
+}
