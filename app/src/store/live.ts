@@ -1,6 +1,6 @@
 import { pathOf } from '@cab/client/api/caller';
 import type { Topic } from '@cab/core/api/endpoint';
-import { live, type LiveMessage } from '@cab/core/live/messages';
+import { HEARTBEAT_MS, live, type LiveMessage } from '@cab/core/live/messages';
 import type { Position } from '@cab/core/tracking/schema';
 import { createAction } from '@reduxjs/toolkit';
 import ReconnectingWebSocket from 'partysocket/ws';
@@ -45,7 +45,12 @@ export function listen(): Thunk<() => void> {
       minReconnectionDelay: 500 + Math.random() * 1500,
     });
 
+    // A connection can die without either end being told.
+    let silence: ReturnType<typeof setTimeout> | undefined;
+
     socket.onmessage = ({ data }) => {
+      clearTimeout(silence);
+      silence = setTimeout(() => socket.reconnect(), 2 * HEARTBEAT_MS);
       const message = JSON.parse(data as string) as LiveMessage;
       if (message.type === 'positions') return moves.add(message.positions);
       refetch.add(message.type === 'changed' ? message.topics : (staleAfter[message.type] ?? []));
@@ -56,6 +61,8 @@ export function listen(): Thunk<() => void> {
     socket.onclose = () => void dispatch(refreshSession());
 
     return () => {
+      clearTimeout(silence);
+      socket.onmessage = null;
       socket.onclose = null;
       socket.close();
       refetch.stop();

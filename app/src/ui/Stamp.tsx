@@ -1,3 +1,5 @@
+import { statusNames } from '@cab/core/fleet/drivers';
+import { stateNames } from '@cab/core/trips/schema';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
@@ -7,17 +9,17 @@ import { CORNER, makeStyles, useTheme, wash, type Tone } from './theme';
 type Props = { label: string; tone?: Tone; icon?: Glyph };
 
 export const tripStamps = {
-  unassigned: { label: 'Unassigned', tone: 'amber' },
-  assigned: { label: 'Assigned', tone: 'ink' },
-  started: { label: 'Started', tone: 'blue' },
-  completed: { label: 'Completed', tone: 'green' },
-  cancelled: { label: 'Cancelled', tone: 'red' },
+  unassigned: { label: stateNames.unassigned, tone: 'amber' },
+  assigned: { label: stateNames.assigned, tone: 'ink' },
+  started: { label: stateNames.started, tone: 'blue' },
+  completed: { label: stateNames.completed, tone: 'green' },
+  cancelled: { label: stateNames.cancelled, tone: 'red' },
 } as const satisfies Record<string, Props>;
 
 export const driverStamps = {
-  available: { label: 'Available', tone: 'green' },
-  on_trip: { label: 'On Trip', tone: 'blue' },
-  not_available: { label: 'Not Available', tone: 'grey' },
+  available: { label: statusNames.available, tone: 'green' },
+  on_trip: { label: statusNames.on_trip, tone: 'blue' },
+  not_available: { label: statusNames.not_available, tone: 'grey' },
 } as const satisfies Record<string, Props>;
 
 export const unsentStamp = { label: 'Not sent yet', tone: 'amber' } as const satisfies Props;
