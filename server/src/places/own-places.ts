@@ -5,18 +5,18 @@ import { hasWord } from '../db/directories.ts';
 import { formsOf } from '../geo/language/abbreviations.ts';
 import { selectSavedPlaces } from './saved-places.ts';
 
-const MOST_SAVED_READ = 500;
+const MOST_SAVED_READ = 200;
 const TRIPS_REMEMBERED = 50;
 
 function ownPlace(kind: 'saved' | 'earlier', name: string, label: string, { lat, lng }: LatLng): Place {
   return { lat, lng, name, label, kind, street: null, city: null, country: null, exact: false };
 }
 
-/** The saved places that have the first letters of the longest typed word. */
+/** The saved places that have the first letter of the longest typed word. */
 export async function likelySavedPlaces(scope: Scope, typed: string[]): Promise<Place[]> {
   const longest = typed.reduce((a, b) => (b.length > a.length ? b : a), '');
   const rows = await selectSavedPlaces(scope)
-    .where((is) => is.or(formsOf(longest).map((form) => hasWord('words', form.slice(0, 2)))))
+    .where((is) => is.or(formsOf(longest).map((form) => hasWord('words', form.slice(0, 1)))))
     .orderBy(hasWord('words', longest), 'desc')
     .orderBy('sortKey')
     .limit(MOST_SAVED_READ)

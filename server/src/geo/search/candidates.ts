@@ -1,7 +1,8 @@
 import type { LatLng } from '@cab/core/geo/schema';
 import type pg from 'pg';
 import type { StoredPlace } from '../describe.ts';
-import { MOST_READ, preferences } from './queries.ts';
+import { cellTermsAround, PROMINENT_TERM } from '../terms.ts';
+import { MOST_LISTED, MOST_READ, preferences, type Query } from './queries.ts';
 import { DISTANCE_COST, IMPORTANCE_SHARE, NEARBY_KM } from './score.ts';
 import type { Token } from './tokens.ts';
 
@@ -20,20 +21,27 @@ export interface Candidate extends StoredPlace {
   houses: House[] | null;
 }
 
-const KEPT_PER_QUERY = 40;
-const KEPT_IN_ALL = 80;
+const MOST_KEPT = 80;
 const KM_PER_DEGREE = 111.2;
 
 /** Runs the queries and keeps the likeliest matches by a rough form of the score. */
 export async function fetchCandidates(
   pool: pg.Pool,
-  queries: string[],
+  queries: Query[],
   tokens: Token[],
   digits: number[],
   near?: LatLng,
 ): Promise<Candidate[]> {
-  if (queries.length === 0) return [];
-  const values: unknown[] = [queries, digits, near?.lat, near?.lng];
+  const asked = queries.filter(({ size }) => size > 0);
+  if (asked.length === 0) return [];
+  const values: unknown[] = [
+    asked.map(({ text }) => text),
+    digits,
+    near?.lat,
+    near?.lng,
+    asked.map(({ size }) => size <= MOST_LISTED || !near),
+    near ? cellTermsAround(near).map((cells) => cells.join('|')) : [],
+  ];
   const matched = preferences(tokens).map(
     ({ text, share }) => `(terms @@ $${values.push(text)}::tsquery)::integer * ${share}::float8`,
   );
@@ -45,14 +53,15 @@ export async function fetchCandidates(
                    WHERE (region_id, street_id) = (place.region_id, place.id) AND digits = ANY ($2)) AS house
             ) AS houses
      FROM (
-       SELECT DISTINCT ON (rough, region_id, id) found.*
-       FROM unnest($1::tsquery[]) AS query, LATERAL (
-         SELECT *, ${matched.join(' + ')} + importance * ${IMPORTANCE_SHARE} - length(name) / 300::float8
-                - coalesce(ln(1 + (point(0, 0) <-> point(lat - $3, (lng - $4) * cos(radians($3))))
-                              * ${KM_PER_DEGREE / NEARBY_KM}) * ${DISTANCE_COST}, 0) AS rough
-         FROM geo_matches(query, ${MOST_READ}) ORDER BY rough DESC LIMIT ${KEPT_PER_QUERY}
+       SELECT * FROM (
+         SELECT DISTINCT ON (region_id, id) found.*
+         FROM unnest($1::tsquery[], $5::boolean[]) AS asked (query, everywhere),
+              geo_matches(query, everywhere, '''${PROMINENT_TERM}''', $6, ${MOST_READ}) AS found
        ) AS found
-       ORDER BY rough DESC, region_id, id LIMIT ${KEPT_IN_ALL}
+       ORDER BY ${matched.join(' + ')} + importance * ${IMPORTANCE_SHARE} - length(name) / 300::float8
+                - coalesce(ln(1 + (point(0, 0) <-> point(lat - $3, (lng - $4) * cos(radians($3))))
+                              * ${KM_PER_DEGREE / NEARBY_KM}) * ${DISTANCE_COST}, 0) DESC
+       LIMIT ${MOST_KEPT}
      ) AS place`,
     values,
   );

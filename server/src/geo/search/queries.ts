@@ -1,18 +1,9 @@
-import type { LatLng } from '@cab/core/geo/schema';
-import {
-  cellTermsAround,
-  contextTerm,
-  kindTerm,
-  LONGEST_INDEXED_PREFIX,
-  prefixTerm,
-  PROMINENT_TERM,
-  wholeNameTerm,
-} from '../terms.ts';
+import { contextTerm, kindTerm, LONGEST_INDEXED_PREFIX, prefixTerm, wholeNameTerm } from '../terms.ts';
 import { isKnown, isTelling, type Token } from './tokens.ts';
 import { isNumberSuffix } from './typed-numbers.ts';
 
 /** A `tsquery`, and roughly how many places it may match. */
-interface Query {
+export interface Query {
   text: string;
   size: number;
 }
@@ -20,9 +11,9 @@ interface Query {
 /** How many matches of one query are read. A query with more is also asked for the area around. */
 export const MOST_READ = 300;
 /** Past this many matches, even listing them in the index takes too long. */
-const MOST_LISTED = 30_000;
+export const MOST_LISTED = 30_000;
 const LONGEST_NAME = 6;
-const MOST_ANCHORS = 3;
+const MOST_RARE_WORDS = 4;
 
 const term = (text: string, size: number): Query => ({ text: `'${text}'`, size });
 const NOTHING = term('-', 0);
@@ -66,12 +57,11 @@ function namedByRun(tokens: Token[], isWanted: (run: Token[]) => boolean): Query
   );
   return anyOf(
     runs.filter(isWanted).flatMap((run) => {
-      const size = Math.min(Math.max(1, allOf(run.map(inName)).size), MOST_READ + 1);
       const typed = run.map(({ plain }) => plain);
       const mended = run.map(({ plain, forms, corrections }) =>
         forms[0] ? plain : (corrections[0]?.word ?? plain),
       );
-      return [term(wholeNameTerm(typed), size), term(wholeNameTerm(mended), size)];
+      return [term(wholeNameTerm(typed), 1), term(wholeNameTerm(mended), 1)];
     }),
   );
 }
@@ -91,43 +81,36 @@ function essential(tokens: Token[]): Token[] {
   return [words.filter(({ completions }) => completions), words].find(({ length }) => length > 0) ?? known;
 }
 
-function narrowed(queries: Query[], near: LatLng | undefined): string[] {
-  const areas = [[PROMINENT_TERM], ...(near ? cellTermsAround(near) : [])].map((terms) =>
-    anyOf(terms.map((text) => term(text, Infinity))),
-  );
-  const texts = queries.flatMap((query) => {
-    if (query.size <= MOST_READ) return query.size > 0 ? [query.text] : [];
-    const local = areas.map((area) => allOf([query, area]).text);
-    return query.size <= MOST_LISTED || !near ? [...local, query.text] : local;
-  });
-  return [...new Set(texts)];
-}
-
 /** Queries for the places that have every typed word. */
-export function strictQueries(tokens: Token[], near?: LatLng): string[] {
+export function strictQueries(tokens: Token[]): Query[] {
   const words = essential(tokens);
   const all = havingAll(words, tokens);
-  if (all.size <= MOST_READ) return narrowed([all], near);
+  if (all.size <= MOST_READ) return [all];
   // Among so many, "5th Avenue" or plain "Markt" must be asked for by itself.
   const others = anyOf(tokens.filter((token) => !words.includes(token)).map(anywhere));
-  const whole = namedByRun(tokens, (run) => words.every((word) => run.includes(word)));
-  const withOthers = allOf([...words.map(anywhere), others, anyOf(tokens.map(inName))]);
-  return narrowed([all, withOthers, whole], near);
+  return [
+    all,
+    allOf([...words.map(anywhere), others, anyOf(tokens.map(inName))]),
+    namedByRun(tokens, (run) => words.every((word) => run.includes(word))),
+  ];
 }
 
 /** Queries for the places that would be meant if some typed words were wrong or beside the point. */
-export function looseQueries(tokens: Token[], near?: LatLng): string[] {
+export function looseQueries(tokens: Token[]): Query[] {
   const words = essential(tokens);
-  const telling = words.filter(isTelling);
-  const anchors = telling
-    .filter((token) => inName(token).size > 0)
+  const rarest = words
+    .filter(isTelling)
     .sort((a, b) => anywhere(a).size - anywhere(b).size)
-    .slice(0, MOST_ANCHORS);
-  const pairs = anchors.map((anchor) =>
-    allOf([inName(anchor), anyOf(telling.filter((other) => other !== anchor).map(anywhere))]),
-  );
-  const whole = namedByRun(tokens, (run) => run.length > 1 || run.some(isTelling));
-  return narrowed([havingAll(words, tokens), anyOf(pairs), ...anchors.map(inName), whole], near);
+    .slice(0, MOST_RARE_WORDS);
+  const anchors = rarest.filter((token, rank) => rank === 0 || inName(token).size <= MOST_LISTED);
+  return [
+    havingAll(words, tokens),
+    ...anchors.map((anchor) =>
+      allOf([inName(anchor), anyOf(rarest.filter((other) => other !== anchor).map(anywhere))]),
+    ),
+    ...anchors.map(inName).filter(({ size }, rank) => rank === 0 || size <= MOST_READ),
+    namedByRun(tokens, (run) => run.length > 1 || run.some(isTelling)),
+  ];
 }
 
 /** What makes one match likelier than another, as queries with the share of a full score that each adds. */

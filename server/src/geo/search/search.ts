@@ -71,19 +71,14 @@ export async function searchGazetteer(pool: pg.Pool, typed: string, near?: LatLn
   const text = typed.normalize('NFKC').trim();
   const tokens = await readTokens(pool, text);
   const numbers = typedNumbers(tokens, text);
-  const strict = await fetchCandidates(
-    pool,
-    strictQueries(tokens, near),
-    tokens,
-    digitsAround(numbers, 0),
-    near,
-  );
+  const strict = await fetchCandidates(pool, strictQueries(tokens), tokens, digitsAround(numbers, 0), near);
   const matches = rank(strict, tokens, text, near);
-  if (matches.some(({ isWhole, place }) => isWhole && kmFrom(near, place) <= LONGEST_USUAL_TRIP_KM))
-    return present(matches);
+  const whole = matches.filter(({ isWhole }) => isWhole);
+  if (whole.some(({ place }) => kmFrom(near, place) <= LONGEST_USUAL_TRIP_KM)) return present(matches);
 
   const doubted = await doubtTokens(pool, tokens);
-  const digits = digitsAround(numbers, NEIGHBOURING_DOORS);
-  const loose = await fetchCandidates(pool, looseQueries(doubted, near), doubted, digits, near);
-  return present(rank([...strict, ...loose], doubted, text, near));
+  const hasEveryWord = whole.length > 0 || matches[0]?.place.kind === 'street';
+  const queries = hasEveryWord ? strictQueries(doubted) : looseQueries(doubted);
+  const more = await fetchCandidates(pool, queries, doubted, digitsAround(numbers, NEIGHBOURING_DOORS), near);
+  return present(rank([...strict, ...more], doubted, text, near));
 }
