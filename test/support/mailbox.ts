@@ -10,6 +10,7 @@ export async function startMailbox(options: SMTPServerOptions = {}, port = 0) {
   const mails: { to: string; text: string }[] = [];
   const smtp = new SMTPServer({
     authOptional: true,
+    disabledCommands: options.cert ? [] : ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
     onData(stream, { envelope }, done) {

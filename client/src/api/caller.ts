@@ -21,6 +21,8 @@ export interface Connection {
 interface CallOptions {
   /** Makes a write safe to repeat, and becomes the id of the record that it creates. */
   clientId?: string;
+  /** The server answers 401 if the session is no longer this member's, so a queue never goes to another company. */
+  memberId?: string;
   timeoutMs?: number;
 }
 
@@ -58,7 +60,7 @@ async function readReply(endpoint: Endpoint, reply: Response): Promise<unknown> 
 }
 
 export function createCaller({ serverUrl, token, fetch: send }: Connection): Call {
-  return async (endpoint, input, { clientId, timeoutMs = USUAL_TIMEOUT_MS } = {}) => {
+  return async (endpoint, input, { clientId, memberId, timeoutMs = USUAL_TIMEOUT_MS } = {}) => {
     const { body } = input as Parts;
     const timeout = new AbortController();
     const timer = setTimeout(() => timeout.abort(), timeoutMs);
@@ -67,6 +69,7 @@ export function createCaller({ serverUrl, token, fetch: send }: Connection): Cal
       const headers: Record<string, string> = { accept: 'application/json' };
       if (bearer) headers.authorization = `Bearer ${bearer}`;
       if (clientId) headers['idempotency-key'] = clientId;
+      if (memberId) headers['member-id'] = memberId;
       if (body) headers['content-type'] = endpoint.upload ? 'application/octet-stream' : 'application/json';
       const reply = await (send ?? fetch)(serverUrl + pathOf(endpoint, input), {
         method: endpoint.method,

@@ -4,6 +4,7 @@ import type { Tx } from '../db/database.ts';
 import { remindOfLongShifts } from '../fleet/long-shifts.ts';
 import { SESSION_LIFE_MS } from '../http/find-caller.ts';
 import type { Services } from '../services.ts';
+import { purgeOffTripPoints } from '../tracking/purge.ts';
 
 const PERIOD_MS = 5 * MINUTE;
 const KEPT_MS = 30 * DAY;
@@ -39,14 +40,20 @@ async function forgetExpired(tx: Tx, now: number): Promise<void> {
 }
 
 /** Does this period's housekeeping unless another process has, and says whether it did. */
-export function keepHouse({ database, clock }: Services): Promise<boolean> {
+export async function keepHouse({ database, clock, settings }: Services): Promise<boolean> {
   const now = clock();
-  return database.acrossCompanies.transaction().execute(async (tx) => {
+  const claimed = await database.acrossCompanies.transaction().execute(async (tx) => {
     if (!(await claimPeriod(tx, now))) return false;
     await forgetExpired(tx, now);
     await remindOfLongShifts(tx, toInstant(now));
     return true;
   });
+  if (claimed)
+    await purgeOffTripPoints(
+      database.acrossCompanies,
+      toInstant(now - settings.OFF_TRIP_RETENTION_DAYS * DAY),
+    );
+  return claimed;
 }
 
 /** Keeps house now and from here on. The function that it gives stops that, after any run under way. */

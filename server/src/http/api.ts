@@ -58,6 +58,8 @@ export interface Api {
   socketRoute(endpoint: CompanyEndpoint, handler: (socket: WebSocket, caller: MemberCaller) => void): void;
   /** Answers a list or report in place of its route when the caller accepts CSV. Opens no transaction. */
   csv<E extends CompanyEndpoint>(endpoint: E, handler: CsvHandler<E>): void;
+  /** What an endpoint's own route would answer, so that an export reads by the same rules. */
+  answer<E extends Endpoint>(endpoint: E, asked: Asked<E>): Promise<Output<E>>;
 }
 
 function settle(outcome: Outcome): never {
@@ -70,10 +72,11 @@ export function createApi(app: FastifyInstance, services: Services): Api {
   const guard = accessGuard(services);
   const gate = overloadGate();
   const endpoints: Endpoint[] = [];
+  const handlers = new Map<Endpoint, unknown>();
   const csvHandlers = new Map<Endpoint, unknown>();
   app.decorateRequest('caller', null);
 
-  function register(endpoint: Endpoint, handlers: Pick<RouteOptions, 'handler' | 'wsHandler'>): void {
+  function register(endpoint: Endpoint, handling: Pick<RouteOptions, 'handler' | 'wsHandler'>): void {
     endpoints.push(endpoint);
     app.route({
       method: endpoint.method,
@@ -83,11 +86,12 @@ export function createApi(app: FastifyInstance, services: Services): Api {
       bodyLimit: endpoint.upload ? limits.uploadBytes : limits.bodyBytes,
       onRequest: async (request) =>
         request.setDecorator('caller', await gate(() => guard(request, endpoint))),
-      ...handlers,
+      ...handling,
     });
   }
 
-  const bareRoute: Api['bareRoute'] = (endpoint, handler) =>
+  const bareRoute: Api['bareRoute'] = (endpoint, handler) => {
+    handlers.set(endpoint, handler);
     register(endpoint, {
       handler: (request, reply) => {
         const { params, query, body } = request;
@@ -112,6 +116,7 @@ export function createApi(app: FastifyInstance, services: Services): Api {
         return gate(() => (csv as CsvHandler<typeof endpoint>)(asked));
       },
     });
+  };
 
   return {
     app,
@@ -150,6 +155,7 @@ export function createApi(app: FastifyInstance, services: Services): Api {
         wsHandler: (socket, request) => handler(socket, request.getDecorator('caller')),
         handler: (_request, reply) => reply.code(426).header('upgrade', 'websocket').send(),
       }),
+    answer: (endpoint, asked) => (handlers.get(endpoint) as (asked: unknown) => never)(asked),
     csv: (endpoint, handler) => void csvHandlers.set(endpoint, handler),
   };
 }

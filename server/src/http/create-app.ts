@@ -3,7 +3,7 @@ import { limits } from '@cab/core/api/limits';
 import { notFound } from '@cab/core/api/problem';
 import cookie from '@fastify/cookie';
 import websocket from '@fastify/websocket';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import type { Services } from '../services.ts';
 import { declarePublic, requireDeclaredAccess } from './access.ts';
@@ -17,7 +17,7 @@ export async function createApp({ settings, log, web }: Services): Promise<Fasti
   const { TLS_CERT, TLS_KEY, TRUST_PROXY } = settings;
   const app = Fastify({
     loggerInstance: log as FastifyBaseLogger,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: TRUST_PROXY,
     bodyLimit: limits.bodyBytes,
     requestTimeout: 120_000,

@@ -30,7 +30,7 @@ export const fleet: string = `
     at timestamptz not null,
     ordinal bigint generated always as identity,
     status text not null check (status in ('available', 'on_trip', 'not_available')),
-    primary key (company_id, driver_id, at, ordinal),
+    primary key (company_id, driver_id, at, ordinal) include (status),
     foreign key (company_id, driver_id) references drivers on delete cascade
   );
   ${wall('driver_statuses')}
