@@ -3,6 +3,7 @@ import { formatPhone } from '@cab/core/text/phone';
 import { DAY, dayOf, HOUR, MINUTE, type Moment } from '@cab/core/time/calendar';
 
 const KM_PER_MILE = 1.609344;
+const COMPASS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 /** Values as this company writes them, in its own time zone whatever the device's. */
@@ -15,12 +16,14 @@ export type Format = {
   date: (moment: Moment) => string;
   /** `Today 06:30`. */
   dateTime: (moment: Moment) => string;
-  /** `just now`, `5 min ago`, `3 h ago`, and from a day on the date and time. */
+  /** `just now`, `5 min ago`, `3 h ago` or `2 d ago`. */
   ago: (moment: Moment, now: number) => string;
   /** `45 min` or `2 h 05 min`. */
   duration: (minutes: number) => string;
   distance: (km: number) => string;
   speed: (kmh: number) => string;
+  /** A point of the compass, or `—` when the device gave none. */
+  heading: (degrees: number | null) => string;
   money: (amount: number) => string;
   number: (value: number) => string;
   /** `1 trip`, `1,200 trips`. */
@@ -68,7 +71,7 @@ export function formatFor({ country, timezone, distanceUnit, currency }: Habits)
       const age = now - new Date(moment).getTime();
       if (age < MINUTE) return 'just now';
       if (age < HOUR) return `${Math.floor(age / MINUTE)} min ago`;
-      return age < DAY ? `${Math.floor(age / HOUR)} h ago` : dateTime(moment);
+      return age < DAY ? `${Math.floor(age / HOUR)} h ago` : `${Math.floor(age / DAY)} d ago`;
     },
     duration(exact) {
       const minutes = Math.round(exact);
@@ -77,6 +80,7 @@ export function formatFor({ country, timezone, distanceUnit, currency }: Habits)
     },
     distance: (km) => `${tenths.format(inUnit(km))} ${distanceUnit}`,
     speed: (kmh) => `${whole.format(inUnit(kmh))} ${distanceUnit === 'mi' ? 'mph' : 'km/h'}`,
+    heading: (degrees) => (degrees !== null && degrees >= 0 && COMPASS[Math.round(degrees / 45) % 8]) || '—',
     money: (amount) => money.format(amount),
     number: (value) => whole.format(value),
     count: (value, one, many = `${one}s`) => `${whole.format(value)} ${value === 1 ? one : many}`,
