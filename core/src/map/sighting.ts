@@ -35,3 +35,11 @@ export function troublesOf({
   const reported: (string | null)[] = [permission, ...hindrances];
   return Object.entries(TROUBLES).flatMap(([name, trouble]) => (reported.includes(name) ? [trouble] : []));
 }
+
+const COMPASS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
+
+/** `NE 48°`, or a dash when the phone gave no heading. */
+export function headingText(degrees: number | null): string {
+  if (degrees === null || degrees < 0) return '—';
+  return `${COMPASS[Math.round(degrees / 45) % COMPASS.length]} ${Math.round(degrees) % 360}°`;
+}

@@ -1,4 +1,4 @@
-import { isStale, troublesOf } from '@cab/core/map/sighting';
+import { headingText, isStale, troublesOf } from '@cab/core/map/sighting';
 import { getFleet, type FleetDriver } from '@cab/core/tracking/endpoints';
 import { getTrip } from '@cab/core/trips/endpoints';
 import History from 'lucide-react-native/icons/history';
@@ -84,7 +84,7 @@ function Sighting(props: { driver: FleetDriver }): ReactNode {
       <Readings
         values={{
           Speed: lastSpeedKmh === null ? null : format.speed(lastSpeedKmh),
-          Heading: format.heading(lastHeadingDeg ?? -1),
+          Heading: headingText(lastHeadingDeg),
           Battery: batteryPct === null ? null : `${batteryPct}%`,
         }}
       />

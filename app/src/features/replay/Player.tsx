@@ -1,5 +1,6 @@
 import type { LatLng } from '@cab/core/geo/schema';
 import { stepAt, stepsOf, stretchesOf } from '@cab/core/map/replay';
+import { headingText } from '@cab/core/map/sighting';
 import type { LocationPoint } from '@cab/core/tracking/schema';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
@@ -57,7 +58,7 @@ export function Player({ points, pickup, drop, onOpenTrip }: Props): ReactNode {
             <Text variant="small" tone="faint" numberOfLines={1}>
               {resumesAt
                 ? 'Off duty, or the phone was silent'
-                : `${tripId ? 'On a trip' : 'Between trips'} · ${format.speed(car.speedKmh)} · ${format.heading(car.headingDeg)}`}
+                : `${tripId ? 'On a trip' : 'Between trips'} · ${format.speed(car.speedKmh)} · ${headingText(car.headingDeg)}`}
             </Text>
           </Stack>
         </Row>
