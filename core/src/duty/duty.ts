@@ -24,6 +24,15 @@ function isBefore(at: string, other?: string | null): boolean {
   return other ? Date.parse(at) < Date.parse(other) : false;
 }
 
+/** The instant in UTC, or the bound if it comes before that. */
+export function notBefore(at: string, bound?: string | null): string {
+  return bound && isBefore(at, bound) ? bound : toInstant(at);
+}
+
+export function notAfter(at: string, bound: string): string {
+  return isBefore(bound, at) ? bound : toInstant(at);
+}
+
 export function startedTrip({ trips }: Pick<Duty, 'trips'>): Trip | undefined {
   return trips.find((trip) => trip.state === 'started');
 }
@@ -46,7 +55,7 @@ function pickStatus(duty: Duty, { status, at }: StatusCommand): DutyOutcome {
 
 function end(duty: Duty, trip: Trip, command: Extract<TripCommand, { type: 'end' }>): DutyOutcome {
   if (!trip.startedAt) return refuse('not_started', 'This trip has not been started.');
-  const endedAt = isBefore(command.at, trip.startedAt) ? trip.startedAt : toInstant(command.at);
+  const endedAt = notBefore(command.at, trip.startedAt);
   const { fare = trip.fare, payment = trip.payment } = command;
   const leftSince = duty.status === 'not_available' && isBefore(endedAt, duty.statusAt);
   const completed: Trip = { ...trip, state: 'completed', endedAt, fare, payment };

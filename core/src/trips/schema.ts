@@ -35,7 +35,9 @@ export const paymentNames: Record<Payment, string> = { cash: 'Cash', card: 'Card
 export const fare = z
   .number('Enter an amount.')
   .min(0, "A fare can't be negative.")
-  .max(1e9, 'This amount is too large.');
+  .max(1e9, 'This amount is too large.')
+  // No currency has more than three decimals, and neither has the column.
+  .overwrite((amount) => Math.round(amount * 1000) / 1000);
 
 const PASSENGERS = 'Enter 1 to 20 passengers.';
 
@@ -92,8 +94,6 @@ export const trip = z.object({
   endedAt: when,
   cancelledAt: when,
   cancelReason: z.string().nullable(),
-  /** Set while a driver's offline tap contradicts the office, until the office settles it. */
-  conflictAt: when,
   distanceKm: z.number(),
   notes: z.string(),
   passengers: z.number().nullable(),

@@ -31,7 +31,6 @@ export const trips: string = `
     cancelled_at timestamptz,
     cancel_reason text,
     finished_at timestamptz generated always as (coalesce(ended_at, cancelled_at)) stored,
-    conflict_at timestamptz,
     distance_km double precision not null default 0,
     notes text not null default '',
     passengers integer,
@@ -64,7 +63,7 @@ export const trips: string = `
   create index trips_by_bill_to on trips (company_id, bill_to_id) where bill_to_id is not null;
   create index trips_by_series on trips (company_id, series_id, scheduled_at) where series_id is not null;
   create index flagged_trips on trips (company_id, scheduled_at)
-    where conflict_at is not null or state = 'assigned' and coalesce(declined_at, no_show_at) is not null;
+    where state = 'assigned' and coalesce(declined_at, no_show_at) is not null;
   ${wall('trips')}
 
   -- Under row-level security only plain comparisons use an index, so search goes by ranges of words.
@@ -100,6 +99,17 @@ export const trips: string = `
   create index starts_and_ends on events (company_id, at, ordinal) where type in ('trip_started', 'trip_ended');
   create index past_drivers on events (company_id, driver_id, trip_id) where type = 'trip_unassigned';
   ${wall('events')}
+
+  -- Offline taps that contradict the office, until it settles them. Not a column of trips, which only
+  -- the holder of their present driver's lock may write.
+  create table conflicts (
+    company_id uuid not null,
+    trip_id uuid not null,
+    driver_id uuid not null,
+    primary key (company_id, trip_id, driver_id),
+    foreign key (company_id, trip_id) references trips on delete cascade
+  );
+  ${wall('conflicts')}
 
   -- The verdict on each tap of a driver, so that a repeat gets the same one.
   create table command_verdicts (

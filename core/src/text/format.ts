@@ -1,0 +1,89 @@
+import type { Company } from '@cab/core/companies/schema';
+import { formatPhone } from '@cab/core/text/phone';
+import { DAY, dayOf, HOUR, MINUTE, type Moment } from '@cab/core/time/calendar';
+
+const KM_PER_MILE = 1.609344;
+const COMPASS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
+const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+/** Values as this company writes them, in its own time zone whatever the device's. */
+export type Format = {
+  /** `06:30` or `6:30 AM`. */
+  time: (moment: Moment) => string;
+  /** `Today`, `Fri 8 Jan`, or `8 Jan 2026` in another year. Like `date`, it takes a calendar day too. */
+  day: (moment: Moment) => string;
+  /** `8 Jan 2027`. */
+  date: (moment: Moment) => string;
+  /** `Today 06:30`. */
+  dateTime: (moment: Moment) => string;
+  /** `just now`, `5 min ago`, `3 h ago` or `2 d ago`. */
+  ago: (moment: Moment, now: number) => string;
+  /** `45 min` or `2 h 05 min`. */
+  duration: (minutes: number) => string;
+  distance: (km: number) => string;
+  speed: (kmh: number) => string;
+  /** A point of the compass, or `—` when the device gave none. */
+  heading: (degrees: number | null) => string;
+  money: (amount: number) => string;
+  number: (value: number) => string;
+  /** `1 trip`, `1,200 trips`. */
+  count: (value: number, one: string, many?: string) => string;
+  phone: (phone: string) => string;
+  /** The company's calendar day, as `2027-01-08`. */
+  today: () => string;
+};
+
+type Habits = Pick<Company, 'country' | 'timezone' | 'distanceUnit' | 'currency'>;
+
+export function formatFor({ country, timezone, distanceUnit, currency }: Habits): Format {
+  // The words are English. Their order and the clock are the country's.
+  const locale = `en-${country}`;
+  const clock = new Intl.DateTimeFormat(locale, { timeStyle: 'short', timeZone: timezone });
+  const calendar = { day: 'numeric', month: 'short', timeZone: 'UTC' } as const;
+  const withWeekday = new Intl.DateTimeFormat(locale, { ...calendar, weekday: 'short' });
+  const withYear = new Intl.DateTimeFormat(locale, { ...calendar, year: 'numeric' });
+  const whole = new Intl.NumberFormat('en', { maximumFractionDigits: 0 });
+  const tenths = new Intl.NumberFormat('en', { minimumFractionDigits: 1, maximumFractionDigits: 1 });
+  const money = new Intl.NumberFormat('en', { style: 'currency', currency });
+  const inUnit = (km: number): number => (distanceUnit === 'mi' ? km / KM_PER_MILE : km);
+
+  const today = (): string => dayOf(Date.now(), timezone);
+  const asDay = (moment: Moment): string =>
+    typeof moment === 'string' && moment.length === 10 ? moment : dayOf(moment, timezone);
+  const time = (moment: Moment): string => clock.format(new Date(moment));
+  const day = (moment: Moment): string => {
+    const [then, now] = [asDay(moment), today()];
+    const spelling =
+      then.slice(0, 4) === now.slice(0, 4)
+        ? withWeekday.format(new Date(then)).replace(',', '')
+        : withYear.format(new Date(then));
+    return NEAR_DAYS[(Date.parse(then) - Date.parse(now)) / DAY] ?? spelling;
+  };
+  const dateTime = (moment: Moment): string => `${day(moment)} ${time(moment)}`;
+
+  return {
+    today,
+    time,
+    day,
+    dateTime,
+    date: (moment) => withYear.format(new Date(asDay(moment))),
+    ago(moment, now) {
+      const age = now - new Date(moment).getTime();
+      if (age < MINUTE) return 'just now';
+      if (age < HOUR) return `${Math.floor(age / MINUTE)} min ago`;
+      return age < DAY ? `${Math.floor(age / HOUR)} h ago` : `${Math.floor(age / DAY)} d ago`;
+    },
+    duration(exact) {
+      const minutes = Math.round(exact);
+      if (minutes < 60) return `${minutes} min`;
+      return `${whole.format(Math.floor(minutes / 60))} h ${String(minutes % 60).padStart(2, '0')} min`;
+    },
+    distance: (km) => `${tenths.format(inUnit(km))} ${distanceUnit}`,
+    speed: (kmh) => `${whole.format(inUnit(kmh))} ${distanceUnit === 'mi' ? 'mph' : 'km/h'}`,
+    heading: (degrees) => (degrees !== null && degrees >= 0 && COMPASS[Math.round(degrees / 45) % 8]) || '—',
+    money: (amount) => money.format(amount),
+    number: (value) => whole.format(value),
+    count: (value, one, many = `${one}s`) => `${whole.format(value)} ${value === 1 ? one : many}`,
+    phone: (phone) => formatPhone(phone, country),
+  };
+}

@@ -1,0 +1,122 @@
+import { id, type Page } from '@cab/core/api/fields';
+import { dayOf, endOfDay, startOfDay } from '@cab/core/time/calendar';
+import type { TripFilters } from '@cab/core/trips/endpoints';
+import type { Trip } from '@cab/core/trips/schema';
+import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
+import { z } from 'zod';
+import { readCursor, toPage } from '../db/pages.ts';
+import type { Work } from '../live/work.ts';
+import { selectTrips, type TripQuery } from './trip-queries.ts';
+import { hasTerm, rarestTerm, termsOf } from './trip-search.ts';
+
+type Reader = Omit<Work, 'publish'>;
+type Condition = Expression<SqlBool>;
+type ListQuery = TripFilters & { cursor?: string; limit: number };
+
+const timeAndId = z.tuple([z.iso.datetime().regex(/^[12]/), id]);
+
+function all(conditions: (Condition | false | '' | null | undefined)[]): Condition {
+  return sql`${sql.join([sql`true`, ...conditions.filter(Boolean)], sql` and `)}`;
+}
+
+function timeColumn({ by }: TripFilters): RawBuilder<string> {
+  return by === 'finished' ? sql`finished_at` : sql`scheduled_at`;
+}
+
+/** The dates and the cursor. These hold for `trips` and for `trip_words`, where the trip's id has another name. */
+function inRange({ company }: Reader, query: TripFilters & { cursor?: string }, tripId = sql`id`): Condition {
+  const { from, to, by, order } = query;
+  const time = timeColumn(query);
+  const after = readCursor(query.cursor, timeAndId);
+  return all([
+    sql`company_id = ${company.id}`,
+    by === 'finished' && sql`finished_at is not null`,
+    from && sql`${time} >= ${startOfDay(from, company.timezone)}`,
+    to && sql`${time} < ${endOfDay(to, company.timezone)}`,
+    after && sql`(${time}, ${tripId}) ${sql.raw(order === 'asc' ? '>' : '<')} (${after[0]}, ${after[1]})`,
+  ]);
+}
+
+function inOrder(filters: TripFilters, tripId = sql`id`): RawBuilder<unknown> {
+  const direction = sql.raw(filters.order);
+  return sql`${timeColumn(filters)} ${direction}, ${tripId} ${direction}`;
+}
+
+/** Leaves out a trip after today if its series has an earlier one like it after today. */
+function nextOfSeries({ company, now }: Reader): Condition {
+  const tomorrow = endOfDay(dayOf(now, company.timezone), company.timezone);
+  return sql`(series_id is null or scheduled_at < ${tomorrow} or id = (
+    select id from trips next
+    where next.company_id = trips.company_id and next.series_id = trips.series_id
+      and next.scheduled_at >= ${tomorrow} and next.state is not distinct from trips.state
+    order by next.scheduled_at limit 1
+  ))`;
+}
+
+function matches(reader: Reader, filters: TripFilters): Condition {
+  const { state, driverId, customerId, payerId, seriesId } = filters;
+  const ownId = reader.actor.driverId;
+  return all([
+    ownId && sql`driver_id = ${ownId}`,
+    state && sql`state in (${sql.join(state)})`,
+    driverId && (driverId === 'none' ? sql`driver_id is null` : sql`driver_id = ${driverId}`),
+    customerId && sql`customer_id = ${customerId}`,
+    payerId && sql`(bill_to_id = ${payerId} or customer_id = ${payerId} and bill_to_id is null)`,
+    seriesId && sql`series_id = ${seriesId}`,
+    filters.foldSeries && nextOfSeries(reader),
+    ...termsOf(filters.q).map(hasTerm),
+  ]);
+}
+
+/** Every trip of a list, in order, for an export to stream. */
+export function tripsMatching(reader: Reader, filters: TripFilters): { query: TripQuery } {
+  const query = selectTrips(reader).where(inRange(reader, filters)).where(matches(reader, filters));
+  return { query: query.orderBy(inOrder(filters)) };
+}
+
+/**
+ * Queries for ids, among which is the whole page. Each reads one stretch of one index in order and stops at a
+ * pageful, which PostgreSQL 15 won't do by itself for several states or several words.
+ */
+async function pageSources(reader: Reader, query: ListQuery): Promise<RawBuilder<unknown>[]> {
+  const { actor } = reader;
+  const limit = query.limit + 1;
+  const scan = (filters: TripFilters): RawBuilder<unknown> => sql`(
+    select id from trips where ${inRange(reader, query)} and ${matches(reader, filters)}
+    order by ${inOrder(query)} limit ${limit}
+  )`;
+  const narrow = actor.driverId ?? query.driverId ?? query.customerId ?? query.payerId ?? query.seriesId;
+  if (narrow || query.by === 'finished') return [scan(query)];
+
+  const terms = termsOf(query.q);
+  const words = terms.length > 0 && (await rarestTerm(reader, terms));
+  if (!words) return query.state?.map((state) => scan({ ...query, state: [state] })) ?? [scan(query)];
+
+  const tripId = sql`trip_id`;
+  // "offset 0" keeps the planner from turning these round and starting from the trips.
+  return words.map(
+    (word) => sql`(
+      select trip_id from (
+        select trip_id, scheduled_at from trip_words where ${inRange(reader, query, tripId)} and ${word}
+        group by scheduled_at, trip_id order by ${inOrder(query, tripId)} offset 0
+      ) found
+      where exists (
+        select from trips where company_id = ${reader.companyId} and id = trip_id and ${matches(reader, query)} offset 0
+      )
+      order by ${inOrder(query, tripId)} limit ${limit}
+    )`,
+  );
+}
+
+export async function listTripsPage(reader: Reader, query: ListQuery): Promise<Page<Trip>> {
+  const sources = await pageSources(reader, query);
+  if (sources.length === 0) return { items: [], nextCursor: null };
+  const trips = await selectTrips(reader)
+    .where('id', '=', sql<string>`any(array(${sql.join(sources, sql` union all `)}))`)
+    .orderBy(inOrder(query))
+    .execute();
+  return toPage(trips, query.limit, (trip) => [
+    query.by === 'finished' ? (trip.endedAt ?? trip.cancelledAt) : trip.scheduledAt,
+    trip.id,
+  ]);
+}

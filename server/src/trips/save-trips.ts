@@ -1,0 +1,135 @@
+import type { TripEvent } from '@cab/core/trips/events';
+import type { Trip } from '@cab/core/trips/schema';
+import { sql } from 'kysely';
+import type { Scope } from '../db/database.ts';
+import type { CompanyWork, Work } from '../live/work.ts';
+import { type Happening, raiseAlerts } from './trip-alerts.ts';
+import { concernsDriver, TRIP_COLUMNS } from './trip-queries.ts';
+import { indexTrips, unindexTrips, wordsOfTrip } from './trip-words.ts';
+
+/** A line for the timeline. It is now, by the actor and about the trip's driver, unless it says otherwise. */
+export type NewEvent = Pick<TripEvent, 'type'> &
+  Partial<Pick<TripEvent, 'at' | 'note' | 'changes' | 'driverId' | 'driverName'>>;
+
+interface Revision {
+  /** Null for a new trip. */
+  before: Trip | null;
+  after: Trip;
+}
+export type TripChange = Revision & { events: NewEvent[] };
+
+// A statement takes 65,535 parameters.
+const ROWS_PER_INSERT = 250;
+// Past this, screens are told to fetch again instead.
+const MOST_TRIPS_SENT = 10;
+
+function batchesOf<T>(rows: T[]): Iterable<T[]> {
+  return Map.groupBy(rows, (_, index) => Math.floor(index / ROWS_PER_INSERT)).values();
+}
+
+function changedColumns(before: Trip, after: Trip): Partial<Trip> {
+  const changed = TRIP_COLUMNS.filter((column) => before[column] !== after[column]);
+  return Object.fromEntries(changed.map((column) => [column, after[column]]));
+}
+
+async function writeRows(scope: Scope, revisions: Revision[]): Promise<void> {
+  const { tx, companyId } = scope;
+  const rows = revisions.map((revision) => ({ ...revision, words: wordsOfTrip(revision.after) }));
+  const toIndex = rows.filter(
+    ({ before, after, words }) => before?.scheduledAt !== after.scheduledAt || wordsOfTrip(before) !== words,
+  );
+  await unindexTrips(
+    scope,
+    toIndex.flatMap(({ before }) => before?.id ?? []),
+  );
+
+  const added = rows.filter(({ before }) => !before).map(({ after, words }) => ({ ...after, words }));
+  for (const batch of batchesOf(added)) await tx.insertInto('trips').values(batch).execute();
+  for (const { before, after, words } of rows) {
+    if (!before) continue;
+    await tx
+      .updateTable('trips')
+      .set({ ...changedColumns(before, after), words })
+      .where((is) => is.and({ companyId, id: after.id }))
+      .execute();
+  }
+  await indexTrips(
+    scope,
+    toIndex.map(({ after }) => after.id),
+  );
+}
+
+async function announce({ tx, companyId, publish }: CompanyWork, revisions: Revision[]): Promise<void> {
+  const named = revisions.flatMap(({ before, after }) =>
+    [before?.driverId ?? [], after.driverId ?? []].flat(),
+  );
+  const driverIds = [...new Set(named)];
+  if (driverIds.length > 0) {
+    await sql`
+      update drivers set revision = revision + 1
+      where company_id = ${companyId} and id = any(${driverIds})`.execute(tx);
+  }
+
+  const fetchAgain = (to: 'office' | { driverId: string }): void =>
+    publish(to, { type: 'changed', topics: ['trips'] });
+  if (revisions.length > MOST_TRIPS_SENT) {
+    fetchAgain('office');
+    for (const driverId of driverIds) fetchAgain({ driverId });
+    return;
+  }
+  for (const { before, after: trip } of revisions) {
+    publish('office', { type: 'trip', trip });
+    if (trip.driverId) publish({ driverId: trip.driverId }, { type: 'trip', trip });
+    if (before?.driverId && before.driverId !== trip.driverId) fetchAgain({ driverId: before.driverId });
+  }
+}
+
+/** Writes what nobody did, such as a delivery or a distance measured again: no event, no alert. */
+export async function storeTrips(work: CompanyWork, revisions: Revision[]): Promise<void> {
+  await writeRows(work, revisions);
+  await announce(work, revisions);
+}
+
+function happeningOf({ companyId, now, actor }: Work, trip: Trip, event: NewEvent): Happening {
+  const { id: tripId, driverId, driverName } = trip;
+  const by = { actorName: actor.name, byOffice: actor.driverId === null };
+  const usual = { at: now, driverId, driverName, note: null, changes: [] };
+  return { trip, event: { id: crypto.randomUUID(), companyId, tripId, ...by, ...usual, ...event } };
+}
+
+/** Puts events on the timelines of trips that are stored as given, and tells whom they concern. */
+export async function recordEvents(work: Work, changes: Omit<TripChange, 'before'>[]): Promise<void> {
+  const happenings = changes.flatMap(({ after, events }) =>
+    events.map((event) => happeningOf(work, after, event)),
+  );
+  const rows = happenings.map(({ event }) => ({ ...event, changes: JSON.stringify(event.changes) }));
+  for (const batch of batchesOf(rows)) await work.tx.insertInto('events').values(batch).execute();
+  await raiseAlerts(work, happenings);
+  if (changes.length > MOST_TRIPS_SENT) return;
+  for (const { event, trip } of happenings) {
+    const { driverId } = trip;
+    work.publish('office', { type: 'event', event });
+    if (driverId && concernsDriver(event, driverId)) work.publish({ driverId }, { type: 'event', event });
+  }
+}
+
+function stamped({ actor, now }: Work, change: TripChange): TripChange {
+  // A driver's tap never makes the office's edit stale.
+  const version = (change.before?.version ?? 0) + (actor.driverId ? 0 : 1);
+  return { ...change, after: { ...change.after, version, updatedAt: now } };
+}
+
+/**
+ * How every change that somebody makes to trips is written: with its events, alerts and live messages, in the
+ * caller's transaction and under its locks. Gives the trips as saved. A change with no event is none.
+ */
+export async function saveTrips<const Changes extends TripChange[]>(
+  work: Work,
+  changes: Changes,
+): Promise<{ [Index in keyof Changes]: Trip }> {
+  const all = changes.map((change) => (change.events.length > 0 ? stamped(work, change) : change));
+  const real = all.filter(({ events }) => events.length > 0);
+  await storeTrips(work, real);
+  await recordEvents(work, real);
+  return all.map(({ after }) => after) as { [Index in keyof Changes]: Trip };
+}
