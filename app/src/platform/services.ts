@@ -2,10 +2,17 @@ import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
-import Storage from 'expo-sqlite/kv-store';
-import { Share } from 'react-native';
+import { Linking, Share } from 'react-native';
 import { locale } from './locale';
-import type { Services } from './types';
+import { openDatabase, slotIn } from './phone/database';
+import { createFiles } from './phone/files';
+import { createGps } from './phone/gps';
+import { networkOf } from './phone/network';
+import { createNotifications } from './phone/notifications';
+import { sqliteOutbox } from './phone/outbox-storage';
+import { phoneSetup } from './phone/setup';
+import { createSound } from './phone/sound';
+import type { Services, Slot } from './types';
 
 // The tracking task reads the token while the phone is locked.
 const keychain = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -17,20 +24,35 @@ const NativeSocket = WebSocket as unknown as new (
   options: object,
 ) => object;
 
+const storedToken: Slot = {
+  read: () => SecureStore.getItemAsync('token', keychain),
+  write: (token) =>
+    token === null
+      ? SecureStore.deleteItemAsync('token', keychain)
+      : SecureStore.setItemAsync('token', token, keychain),
+};
+
 export function createServices(): Services {
+  const { serverUrl, mapTilerKey } = Constants.expoConfig?.extra as {
+    serverUrl: string;
+    mapTilerKey?: string;
+  };
+  const database = openDatabase();
+  const notifications = createNotifications();
   return {
-    serverUrl: String(Constants.expoConfig?.extra?.serverUrl),
-    token: {
-      read: () => SecureStore.getItemAsync('token', keychain),
-      write: (token) =>
-        token === null
-          ? SecureStore.deleteItemAsync('token', keychain)
-          : SecureStore.setItemAsync('token', token, keychain),
-    },
-    lastData: {
-      read: () => Storage.getItem('lastData'),
-      write: (text) => (text === null ? Storage.removeItem('lastData') : Storage.setItem('lastData', text)),
-    },
+    serverUrl,
+    mapTilerKey: mapTilerKey ?? null,
+    token: storedToken,
+    lastData: slotIn(database, 'lastData'),
+    outbox: sqliteOutbox(database),
+    openLink: (url) => Linking.openURL(url),
+    onNetwork: networkOf(serverUrl),
+    playSound: createSound(),
+    notifications,
+    gps: createGps(),
+    setup: phoneSetup(notifications),
+    files: createFiles(serverUrl, storedToken),
+    now: Date.now,
     newId: randomUUID,
     locale,
     copyText: setStringAsync,

@@ -5,7 +5,7 @@ import { Unreachable } from '../api/caller.ts';
 import { openQueue, type Sender } from './queue.ts';
 import type { Row } from './storage.ts';
 
-const ALL = 2 ** 31;
+const ALL = 1_000_000;
 
 /** A write that waits or, with `problem`, one that was refused after waiting. */
 export interface UnsentWrite<Meta> {

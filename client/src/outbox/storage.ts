@@ -20,6 +20,10 @@ export interface Change<Item = unknown, State = object> {
   state?: Partial<State>;
 }
 
+export function changesNothing({ add, remove, state }: Change): boolean {
+  return !add && !remove && !state;
+}
+
 /** Named queues on disk: SQLite on a phone, IndexedDB in a browser. */
 export interface OutboxStorage {
   read(queue: string, rows: number): Promise<Snapshot>;
@@ -32,7 +36,7 @@ export interface OutboxStorage {
 }
 
 /** A disk that answers at once. */
-export interface Disk {
+interface Disk {
   read(queue: string, rows: number): Snapshot;
   change(queue: string, rows: number, decide: (snapshot: Snapshot) => Change): void;
 }
@@ -44,8 +48,9 @@ export function storageOn(disk: Disk): OutboxStorage {
   return {
     read: async (queue, rows) => disk.read(queue, rows),
     async change(queue, rows, decide) {
-      disk.change(queue, rows, decide);
-      for (const listener of listeners) listener();
+      let change: Change = {};
+      disk.change(queue, rows, (snapshot) => (change = decide(snapshot)));
+      if (!changesNothing(change)) for (const listener of listeners) listener();
     },
     alone(name, work) {
       const turn = (turns.get(name) ?? Promise.resolve()).then(work, work);

@@ -1,0 +1,5 @@
+declare module '*.wav' {
+  /** A URL in a browser, and the asset's handle on a phone. */
+  const source: string;
+  export default source;
+}
