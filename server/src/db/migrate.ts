@@ -11,9 +11,9 @@ import { tracking } from './migrations/004-tracking.ts';
 import { gazetteer } from './migrations/005-gazetteer.ts';
 import { map } from './migrations/006-map.ts';
 import { places } from './migrations/007-places.ts';
-import { imports } from './migrations/008-imports.ts';
+import { reports } from './migrations/008-reports.ts';
 
-const steps = [accounts, fleet, trips, tracking, gazetteer, map, places, imports];
+const steps = [accounts, fleet, trips, tracking, gazetteer, map, places, reports];
 const extensions = ['pg_trgm', 'btree_gist', 'btree_gin'];
 
 const migrations = Object.fromEntries(

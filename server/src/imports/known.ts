@@ -1,0 +1,143 @@
+import { plateKey } from '@cab/core/fleet/cars';
+import type { ImportKind } from '@cab/core/imports/columns';
+import type { ImportRecord, ImportRecords } from '@cab/core/imports/schema';
+import { sortKeyOf } from '@cab/core/text/words';
+import { sql } from 'kysely';
+import type { Scope } from '../db/database.ts';
+import { tripIdentity } from './drafts/trip-identity.ts';
+
+/** What the company has already that bears on a record. */
+export interface Known {
+  /** The record itself is there. */
+  same: boolean;
+  message: string;
+}
+
+type Findings = Map<string, Known>;
+
+function anyOf(values: string[]): ReturnType<typeof sql<string>> {
+  return sql<string>`any(${values})`;
+}
+
+function there(archived: boolean): Known {
+  return {
+    same: true,
+    message: archived ? 'Already there, archived. You can restore it.' : 'Already there.',
+  };
+}
+
+/** The ids that an earlier import added, whatever has been changed on those records since. */
+export async function importedBefore(
+  { tx, companyId }: Scope,
+  kind: ImportKind,
+  records: ImportRecord[],
+): Promise<string[]> {
+  const ids = anyOf(records.map(({ id }) => id));
+  const rows = await tx
+    .selectFrom(kind)
+    .select('id')
+    .where('companyId', '=', companyId)
+    .where('id', '=', ids)
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
+/** A number alone is not a person: a hotel's guests share one. */
+async function knownPeople(
+  { tx, companyId }: Scope,
+  table: 'drivers' | 'customers',
+  people: ImportRecords['customers'][],
+): Promise<Findings> {
+  const rows = await tx
+    .selectFrom(table)
+    .select(['name', 'phone', 'sortKey', 'archived'])
+    .where('companyId', '=', companyId)
+    .where('phone', '=', anyOf(people.map(({ phone }) => phone)))
+    .orderBy('archived', 'desc')
+    .execute();
+  const byPerson = new Map(rows.map((row) => [`${row.phone} ${row.sortKey}`, row]));
+  const byPhone = new Map(rows.map((row) => [row.phone, row]));
+  const findings: Findings = new Map();
+  for (const { id, name, phone } of people) {
+    const [same, other] = [byPerson.get(`${phone} ${sortKeyOf(name)}`), byPhone.get(phone)];
+    if (same) findings.set(id, there(same.archived));
+    else if (other) findings.set(id, { same: false, message: `${other.name} has this number too.` });
+  }
+  return findings;
+}
+
+async function knownCars({ tx, companyId }: Scope, cars: ImportRecords['cars'][]): Promise<Findings> {
+  const ids = new Map(cars.map(({ id, plate }) => [plateKey(plate), id]));
+  const rows = await tx
+    .selectFrom('cars')
+    .select(['sortKey', 'archived'])
+    .where('companyId', '=', companyId)
+    .where('sortKey', '=', anyOf([...ids.keys()]))
+    .execute();
+  return new Map(rows.map(({ sortKey, archived }) => [ids.get(sortKey) ?? '', there(archived)]));
+}
+
+/** Each trip that is there stands for one row, so that a second car for the same journey is still booked. */
+async function knownTrips(
+  { tx, companyId }: Scope,
+  trips: ImportRecords['trips'][],
+  claimed: Set<string>,
+): Promise<Findings> {
+  const minutes = [...new Set(trips.map(({ scheduledAt }) => scheduledAt))];
+  const rows = await tx
+    .selectFrom(sql<{ minute: string }>`unnest(${minutes}::timestamptz[])`.as<'sought'>(sql`sought (minute)`))
+    .innerJoin('trips', (on) =>
+      on
+        .onRef('scheduledAt', '>=', 'minute')
+        .on('scheduledAt', '<', sql<string>`minute + interval '1 minute'`),
+    )
+    .select([
+      'id',
+      'reference',
+      'state',
+      'customerName',
+      'customerPhone',
+      'scheduledAt',
+      'pickupText',
+      'dropText',
+    ])
+    .where('companyId', '=', companyId)
+    .where('customerPhone', '=', anyOf(trips.map(({ customer }) => customer.phone)))
+    .execute();
+  const booked = Map.groupBy(
+    rows.filter(({ id }) => !claimed.has(id)),
+    (row) => String(tripIdentity(row)),
+  );
+  const findings: Findings = new Map();
+  for (const { id, customer, ...journey } of trips) {
+    const twin = booked
+      .get(String(tripIdentity({ ...journey, customerName: customer.name, customerPhone: customer.phone })))
+      ?.pop();
+    if (!twin) continue;
+    claimed.add(twin.id);
+    const since = twin.state === 'cancelled' ? ', and cancelled since' : '';
+    findings.set(id, { same: true, message: `Already booked as ${twin.reference}${since}.` });
+  }
+  return findings;
+}
+
+/** By record id. `claimed` carries, from one batch to the next, the stored records that a row already stands for. */
+export async function findKnown(
+  scope: Scope,
+  kind: ImportKind,
+  records: ImportRecord[],
+  claimed = new Set<string>(),
+): Promise<Findings> {
+  const before = await importedBefore(scope, kind, records);
+  for (const id of before) claimed.add(id);
+  const findings: Findings = new Map(before.map((id) => [id, { same: true, message: 'Imported before.' }]));
+  const rest = kind === 'trips' ? records.filter(({ id }) => !findings.has(id)) : records;
+  const alike =
+    kind === 'trips'
+      ? await knownTrips(scope, rest as ImportRecords['trips'][], claimed)
+      : kind === 'cars'
+        ? await knownCars(scope, rest as ImportRecords['cars'][])
+        : await knownPeople(scope, kind, rest as ImportRecords['customers'][]);
+  for (const [id, known] of alike) if (known.same || !findings.has(id)) findings.set(id, known);
+  return findings;
+}

@@ -1,0 +1,84 @@
+import { limits } from '@cab/core/api/limits';
+import { Refusal } from '@cab/core/api/problem';
+import { DAY, SECOND, toInstant } from '@cab/core/time/calendar';
+import { Unzip, UnzipInflate } from 'fflate';
+import readWorkbook, { type Sheet } from 'read-excel-file/node';
+import { type Grid, gridRow, TOP_ROWS, unreadableFile } from './grid.ts';
+
+const ZIP = '504b0304';
+const OLD_OR_LOCKED = 'd0cf11e0';
+/** Unpacks to 8 MB at most. */
+const STEP_BYTES = 8192;
+
+export function isWorkbook(file: Buffer): boolean {
+  return [ZIP, OLD_OR_LOCKED].includes(file.toString('hex', 0, 4));
+}
+
+/** Counts what really comes out as well as what the archive declares, which may be a lie. */
+function refuseIfHuge(file: Buffer): void {
+  const bytes = { declared: 0, unpacked: 0 };
+  const archive = new Unzip((entry) => {
+    bytes.declared += entry.originalSize ?? 0;
+    entry.ondata = (_error, chunk) => void (bytes.unpacked += chunk?.length ?? 0);
+    entry.start();
+  });
+  archive.register(UnzipInflate);
+  for (let at = 0; at < file.length; at += STEP_BYTES) {
+    archive.push(file.subarray(at, at + STEP_BYTES));
+    if (Math.max(bytes.declared, bytes.unpacked) <= limits.unpackedBytes) continue;
+    const most = limits.unpackedBytes / 2 ** 20;
+    throw unreadableFile(
+      'too_large',
+      `This workbook unpacks to more than ${most} MB. Save the tab that you need as CSV.`,
+    );
+  }
+}
+
+/** A workbook's dates have no zone, and arrive as if in UTC. A time alone is on the day that its calendar starts. */
+function spellDate(date: Date, withTime: boolean): string {
+  const iso = toInstant(Math.round(date.getTime() / SECOND) * SECOND);
+  const [day, time] = [iso.slice(0, 10), iso.slice(11, 16)];
+  if (day < '1905') return time;
+  return withTime ? `${day} ${time}` : day;
+}
+
+/** Three decimals get a fourth, or they could be taken for thousands. */
+function spellNumber(number: number): string {
+  return String(Number(number.toPrecision(15))).replace(/\.\d{3}$/, '$&0');
+}
+
+function gridOf({ sheet, data }: Sheet): Grid {
+  // Midnight is a time only in a column that has other times too.
+  const timed = new Set<number>();
+  for (const values of data) {
+    values.forEach(
+      (value, column) => value instanceof Date && value.getTime() % DAY !== 0 && timed.add(column),
+    );
+  }
+  const spell = (value: unknown, column: number): string => {
+    if (value instanceof Date)
+      return Number.isNaN(value.getTime()) ? '' : spellDate(value, timed.has(column));
+    return typeof value === 'number' ? spellNumber(value) : String(value ?? '');
+  };
+  const rows: Grid['rows'] = (most) =>
+    data
+      .values()
+      .map((values, index) => gridRow(index + 1, values.map(spell)))
+      .filter((row) => row !== null)
+      .take(most)
+      .toArray();
+  return { tab: sheet, top: rows(TOP_ROWS), rows };
+}
+
+export async function workbookGrids(file: Buffer): Promise<Grid[]> {
+  try {
+    refuseIfHuge(file);
+    return (await readWorkbook(file)).map(gridOf);
+  } catch (error) {
+    if (error instanceof Refusal) throw error;
+    throw unreadableFile(
+      'unreadable_file',
+      "This can't be read as a workbook: it is damaged, has a password, or is .xls, .ods or another kind. Save it as .xlsx or CSV.",
+    );
+  }
+}
