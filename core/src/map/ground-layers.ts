@@ -16,8 +16,8 @@ const ROADS: { kinds: string[]; fill: keyof MapPalette; edge: keyof MapPalette; 
   { kinds: ['motorway'], fill: 'motorway', edge: 'mainEdge', widths: { 6: 1, 14: 7.5, 16: 15, 19: 46 } },
 ];
 
-function fill(layer: string, kind: string, colour: string): LayerSpecification {
-  const paint = { 'fill-color': colour };
+function fill(layer: string, kind: string, colour: string, smooth = true): LayerSpecification {
+  const paint = { 'fill-color': colour, 'fill-antialias': smooth };
   return { id: `${layer}-${kind}`, type: 'fill', ...tileLayer(layer), filter: kindIs(kind), paint };
 }
 
@@ -49,9 +49,12 @@ function roads(palette: MapPalette): LayerSpecification[] {
 }
 
 export function groundLayers(palette: MapPalette): LayerSpecification[] {
-  const sleepers = line('rail', ['rail'], palette.rail, { 13: 4, 18: 8 }, { 'line-dasharray': [0.2, 3] });
+  const sleepers = line('rail', ['rail'], palette.rail, { 15: 4, 18: 8 }, { 'line-dasharray': [0.2, 3] });
   return [
     { id: 'ground', type: 'background', paint: { 'background-color': palette.ground } },
+    fill('sea', 'offing', palette.water),
+    // A smoothed edge would show as a hairline across the water.
+    fill('sea', 'mainland', palette.ground, false),
     fill('sea', 'sea', palette.water),
     fill('sea', 'island', palette.ground),
     ...(['grounds', 'grass', 'park', 'wood', 'paved'] as const).map((kind) =>
@@ -75,8 +78,15 @@ export function groundLayers(palette: MapPalette): LayerSpecification[] {
     },
     line('road', ['path'], palette.path, { 15: 0.7, 19: 2 }, { 'line-dasharray': [3, 2] }),
     line('rail', ['minor'], palette.rail, { 14: 0.4, 18: 1.2 }, { 'line-opacity': 0.5 }),
-    line('rail', ['rail'], palette.rail, { 9: 0.4, 14: 1, 18: 2 }, { 'line-opacity': 0.8 }),
-    { ...sleepers, id: 'rail-sleepers', minzoom: 13 },
+    line('rail', ['rail'], palette.rail, { 9: 0.4, 14: 1, 18: 2 }, { 'line-opacity': 0.65 }),
+    { ...sleepers, id: 'rail-sleepers', minzoom: 15 },
+    line(
+      'road',
+      ['tunnel'],
+      palette.main,
+      { 8: 0.6, 14: 3, 19: 26 },
+      { 'line-dasharray': [1.2, 0.6], 'line-opacity': 0.55 },
+    ),
     ...roads(palette),
   ];
 }

@@ -23,6 +23,8 @@ function classifier(rules: Rule[]): (tags: Tags) => Drawing | undefined {
     })?.drawing;
 }
 
+const THROUGH_ROADS_FROM = 11;
+
 const line = classifier([
   ['natural', 'coastline', 'coast', 'coast', 0],
   ['highway', 'motorway', 'road', 'motorway', 6],
@@ -47,7 +49,11 @@ const line = classifier([
 export function classifyLine(tags: Tags): Drawing | undefined {
   const drawing = line(tags);
   if (!drawing || tags.area === 'yes' || tags.footway) return undefined;
-  if (drawing.layer !== 'road' && tags.tunnel && tags.tunnel !== 'no') return undefined;
+  if (tags.tunnel === 'yes') {
+    return drawing.layer === 'road' && drawing.minZoom <= THROUGH_ROADS_FROM
+      ? { ...drawing, kind: 'tunnel' }
+      : undefined;
+  }
   if (drawing.layer === 'rail' && tags.service) return { layer: 'rail', kind: 'minor', minZoom: 14 };
   return drawing;
 }
@@ -82,7 +88,7 @@ export const classifyLabel = classifier([
   ['railway', 'station', 'landmark', 'station', 12],
   ['railway', 'halt', 'landmark', 'station', 13],
   ['amenity', 'bus_station ferry_terminal', 'landmark', 'station', 14],
-  ['amenity', 'hospital', 'landmark', 'hospital', 13],
+  ['amenity', 'hospital', 'landmark', 'hospital', 14],
   ['tourism', 'hotel', 'landmark', 'hotel', 15],
   ['amenity', 'school college university theatre townhall casino', 'landmark', 'venue', 15],
   ['tourism', 'museum zoo', 'landmark', 'venue', 15],

@@ -8,6 +8,8 @@ interface Shore {
   to: number;
 }
 
+const OFFING_DEGREES = 0.1;
+
 function joinEndToEnd(ways: Position[][]): Position[][] {
   const byStart = new Map(ways.map((way) => [String(way[0]), way]));
   const ends = new Set(ways.map((way) => String(way.at(-1))));
@@ -56,23 +58,43 @@ function closeAlongEdge(shores: Shore[], box: Bounds): Position[][] {
   });
 }
 
-/**
- * OpenStreetMap has no sea, only a coastline with the water on its right. This closes it along the
- * region's edge, and gives islands as shapes to draw on top.
- */
-export function seaOf(coastline: Position[][], region: Bounds): Feature<Polygon>[] {
-  if (coastline.length === 0) return [];
-  const box = boundsOf([region.slice(0, 2), region.slice(2), ...coastline.flat()]);
-  const { islands = [], open = [] } = Object.groupBy(joinEndToEnd(coastline), (line) =>
-    String(line[0]) === String(line.at(-1)) ? 'islands' : 'open',
-  );
-  const shores = open.map((line) => ({ line, from: toEdge(line[0]!, box), to: toEdge(line.at(-1)!, box) }));
-  const seas =
-    shores.length > 0 ? closeAlongEdge(shores, box) : [[0, 1, 2, 3, 4].map((at) => onEdge(at, box))];
-  const shape = (kind: string, ring: Position[]): Feature<Polygon> => ({
+function outlineOf(box: Bounds): Position[] {
+  return [0, 1, 2, 3, 4].map((corner) => onEdge(corner, box));
+}
+
+function shapes(kind: string, rings: Position[][]): Feature<Polygon>[] {
+  return rings.map((ring) => ({
     type: 'Feature',
     properties: { kind },
     geometry: { type: 'Polygon', coordinates: [ring] },
+  }));
+}
+
+/**
+ * OpenStreetMap has no sea, only a coastline with the water on its right. This closes it along the region's
+ * edge. The shapes are drawn in order: the offing, which carries the sea on so that it doesn't end in sight
+ * of the shore; the mainland, which keeps a neighbour's offing out; the sea; and its islands.
+ */
+export function seaOf(coastline: Position[][], region: Bounds): Feature<Polygon>[] {
+  const mainland = shapes('mainland', [outlineOf(region)]);
+  if (coastline.length === 0) return mainland;
+  const box = boundsOf([region.slice(0, 2), region.slice(2), ...coastline.flat()]);
+  const horizon = box.map(
+    (degrees, side) => degrees + (side < 2 ? -OFFING_DEGREES : OFFING_DEGREES),
+  ) as Bounds;
+  const { islands = [], open = [] } = Object.groupBy(joinEndToEnd(coastline), (line) =>
+    String(line[0]) === String(line.at(-1)) ? 'islands' : 'open',
+  );
+  const shores = open.map((line) => {
+    const [from, to] = [toEdge(line[0]!, box), toEdge(line.at(-1)!, box)];
+    return { from, to, line: [onEdge(from, box), ...line, onEdge(to, box)] };
   });
-  return [...seas.map((ring) => shape('sea', ring)), ...islands.map((ring) => shape('island', ring))];
+  const waterWithin = (edge: Bounds): Position[][] =>
+    shores.length > 0 ? closeAlongEdge(shores, edge) : [outlineOf(edge)];
+  return [
+    ...shapes('offing', waterWithin(horizon)),
+    ...mainland,
+    ...shapes('sea', waterWithin(box)),
+    ...shapes('island', islands),
+  ];
 }
