@@ -17,6 +17,8 @@ export type Routes = {
     state?: TripState;
     driverId?: string;
     customerId?: string;
+    payerId?: string;
+    seriesId?: string;
     q?: string;
     by?: string;
     view?: string;
@@ -29,6 +31,7 @@ export type Routes = {
     tripId?: string;
     copyOf?: string;
     returnOf?: string;
+    rebookOf?: string;
     unsentId?: string;
     customerId?: string;
     driverId?: string;

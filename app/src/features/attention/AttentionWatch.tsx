@@ -1,0 +1,17 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useAttention } from './attention';
+
+/** Stays mounted behind every office screen, so that a new row is heard wherever the dispatcher is. */
+export function AttentionWatch(): ReactNode {
+  const rows = useAttention().data?.items;
+  const known = useRef<Set<string>>(undefined);
+  useEffect(() => {
+    if (!rows) return;
+    const added = rows.find(({ key }) => known.current?.has(key) === false);
+    known.current = new Set(rows.map(({ key }) => key));
+    if (!added) return;
+    AccessibilityInfo.announceForAccessibility(`Needs attention. ${added.sentence}`);
+  }, [rows]);
+  return null;
+}

@@ -1,0 +1,42 @@
+import type { Trip } from '@cab/core/trips/schema';
+import type { ReactNode } from 'react';
+import { Count } from '../../ui/Button';
+import { List } from '../../ui/List';
+import { EmptyState } from '../../ui/states';
+import { useAttention } from '../attention/attention';
+import { AttentionItem } from '../attention/AttentionItem';
+import type { Act } from '../trips/actions/trip-actions';
+import { useShortcuts } from '../trips/shortcuts';
+import { Pane } from './Pane';
+
+type Props = { selectedId?: string; act: Act; onSelect: (trip: Trip) => void };
+
+export function AttentionPane({ selectedId, act, onSelect }: Props): ReactNode {
+  const read = useAttention();
+  const { items, total = 0 } = read.data ?? {};
+  useShortcuts({
+    p() {
+      const next = items?.[items.findLastIndex(({ trip }) => trip.id === selectedId) + 1] ?? items?.[0];
+      if (next) onSelect(next.trip);
+    },
+  });
+  return (
+    <Pane title="Needs attention" action={<Count value={total} />} style={{ height: '34%', minHeight: 150 }}>
+      <List
+        look="rows"
+        source={{ ...read, items }}
+        keyOf={({ key }) => key}
+        renderItem={(row) => (
+          <AttentionItem
+            key={row.key}
+            row={row}
+            act={act}
+            selected={row.trip.id === selectedId}
+            onOpen={onSelect}
+          />
+        )}
+        empty={<EmptyState drawing="done" title="Nothing needs attention" />}
+      />
+    </Pane>
+  );
+}
