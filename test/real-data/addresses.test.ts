@@ -1,3 +1,4 @@
+import { metresBetween } from '@cab/core/tracking/haversine';
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -6,7 +7,7 @@ import { readFeatures } from '@cab/server/geo/import/read-features';
 import { parse } from 'csv-parse/sync';
 import * as fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { metresBetween, startGazetteer, type TestGazetteer } from '../support/gazetteer.ts';
+import { startGazetteer, type TestGazetteer } from '../support/gazetteer.ts';
 
 const folder = join(process.env.REAL_DATA!, 'osm');
 const extract = (name: string) => join(folder, `${name}.osm.pbf`);
@@ -58,7 +59,7 @@ describe('of 1,000 addresses drawn at random', () => {
         addresses.push({ street, number, lng: mean(0), lat: mean(1) });
       }
       const slip = fc.tuple(fc.nat(1000), fc.nat(3), fc.constantFrom(...'abcdefghijklmnopqrstuvwxyz'));
-      const draws = fc.sample(fc.tuple(fc.nat(addresses.length - 1), slip), {
+      const draws = await fc.sample(fc.tuple(fc.nat(addresses.length - 1), slip), {
         seed: 7,
         numRuns: DRAWN_PER_REGION,
         unbiased: true,

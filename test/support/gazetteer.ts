@@ -8,12 +8,9 @@ import { openDatabase } from '@cab/server/db/database';
 import { migrate } from '@cab/server/db/migrate';
 import { createGazetteer } from '@cab/server/geo/gazetteer';
 import { importRegion } from '@cab/server/geo/import/import-region';
-import { metresApart, toPoint } from '@cab/server/geo/mercator';
 
 type Metres = [east: number, north: number];
 type Tags = Record<string, string>;
-
-export const metresBetween = (a: LatLng, b: LatLng) => metresApart(toPoint(a), toPoint(b));
 
 /** Makes OpenStreetMap features from metres east and north of an origin. */
 export function sketch(origin: LatLng) {

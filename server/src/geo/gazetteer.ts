@@ -1,8 +1,8 @@
 import type { GeoService, LatLng, Place } from '@cab/core/geo/schema';
+import { metresBetween } from '@cab/core/tracking/haversine';
 import DataLoader from 'dataloader';
 import { LRUCache } from 'lru-cache';
 import type pg from 'pg';
-import { metresApart, toPoint } from './mercator.ts';
 import { namePositions, REACH_M } from './reverse.ts';
 import { searchGazetteer } from './search/search.ts';
 
@@ -15,7 +15,7 @@ const POSITIONS_PER_QUERY = 100;
 function isInReach(position: LatLng, { west, south, east, north }: Bounds): boolean {
   const lat = Math.max(south, Math.min(north, position.lat));
   const lng = Math.max(west, Math.min(east, position.lng));
-  return metresApart(toPoint(position), toPoint({ lat, lng })) <= REACH_M.locality;
+  return metresBetween(position, { lat, lng }) <= REACH_M.locality;
 }
 
 export function createGazetteer(pool: pg.Pool): GeoService {

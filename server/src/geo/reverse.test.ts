@@ -1,10 +1,6 @@
+import { metresBetween } from '@cab/core/tracking/haversine';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-import {
-  metresBetween,
-  sketch,
-  startGazetteer,
-  type TestGazetteer,
-} from '../../../test/support/gazetteer.ts';
+import { sketch, startGazetteer, type TestGazetteer } from '../../../test/support/gazetteer.ts';
 
 // So far north, a degree of longitude is a third of a degree of latitude.
 const { at, point, street, house } = sketch({ lat: 70, lng: 20 });

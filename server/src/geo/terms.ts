@@ -54,6 +54,7 @@ export function termsOf(place: Indexed): string {
   for (const spelling of place.spellings) terms.add(wholeNameTerm(spelling.split(' ')));
   for (const word of place.spellings.join(' ').split(' ')) {
     terms.add(word);
+    if (/\d/.test(word)) continue;
     for (let length = 1; length <= LONGEST_INDEXED_PREFIX; length++) {
       terms.add(prefixTerm(word.slice(0, length)));
     }

@@ -1,10 +1,10 @@
 import { MOST_PLACES_FOUND, type GeoService, type LatLng, type Place } from '@cab/core/geo/schema';
+import { metresBetween } from '@cab/core/tracking/haversine';
 import type { Scope } from '../db/database.ts';
 import { formsOf, nameKey } from '../geo/language/abbreviations.ts';
 import { spelledWords } from '../geo/language/spellings.ts';
 import { slipsToBeginnings } from '../geo/language/typos.ts';
 import { plainWords } from '../geo/language/words.ts';
-import { metresApart, toPoint } from '../geo/mercator.ts';
 import { earlierPlaces, likelySavedPlaces } from './own-places.ts';
 
 interface CompanySearch {
@@ -58,7 +58,7 @@ export async function searchForCompany(
 }
 
 function isAt(a: LatLng, b: LatLng): boolean {
-  return metresApart(toPoint(a), toPoint(b)) <= SAME_SPOT_M;
+  return metresBetween(a, b) <= SAME_SPOT_M;
 }
 
 function distinct(places: Place[]): Place[] {

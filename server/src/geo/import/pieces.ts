@@ -1,4 +1,5 @@
 import type { Feature, Geometry, Position } from 'geojson';
+import { countryCode } from './countries.ts';
 import { middleOf, toPoint, type Point } from '../mercator.ts';
 import { classify, type Class, type Tags } from './classify.ts';
 
@@ -6,7 +7,8 @@ import { classify, type Class, type Tags } from './classify.ts';
 export interface Piece extends Class {
   /** For a house, its street's. */
   name: string;
-  otherNames?: string[];
+  /** By tag, such as `name:en` or `old_name`. */
+  otherNames?: Record<string, string>;
   at: Point;
   lines?: Point[][];
   street?: string;
@@ -27,7 +29,10 @@ export function tagsOf(feature: Feature): Tags {
   const tags: Tags = {};
   for (const [key, value] of Object.entries(feature.properties ?? {})) {
     if (typeof value !== 'string' && typeof value !== 'number') continue;
-    const text = String(value).slice(0, LONGEST_TAG).replace(/\s+/g, ' ').trim();
+    const text = String(value)
+      .slice(0, LONGEST_TAG)
+      .replace(/[\s\p{Cc}]+/gu, ' ')
+      .trim();
     if (text) tags[key] = text;
   }
   return tags;
@@ -55,9 +60,11 @@ export function linesOf(geometry: Geometry): Point[][] {
   return positionsOf(geometry).map((line) => line.map(([lng = 0, lat = 0]) => toPoint({ lat, lng })));
 }
 
-function otherNamesOf(tags: Tags): string[] {
-  return Object.entries(tags).flatMap(([key, value = '']) =>
-    key !== 'name' && NAME_KEY.test(key) ? value.split(';') : [],
+function otherNamesOf(tags: Tags): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(tags).flatMap(([key, value = '']) =>
+      key !== 'name' && NAME_KEY.test(key) ? [[key, value]] : [],
+    ),
   );
 }
 
@@ -74,9 +81,10 @@ export function piecesOf(tags: Tags, geometry: Geometry): Piece[] {
     // A ring repeats its first point.
     at: middleOf(lines.flatMap((line) => (isRing(line) ? line.slice(1) : line))),
     postcode: tags['addr:postcode'] ?? tags.postal_code,
-    city: /\p{L}/u.test(tags['addr:city'] ?? '') ? tags['addr:city'] : undefined,
+    // Mappers sometimes put a number or a whole address here.
+    city: /^[^,]*\p{L}[^,]*$/u.test(tags['addr:city'] ?? '') ? tags['addr:city'] : undefined,
     state: tags['addr:state'] ?? tags['addr:province'],
-    country: country?.length === 2 ? country.toUpperCase() : country,
+    country: country && countryCode(country),
   };
   const pieces: Piece[] = [];
   if (street && houseNumber)

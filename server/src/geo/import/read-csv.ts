@@ -78,7 +78,7 @@ async function findHeader(file: string): Promise<Line & { delimiter: string }> {
 function degrees(row: Row, column: 'lat' | 'lng', line: number): number {
   const limit = column === 'lat' ? 90 : 180;
   const cell = row[column] ?? '';
-  const value = Number(cell.replace(',', '.').replace('−', '-').replace(/°$/, '') || NaN);
+  const value = Number(cell.normalize('NFKC').replace(',', '.').replace('−', '-').replace(/°$/, '') || NaN);
   if (Math.abs(value) <= limit) return value;
   throw new SetupError(
     `Line ${line}: ${column} is "${cell}", not decimal degrees from -${limit} to ${limit}.`,

@@ -55,7 +55,8 @@ export async function createRegion(client: pg.ClientBase, name: string): Promise
 }
 
 export async function recordExtent(client: pg.ClientBase, regionId: number, survey: Survey): Promise<void> {
-  const corners = [survey.box.slice(0, 2), survey.box.slice(2)] as Point[];
+  const box = Number.isFinite(survey.box[0]) ? survey.box : survey.boxOfAll;
+  const corners = [box.slice(0, 2), box.slice(2)] as Point[];
   const [largest] = survey.localities
     .filter(({ standsAlone }) => standsAlone)
     .sort((a, b) => b.radiusM - a.radiusM || b.population - a.population);

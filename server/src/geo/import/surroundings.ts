@@ -5,6 +5,7 @@ import type { Boundary, Locality, Survey, Vote } from './survey.ts';
 export interface Surroundings {
   /** The town by its boundary, else by what nearby addresses say, else the nearest. */
   town?: string;
+  townNames: Locality['otherNames'];
   /** The nearest suburb or village. */
   district?: Locality;
   country?: string;
@@ -21,8 +22,6 @@ export interface Atlas {
 const SMALLEST_MUNICIPAL_LEVEL = 8;
 const NEIGHBOURS_M = 1000;
 const FURTHEST_TOWN_M = 15_000;
-/** A capital has hundreds of translations, and each would be indexed with each of its streets. */
-const MOST_OTHER_NAMES = 3;
 
 function indexByPoint<Item extends { at: Point }>(items: Item[]): BoxIndex<Item> {
   return indexByBox(items, ({ at }) => [...at, ...at]);
@@ -72,15 +71,14 @@ export function createAtlas(survey: Survey): Atlas {
       likeliest(settlements, point, 2)[0]?.name ??
       within.find(({ level }) => level === SMALLEST_MUNICIPAL_LEVEL)?.name ??
       leaderNear(cities, point, FURTHEST_TOWN_M);
-    const translations = nearTowns.find(({ name }) => name === town)?.otherNames ?? [];
     const mentions = [
       town,
-      ...translations.slice(0, MOST_OTHER_NAMES),
       ...nearDistricts.slice(0, 2).map(({ name }) => name),
       ...within.flatMap(({ name, postcode }) => [name, postcode]),
     ];
     return {
       town,
+      townNames: nearTowns.find(({ name }) => name === town)?.otherNames ?? {},
       district: nearDistricts[0],
       country: within.find(({ country }) => country)?.country ?? leaderNear(countries, point, Infinity),
       mentions: mentions.filter((mention) => mention !== undefined),

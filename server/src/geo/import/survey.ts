@@ -7,7 +7,7 @@ import { linesOf, type Piece } from './pieces.ts';
 
 export interface Locality {
   name: string;
-  otherNames: string[];
+  otherNames: Record<string, string>;
   at: Point;
   /** How far such a place usually extends. */
   radiusM: number;
@@ -33,7 +33,9 @@ export interface Vote {
 
 /** What the first pass keeps in memory. It grows with the number of towns, not of streets or houses. */
 export interface Survey {
+  /** Of the streets and houses. A river or a railway line can bring in places far beyond an extract's edge. */
   box: Box;
+  boxOfAll: Box;
   localities: Locality[];
   boundaries: Boundary[];
   cities: Map<string, Vote>;
@@ -57,6 +59,7 @@ const ADDRESSES_OF_A_TOWN = 20;
 export function startSurvey(): Survey {
   return {
     box: emptyBox(),
+    boxOfAll: emptyBox(),
     localities: [],
     boundaries: [],
     cities: new Map(),
@@ -77,8 +80,11 @@ function castVote(votes: Map<string, Vote>, cellM: number, at: Point, choice: st
 }
 
 export function surveyPiece(survey: Survey, piece: Piece, tags: Tags): void {
-  const { name, otherNames = [], at, city, country } = piece;
-  survey.box = (piece.lines?.flat() ?? [at]).reduce(widen, survey.box);
+  const { name, otherNames = {}, at, city, country } = piece;
+  survey.boxOfAll = widen(survey.boxOfAll, at);
+  if (piece.lines || piece.houseNumber || piece.listed || piece.kind === 'locality') {
+    survey.box = (piece.lines?.flat() ?? [at]).reduce(widen, survey.box);
+  }
   if (city) castVote(survey.cities, CITY_CELL_M, at, city);
   if (country) castVote(survey.countries, COUNTRY_CELL_M, at, country);
   if (piece.kind !== 'locality') return;
@@ -117,7 +123,7 @@ export function surveyBoundary(survey: Survey, tags: Tags, geometry: Geometry): 
 
 /** Towns that addresses name, but whose own point lies outside the extract. */
 export function townsWithoutPoint({ localities, cities }: Survey): Piece[] {
-  const known = new Set(localities.flatMap(({ name, otherNames }) => [name, ...otherNames]));
+  const known = new Set(localities.flatMap(({ name, otherNames }) => [name, ...Object.values(otherNames)]));
   return [...Map.groupBy(cities.values(), ({ leader }) => leader)].flatMap(([name, votes]) => {
     const addresses = votes.reduce((sum, { lead }) => sum + lead, 0);
     if (known.has(name) || (known.size > 0 && addresses < ADDRESSES_OF_A_TOWN)) return [];

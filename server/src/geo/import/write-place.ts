@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import { countryWords } from '../language/countries.ts';
+import { countryWords } from './countries.ts';
 import { digitsOf, houseNumberKey, houseNumberKeys } from '../language/house-numbers.ts';
 import { spelledWords, spellingsOf } from '../language/spellings.ts';
 import { metresApart, middleOf, nearestOf, nearestOnLine, toLatLng, type Point } from '../mercator.ts';
@@ -7,7 +7,7 @@ import { termsOf } from '../terms.ts';
 import type { CopyWriter } from './copy-writer.ts';
 import { mostCommon, townOf } from './gather.ts';
 import type { Piece } from './pieces.ts';
-import type { Atlas } from './surroundings.ts';
+import type { Atlas, Surroundings } from './surroundings.ts';
 
 type PlaceId = [regionId: number, id: number];
 
@@ -80,10 +80,20 @@ function middleOfStreet(pieces: Piece[], lines: Point[][]): Point {
   return nearestOf(lines.length > 0 ? lines.map((line) => nearestOnLine(line, middle)) : points, middle);
 }
 
-function contextOf(pieces: Piece[], mentions: string[], country?: string): string[] {
-  const own = pieces.flatMap(({ street, postcode, city, state }) => {
-    return [street, postcode, postcode?.replace(/[ -]/g, ''), city, state];
-  });
+function namesOf({ kind, name, otherNames = {}, postcode = '' }: Piece): string[] {
+  const names = [name, ...Object.values(otherNames).flatMap((list) => list.split(';'))];
+  // Postcodes with letters cover a few doors, so callers give one in place of the street: "50 EC1N 7TP".
+  const code = postcode.replace(/[ -]/g, '');
+  return kind === 'address' && code.length >= 5 && /\d[a-z]/i.test(code) ? [...names, code] : names;
+}
+
+function contextOf(pieces: Piece[], { mentions, townNames }: Surroundings, country?: string): string[] {
+  const own = pieces.flatMap(({ street, postcode, city, state, otherNames = {} }) => [
+    ...[street, city, state],
+    ...[postcode, postcode?.replace(/[ -]/g, ''), postcode?.replace(/(?<=^\d{4})(?=[a-z])/i, ' ')],
+    // A capital has hundreds of names. A street takes those in its own languages, and the English one.
+    ...['name:en', ...Object.keys(otherNames)].map((tag) => townNames[tag]),
+  ]);
   const words = [...new Set([...own, ...mentions])].flatMap((text) => (text ? mentionWords.memo(text) : []));
   return [...new Set([...words, ...(country ? countryWords(country) : [])])];
 }
@@ -108,9 +118,9 @@ export function writePlace(
   const country = mostCommon(pieces.map((piece) => piece.country)) ?? around.country;
   const address = kind === 'street' ? undefined : pieces.find((piece) => piece.street);
   const street = kind === 'street' ? name : address?.street;
-  const names = new Set([name, ...pieces.flatMap((piece) => [piece.name, ...(piece.otherNames ?? [])])]);
+  const names = new Set([name, ...pieces.flatMap(namesOf)]);
   const spellings = [...new Set([...names].flatMap(spellingsOf))];
-  const context = contextOf(pieces, around.mentions, country);
+  const context = contextOf(pieces, around, country);
   const { importance } = lead;
 
   writer.add(PLACES, [

@@ -10,7 +10,7 @@ const STREET_TYPES = table(`
   parade pde, way wy, route rte,
   strasse str, platz pl, weg, allee, gasse, damm, ring, ufer, chaussee ch,
   rue r, chemin ch, impasse imp, quai, faubourg fbg, calle c cl, avenida av avda, paseo, carretera ctra,
-  carrer c, carrera cra, rua r, praca pc, travessa tv, via v, viale vle, piazza pza, corso cso,
+  avinguda av, carrer c, carrera cra, rua r, praca pc, travessa tv, via v, viale vle, piazza pza, corso cso,
   straat str, laan ln, plein pl, gracht, kade, gatan g, vagen v, gata, gate gt, veien vn, gade, vej, katu, tie,
   kuja, ulica ul, ulice ul, ulitsa ul, vulytsya vul, aleja al, plac pl, namesti nam, utca u, strada str,
   bulevardul bd, prospekt pr prosp, pereulok per, ploshchad pl, bulvar bul, shosse sh, naberezhnaya nab,
@@ -18,8 +18,10 @@ const STREET_TYPES = table(`
 
 const OTHER_WORDS = table(`
   north n, south s, east e, west w, northeast ne, northwest nw, southeast se, southwest sw,
-  saint st, sainte ste, sankt st, sint st, santa sta, santo sto, mount mt, fort ft, great gt,
+  saint st, sainte ste, sankt st, sint st, santa sta, santo sto, san s, sao s,
+  mount mt, fort ft, great gt,
   doctor dr, doktor dr, docteur dr, professor prof, general gen gral, junior jr, burgermeister bgm,
+  burgemeester burg, centraal cs,
   international intl, university univ uni, universitat uni, hospital hosp, station stn sta,
   centre center ctr, center centre, theatre theater, harbour harbor, heights hts, junction jct,
   hauptbahnhof hbf hb, bahnhof bf bhf, krankenhaus kh, grosse gr, kleine kl,

@@ -1,10 +1,17 @@
 import { plainWords } from './words.ts';
 
 const WIDEST_RANGE = 20;
+const BUILDING = /^(korp|korpus|str|stroenie)$/;
+
+/** The "a" of "15 a", the "bis" of "1 bis", or the "корпус" of "18 корпус 1". */
+export function isPartOfNumber(word: string): boolean {
+  return /^([a-z]|bis|ter)$/.test(word) || BUILDING.test(word);
+}
 
 /** The same for "15 A" and "15a", and for "15/17" and "15 - 17". */
 export function houseNumberKey(written: string): string {
   return plainWords(written)
+    .map((word) => (BUILDING.test(word) ? word[0] : word))
     .join(' ')
     .replace(/(?<=\d) (?=\d)/g, '-')
     .replaceAll(' ', '');

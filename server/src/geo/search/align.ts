@@ -7,6 +7,7 @@ export interface Alignment {
   /** For each word that the place accounts for: 1 if as typed, less if completed or corrected. */
   qualities: Map<Token, number>;
   ofName: number;
+  inName: number;
 }
 
 const RESPACED = 0.9;
@@ -16,7 +17,7 @@ const OUT_OF_ORDER = 0.9;
 function qualityOf(token: Token, word: string): number {
   if (token.forms.some((form) => form.word === word)) return 1;
   const completed =
-    mayBeUnfinished(token) && word.startsWith(token.plain)
+    word.startsWith(token.plain) && mayBeUnfinished(token) && !/\d/.test(word)
       ? (token.isLast ? 0.85 : 0.65) + (0.1 * token.plain.length) / word.length
       : 0;
   return Math.max(completed, token.corrections.some((entry) => entry.word === word) ? CORRECTED : 0);
@@ -35,7 +36,7 @@ function respacedRun(tokens: Token[], words: string[]): Token[] | undefined {
   return undefined;
 }
 
-function alignName(tokens: Token[], words: string[], context: string[]): Alignment {
+function alignName(tokens: Token[], words: string[], context: string[]): Omit<Alignment, 'inName'> {
   const pairs = tokens
     .flatMap((token) => words.map((word, position) => ({ token, position, quality: qualityOf(token, word) })))
     .filter(({ quality }) => quality > 0)
@@ -66,7 +67,7 @@ function sum(numbers: number[]): number {
 
 export function shareOfText(tokens: Token[], qualities: Map<Token, number>): number {
   const accounted = tokens.map((token) => token.weight * (qualities.get(token) ?? 0));
-  return sum(accounted) / sum(tokens.map(({ weight }) => weight));
+  return sum(accounted) / (sum(tokens.map(({ weight }) => weight)) || 1);
 }
 
 /** Lines the words up with each spelling of a place's name, then with its kind and surroundings. */
@@ -82,9 +83,10 @@ export function alignments(tokens: Token[], place: Candidate): Alignment[] {
 
   return place.spellings.split('|').map((spelling) => {
     const { qualities, ofName } = alignName(tokens, spelling.split(' '), context);
+    const inName = shareOfText(tokens, qualities);
     for (const { token, quality } of besideName) {
       if (quality > (qualities.get(token) ?? 0)) qualities.set(token, quality);
     }
-    return { qualities, ofName: Math.max(ofName, byKind) };
+    return { qualities, inName, ofName: Math.max(ofName, byKind) };
   });
 }

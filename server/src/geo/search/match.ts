@@ -18,9 +18,9 @@ export interface Match extends Fit {
 const UNKNOWN_NUMBER = 0.4;
 export const NEIGHBOURING_DOORS = 4;
 
-function toMatch(place: Candidate, tokens: Token[], { qualities, ofName }: Alignment): Match {
+function toMatch(place: Candidate, tokens: Token[], { qualities, ...fit }: Alignment): Match {
   const isWhole = qualities.size === tokens.length;
-  return { place, importance: place.importance, ofText: shareOfText(tokens, qualities), ofName, isWhole };
+  return { place, importance: place.importance, ofText: shareOfText(tokens, qualities), ...fit, isWhole };
 }
 
 /** The best alignment of the words, given that those of `number` are taken by the house. */

@@ -1,8 +1,9 @@
 import type { LatLng } from '@cab/core/geo/schema';
-import { metresApart, toPoint } from '../mercator.ts';
+import { metresBetween } from '@cab/core/tracking/haversine';
 
 // A place that accounts for every typed word scores 1. These add to that or take from it.
 const NAME_SHARE = 0.35;
+const IN_NAME_SHARE = 0.12;
 export const IMPORTANCE_SHARE = 0.45;
 /** Lost each time the distance grows about 2.7 times past what counts as nearby. */
 export const DISTANCE_COST = 0.06;
@@ -13,14 +14,16 @@ export interface Fit {
   ofText: number;
   /** How much of the place's name was typed, from 0 to 1. */
   ofName: number;
+  /** How much of the typed text is in the name itself, and not in the town or district. */
+  inName: number;
 }
 
-export function textScore({ ofText, ofName }: Fit): number {
-  return ofText + NAME_SHARE * ofName;
+export function textScore({ ofText, ofName, inName }: Fit): number {
+  return ofText + NAME_SHARE * ofName + IN_NAME_SHARE * inName;
 }
 
 export function kmFrom(near: LatLng | undefined, place: LatLng): number {
-  return near ? metresApart(toPoint(near), toPoint(place)) / 1000 : 0;
+  return near ? metresBetween(near, place) / 1000 : 0;
 }
 
 export function scoreOf(fit: Fit, importance: number, place: LatLng, near?: LatLng): number {

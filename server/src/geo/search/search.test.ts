@@ -1,11 +1,7 @@
+import { metresBetween } from '@cab/core/tracking/haversine';
 import * as fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import {
-  metresBetween,
-  sketch,
-  startGazetteer,
-  type TestGazetteer,
-} from '../../../../test/support/gazetteer.ts';
+import { sketch, startGazetteer, type TestGazetteer } from '../../../../test/support/gazetteer.ts';
 
 const de = sketch({ lat: 51, lng: 12 });
 const us = sketch({ lat: 39, lng: -76 });
@@ -116,6 +112,12 @@ beforeAll(async () => {
         [300, index * 500],
       ]),
     ),
+    abroad.house('улица Щорса', '18 к1', [20, 20], { 'addr:country': 'RU' }),
+    abroad.house('Leather Lane', '50', [0, -50_000], {
+      'addr:postcode': 'WX1N 7TP',
+      'addr:city': 'Wexton',
+      'addr:country': 'UK',
+    }),
     ...Array.from({ length: 400 }, (_, index) =>
       abroad.house('Church Lane', '1', [index * 5000, 50_000], {
         'addr:city': `Parish${'x'.repeat(index % 2)}`,
@@ -159,7 +161,10 @@ describe('the first result, from the middle of Altstadt', () => {
     ['a kind of place alone', 'hospital', 'Sankt Georg, Altstadt'],
     ['a kind that the name lacks', 'regent hotel', 'The Regent, Gerberstraße 15, Altstadt'],
     ['an American address', '750 E. Pratt St., Harborton, MD 21231, USA', '750 East Pratt Street, Harborton'],
-    ['a flat in the house', 'Apt 4, 750 E Pratt St', '750 East Pratt Street, Harborton'],
+    ['a flat in the house', '750 E Pratt St Apt. 4B', 'Apt. 4B, 750 East Pratt Street, Harborton'],
+    ['a number sign', 'Gerberstraße Nr. 17a', 'Gerberstraße 17a, Altstadt'],
+    ['a British postcode in place of the street', '50 wx1n 7tp', '50 Leather Lane, Wexton'],
+    ['a Russian building', 'ул. Щорса, дом 18, корпус 1', 'улица Щорса 18 к1'],
     ['a numbered street', '42 w 42 st', '42 West 42nd Street, Harborton'],
     ['an ordinal in words', 'fifth ave', '5th Avenue, Harborton'],
     ['no apostrophe', 'miss mollys', "Miss Molly's Cafe, 750 E Pratt St, Harborton"],

@@ -1,13 +1,14 @@
 import { MOST_PLACES_FOUND, type LatLng, type Place, type PlaceKind } from '@cab/core/geo/schema';
+import { metresBetween } from '@cab/core/tracking/haversine';
 import type pg from 'pg';
 import { describePlace } from '../describe.ts';
-import { metresApart, toPoint } from '../mercator.ts';
 import { fetchCandidates, type Candidate } from './candidates.ts';
 import { matchCandidate, NEIGHBOURING_DOORS, type Match } from './match.ts';
 import { looseQueries, strictQueries } from './queries.ts';
 import { kmFrom, scoreOf, textScore } from './score.ts';
 import { doubtTokens, readTokens, type Token } from './tokens.ts';
 import { digitsAround, typedNumbers } from './typed-numbers.ts';
+import { readTypedText } from './typed-text.ts';
 
 interface Ranked extends Match {
   score: number;
@@ -26,7 +27,12 @@ function isPlausible({ isWhole, ofText, ofName }: Match): boolean {
 }
 
 function isApart(a: Match, b: Match): boolean {
-  return metresApart(toPoint(a.place), toPoint(b.place)) > (EXTENT_M[a.place.kind] ?? USUAL_EXTENT_M);
+  return metresBetween(a.place, b.place) > (EXTENT_M[a.place.kind] ?? USUAL_EXTENT_M);
+}
+
+/** Of two neighbours with one label, the first stands for both; but no station stands for its street. */
+function repeats(later: Match, earlier: Match): boolean {
+  return !isApart(later, earlier) && (later.place.kind !== 'street' || earlier.place.kind === 'street');
 }
 
 function isExact(first: Ranked, matches: Ranked[]): boolean {
@@ -39,21 +45,18 @@ function isExact(first: Ranked, matches: Ranked[]): boolean {
   return first.ofText === 1 && first.ofName >= 0.75 && !matches.some(isRival);
 }
 
-function describe({ place }: Match, withDistrict: boolean, exact = false): Place {
-  return describePlace({ ...place, district: withDistrict ? place.district : null }, exact);
-}
-
-function present(matches: Ranked[]): Place[] {
+function present(matches: Ranked[], unit?: string): Place[] {
   const shown: (Ranked & { label: string })[] = [];
   for (const match of matches) {
     if (shown.length === MOST_PLACES_FOUND) break;
-    const { label } = describe(match, false);
-    const isRepeat = shown.some((other) => other.label === label && !isApart(match, other));
+    const { label } = describePlace({ ...match.place, district: null }, false);
+    const isRepeat = shown.some((other) => other.label === label && repeats(match, other));
     if (!isRepeat && textScore(match) > textScore(matches[0]!) - FAR_WORSE) shown.push({ ...match, label });
   }
   return shown.map((match, index) => {
     const hasTwin = shown.some((other) => other !== match && other.label === match.label);
-    return describe(match, hasTwin, index === 0 && isExact(match, matches));
+    const district = hasTwin && match.place.kind !== 'locality' ? match.place.district : null;
+    return describePlace({ ...match.place, district, unit }, index === 0 && isExact(match, matches));
   });
 }
 
@@ -68,17 +71,17 @@ function rank(candidates: Candidate[], tokens: Token[], text: string, near?: Lat
 
 /** The places that a dispatcher may mean by the text, likeliest first. */
 export async function searchGazetteer(pool: pg.Pool, typed: string, near?: LatLng): Promise<Place[]> {
-  const text = typed.normalize('NFKC').trim();
+  const { text, unit } = readTypedText(typed);
   const tokens = await readTokens(pool, text);
   const numbers = typedNumbers(tokens, text);
   const strict = await fetchCandidates(pool, strictQueries(tokens), tokens, digitsAround(numbers, 0), near);
   const matches = rank(strict, tokens, text, near);
   const whole = matches.filter(({ isWhole }) => isWhole);
-  if (whole.some(({ place }) => kmFrom(near, place) <= LONGEST_USUAL_TRIP_KM)) return present(matches);
+  if (whole.some(({ place }) => kmFrom(near, place) <= LONGEST_USUAL_TRIP_KM)) return present(matches, unit);
 
   const doubted = await doubtTokens(pool, tokens);
   const hasEveryWord = whole.length > 0 || matches[0]?.place.kind === 'street';
   const queries = hasEveryWord ? strictQueries(doubted) : looseQueries(doubted);
   const more = await fetchCandidates(pool, queries, doubted, digitsAround(numbers, NEIGHBOURING_DOORS), near);
-  return present(rank([...strict, ...more], doubted, text, near));
+  return present(rank([...strict, ...more], doubted, text, near), unit);
 }

@@ -26,7 +26,16 @@ const MOST_TOKENS = 16;
 const MOST_CORRECTIONS = 12;
 const SHORTEST_LISTED_PREFIX = 3;
 const NO_COMPLETIONS: Completions = { commonest: [], inOtherNames: 0 };
-const ORDINAL_ENDINGS = ['', 'st', 'nd', 'rd', 'th'];
+const ORDINAL_ENDINGS: Record<string, string> = { one: 'st', two: 'nd', few: 'rd', other: 'th' };
+
+const ordinals = new Intl.PluralRules('en', { type: 'ordinal' });
+
+/** "W 42 St" is 42nd Street. */
+function formsOfWord({ plain }: Word): string[] {
+  return /^\d+$/.test(plain)
+    ? [plain, plain + ORDINAL_ENDINGS[ordinals.select(Number(plain))]]
+    : formsOf(plain);
+}
 
 /** The last word may be unfinished. An earlier one may be cut short, as in "Karl Lieb Str". */
 export function mayBeUnfinished({
@@ -50,8 +59,6 @@ export function isKnown(token: Token): boolean {
 }
 
 async function toTokens(pool: pg.Pool, words: Word[], endsText: boolean): Promise<Token[]> {
-  const formsOfWord = ({ plain }: Word): string[] =>
-    /^\d+$/.test(plain) ? ORDINAL_ENDINGS.map((ending) => plain + ending) : formsOf(plain);
   const entries = await lookUpWords(pool, words.flatMap(formsOfWord));
   const tokens: Token[] = [];
   for (const word of words) {
@@ -61,7 +68,11 @@ async function toTokens(pool: pg.Pool, words: Word[], endsText: boolean): Promis
       ...word,
       isNumber,
       isLast: endsText && word === words.at(-1),
-      weight: isNumber ? NUMBER_WEIGHT : isMinor(plain) ? MINOR_WEIGHT : 1,
+      weight: isNumber
+        ? NUMBER_WEIGHT
+        : isMinor(plain) || /^[a-z]{2}$/i.test(word.written)
+          ? MINOR_WEIGHT
+          : 1,
       kind: kindNamedBy(plain),
       forms: entries.filter((entry) => formsOfWord(word).includes(entry.word)),
       corrections: [],

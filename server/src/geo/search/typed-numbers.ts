@@ -1,4 +1,4 @@
-import { digitsOf, houseNumberKey } from '../language/house-numbers.ts';
+import { digitsOf, houseNumberKey, isPartOfNumber } from '../language/house-numbers.ts';
 import type { Token } from './tokens.ts';
 
 /** A run of typed words that may be a house number. */
@@ -9,18 +9,14 @@ export interface TypedNumber {
 }
 
 const LONGEST_RUN = 4;
-/** The number after one of these is inside the house. */
-const UNIT = /^(apt|apartment|flat|unit|suite|room|floor|whg|wohnung|etage|zimmer)$/;
 
-/** The "a" of "15 a", or the "bis" of "1 bis". */
 export function isNumberSuffix(token: Token, before: Token | undefined): boolean {
-  return Boolean(before?.isNumber) && /^([a-z]|bis|ter)$/.test(token.plain);
+  return Boolean(before?.isNumber) && isPartOfNumber(token.plain);
 }
 
 /** Every reading, longest first: "750 E Pratt St" may be at 750 E or at 750. */
 export function typedNumbers(tokens: Token[], text: string): TypedNumber[] {
   return tokens.flatMap((first, start) => {
-    if (UNIT.test(tokens[start - 1]?.plain ?? '')) return [];
     const readings: TypedNumber[] = [];
     const run: Token[] = [];
     for (const token of tokens.slice(start, start + LONGEST_RUN)) {
