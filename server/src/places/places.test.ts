@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { reversePlace, searchPlaces } from '@cab/core/geo/schema';
 import { savedPlaces } from '@cab/core/places/schema';
-import { createTrip } from '@cab/core/trips/schema';
+import { createTrip } from '@cab/core/trips/endpoints';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { newPhone, registerFirm } from '../../../test/support/firm.ts';
 import { startServer, type TestServer } from '../../../test/support/server.ts';

@@ -16,9 +16,9 @@ function alphabetOf(letter: string): string[] {
 /** Every plain word that is one slip away: a letter missing, added, wrong, or swapped with the next. */
 export function oneSlipFrom(written: string): string[] {
   const letters = [...written].map(toPlain);
-  const firstLetter = /\p{L}/u.exec(written)?.[0];
-  if (!firstLetter || letters.length < SHORTEST || letters.length > LONGEST) return [];
-  const alphabet = alphabetOf(firstLetter);
+  const sample = (/[\p{L}--\p{sc=Latin}]/v.exec(written) ?? /\p{L}/u.exec(written))?.[0];
+  if (!sample || letters.length < SHORTEST || letters.length > LONGEST) return [];
+  const alphabet = alphabetOf(sample);
   const words = new Set<string>();
   for (let at = 0; at <= letters.length; at++) {
     const before = letters.slice(0, at).join('');

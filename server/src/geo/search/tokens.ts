@@ -64,15 +64,13 @@ async function toTokens(pool: pg.Pool, words: Word[], endsText: boolean): Promis
   for (const word of words) {
     const { plain } = word;
     const isNumber = /^[a-z]?\d/.test(plain);
+    const isLast = endsText && word === words.at(-1);
+    const isBarelyBegun = isLast && /^[a-z]{2}$/i.test(word.written);
     const token = {
       ...word,
       isNumber,
-      isLast: endsText && word === words.at(-1),
-      weight: isNumber
-        ? NUMBER_WEIGHT
-        : isMinor(plain) || /^[a-z]{2}$/i.test(word.written)
-          ? MINOR_WEIGHT
-          : 1,
+      isLast,
+      weight: isNumber ? NUMBER_WEIGHT : isMinor(plain) || isBarelyBegun ? MINOR_WEIGHT : 1,
       kind: kindNamedBy(plain),
       forms: entries.filter((entry) => formsOfWord(word).includes(entry.word)),
       corrections: [],
