@@ -70,5 +70,7 @@ await runCommand(async () => {
   await ensureDatabase(url);
   await migrate(url);
   const pool = new pg.Pool(connectionOptions(url));
+  // A broken connection fails its next query, which reports it.
+  pool.on('connect', (client) => client.on('error', () => {}));
   await command(pool).finally(() => pool.end());
 });

@@ -5,8 +5,8 @@ import { houseNumberKeys } from './house-numbers.ts';
 import { oneSlipFrom, slipsToBeginnings } from './typos.ts';
 import { plainWords } from './words.ts';
 
-test('a word is only ever lower-case letters and digits, so it is safe inside a text query', () => {
-  fc.assert(
+test('a word is only ever lower-case letters and digits, so it is safe inside a text query', async () => {
+  await fc.assert(
     fc.property(fc.string({ unit: 'binary' }), (text) =>
       plainWords(text).every((word) => /^[a-z0-9]+$/.test(word)),
     ),
@@ -14,8 +14,8 @@ test('a word is only ever lower-case letters and digits, so it is safe inside a 
   );
 });
 
-test('every correction of a word is one slip away from it', () => {
-  fc.assert(
+test('every correction of a word is one slip away from it', async () => {
+  await fc.assert(
     fc.property(fc.stringMatching(/^[a-r]{2,8}$/), (word) =>
       oneSlipFrom(word).every((other) => other.includes('ss') || slipsToBeginnings(word, other).at(-1) === 1),
     ),

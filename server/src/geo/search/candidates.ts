@@ -24,6 +24,12 @@ export interface Candidate extends StoredPlace {
 const MOST_KEPT = 80;
 const KM_PER_DEGREE = 111.2;
 
+const HOUSES = `SELECT lat, lng, house_number AS "houseNumber", postcode, city FROM geo_addresses
+                WHERE (region_id, street_id) = (place.region_id, place.id) AND digits = ANY ($2)`;
+const KM_AWAY = `(point(0, 0) <-> point(lat - $3, (lng - $4) * cos(radians($3)))) * ${KM_PER_DEGREE}`;
+const STANDING = `importance * ${IMPORTANCE_SHARE} - length(name) / 300::float8
+                  - coalesce(ln(1 + ${KM_AWAY} / ${NEARBY_KM}) * ${DISTANCE_COST}, 0)`;
+
 /** Runs the queries and keeps the likeliest matches by a rough form of the score. */
 export async function fetchCandidates(
   pool: pg.Pool,
@@ -45,23 +51,18 @@ export async function fetchCandidates(
   const matched = preferences(tokens).map(
     ({ text, share }) => `(terms @@ $${values.push(text)}::tsquery)::integer * ${share}::float8`,
   );
+  if (digits.length > 0) matched.push(`(SELECT count(*) FROM (${HOUSES} LIMIT 1) AS house) * 0.2::float8`);
   const { rows } = await pool.query<Candidate>(
     `SELECT lat, lng, importance, kind, name, street, house_number AS "houseNumber", district, city, country,
             spellings, context, region_id || '/' || id AS id,
-            (SELECT json_agg(house)
-             FROM (SELECT lat, lng, house_number AS "houseNumber", postcode, city FROM geo_addresses
-                   WHERE (region_id, street_id) = (place.region_id, place.id) AND digits = ANY ($2)) AS house
-            ) AS houses
+            (SELECT json_agg(house) FROM (${HOUSES}) AS house) AS houses
      FROM (
        SELECT * FROM (
          SELECT DISTINCT ON (region_id, id) found.*
          FROM unnest($1::tsquery[], $5::boolean[]) AS asked (query, everywhere),
               geo_matches(query, everywhere, '''${PROMINENT_TERM}''', $6, ${MOST_READ}) AS found
-       ) AS found
-       ORDER BY ${matched.join(' + ')} + importance * ${IMPORTANCE_SHARE} - length(name) / 300::float8
-                - coalesce(ln(1 + (point(0, 0) <-> point(lat - $3, (lng - $4) * cos(radians($3))))
-                              * ${KM_PER_DEGREE / NEARBY_KM}) * ${DISTANCE_COST}, 0) DESC
-       LIMIT ${MOST_KEPT}
+       ) AS place
+       ORDER BY ${matched.join(' + ')} + ${STANDING} DESC LIMIT ${MOST_KEPT}
      ) AS place`,
     values,
   );
