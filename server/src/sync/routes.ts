@@ -1,1 +1,44 @@
-export function syncRoutes(): void {}
+import { sync } from '@cab/core/sync/schema';
+import { toInstant } from '@cab/core/time/calendar';
+import type { Api, Asked } from '../http/api.ts';
+import { publishing } from '../live/work.ts';
+import { placeNamer } from '../tracking/name-places.ts';
+import type { Answer, Batch } from './batch.ts';
+import { readItem } from './items.ts';
+import { writeLocked } from './locked-write.ts';
+import { sharedWriter } from './shared-write.ts';
+
+export function syncRoutes(api: Api): void {
+  const { database, geo, clock } = api.services;
+  const writeShared = sharedWriter(database);
+
+  // The shared write crosses companies, so company and driver come from the session alone.
+  function batchOf({ caller, body, now }: Asked<typeof sync>): Batch {
+    return {
+      companyId: caller.member.companyId,
+      driverId: caller.member.driverId as string,
+      now: Date.parse(now),
+      trackedUntil: caller.trackedUntil ? Date.parse(caller.trackedUntil) : Infinity,
+      body,
+      entries: body.items.map(readItem),
+      namePlaces: placeNamer(geo),
+    };
+  }
+
+  function underLock({ caller, now }: Asked<typeof sync>, batch: Batch): Promise<Answer> {
+    const scope = { companyId: batch.companyId, company: caller.company, actor: caller.member, now };
+    return database.inCompany(batch.companyId, (tx) =>
+      publishing({ ...scope, tx }, (work) => writeLocked(work, batch)),
+    );
+  }
+
+  api.bareRoute(sync, async (asked) => {
+    const batch = batchOf(asked);
+    const onlyFixes = !asked.body.deliveredAlertIds?.length && !batch.entries.some((entry) => entry.command);
+    // A batch that the shared write gives up on is read afresh, without the verdicts of that attempt.
+    const { results, driver, alerts } = onlyFixes
+      ? ((await writeShared(batch)) ?? (await underLock(asked, batchOf(asked))))
+      : await underLock(asked, batch);
+    return { results, driver, alerts, serverTime: toInstant(clock()) };
+  });
+}

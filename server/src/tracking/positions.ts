@@ -2,13 +2,15 @@ import type { FleetDriver } from '@cab/core/tracking/endpoints';
 import type { Scope } from '../db/database.ts';
 import { selectDrivers } from '../fleet/driver-queries.ts';
 
-/** Whatever stores a driver's fixes holds this lock until it commits. */
+/**
+ * Waits for the driver's fixes that are being written, and keeps others out until the commit. It is an update, which
+ * gives the row a new version, so that fixes that were judged before it are judged again.
+ */
 export async function lockPosition({ tx, companyId }: Scope, driverId: string): Promise<void> {
   await tx
-    .selectFrom('driverPositions')
-    .select('driverId')
+    .updateTable('driverPositions')
+    .set((row) => ({ lastFixAt: row.ref('lastFixAt') }))
     .where((is) => is.and({ companyId, driverId }))
-    .forNoKeyUpdate()
     .execute();
 }
 

@@ -1,0 +1,44 @@
+import { CompiledQuery } from 'kysely';
+import type pg from 'pg';
+import type { Tx } from './database.ts';
+
+/** SQL that runs so often that building and planning it each time would cost more than running it. */
+export interface Statement {
+  name: string;
+  text: string;
+}
+
+export type Run = <Row extends pg.QueryResultRow>(statement: Statement, values: unknown[]) => Promise<Row[]>;
+
+/** Each statement is prepared once per connection, and commits by itself. */
+export function runPrepared(pool: pg.Pool): Run {
+  return async (statement, values) => (await pool.query({ ...statement, values })).rows;
+}
+
+export function runWithin(tx: Tx): Run {
+  return async <Row>({ text }: Statement, values: unknown[]) =>
+    (await tx.executeQuery<Row>(CompiledQuery.raw(text, values))).rows;
+}
+
+/** An array parameter, several times faster than pg writes one. Not for text whose control characters matter. */
+export function column<Row>(rows: Row[], cell: (row: Row) => string | number | null | undefined): string {
+  return `{${JSON.stringify(rows.map(cell)).slice(1, -1)}}`;
+}
+
+/**
+ * SQL for a table made of array parameters, from `$first` on, with each row's position from 1 as `n`.
+ * The sub-selects hide the arrays' lengths, or PostgreSQL would plan every short one afresh.
+ */
+export function unnested(alias: string, types: Record<string, string>, first = 1): string {
+  const arrays = Object.values(types).map((type, index) => `(select $${first + index}::${type}[])`);
+  return `unnest(${arrays.join(', ')}) with ordinality ${alias} (${Object.keys(types).join(', ')}, n)`;
+}
+
+/** SQL for an instant as milliseconds since 1970, and back. */
+export const toMs = (instant: string): string => `round(date_part('epoch', ${instant}) * 1000)`;
+export const fromMs = (ms: string): string => `to_timestamp(${ms} / 1000::float8)`;
+
+/** The database refused these very values, so trying them again can't help. */
+export function isBadData(error: unknown): boolean {
+  return /^2[23]...$/.test((error as pg.DatabaseError).code ?? '');
+}

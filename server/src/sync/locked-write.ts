@@ -1,0 +1,98 @@
+import { refusal } from '@cab/core/api/problem';
+import { runWithin } from '../db/statement.ts';
+import { lockDriver } from '../fleet/driver-queries.ts';
+import type { Work } from '../live/work.ts';
+import { lockPosition } from '../tracking/positions.ts';
+import { type Report, storeReports, toPosition } from '../tracking/store-reports.ts';
+import { remeasureTrip } from '../trips/remeasure.ts';
+import { openTripsOf } from '../trips/trip-queries.ts';
+import {
+  admitFixes,
+  type Answer,
+  answerTo,
+  type Batch,
+  markDuplicates,
+  questionOf,
+  reportOf,
+  tripsToRemeasure,
+} from './batch.ts';
+import { markDelivered } from './commands.ts';
+import { type Entry, type FixEntry, isFix } from './items.ts';
+import { readStandings, type Standing } from './standing.ts';
+import { applyTap } from './taps.ts';
+
+async function lockMember(work: Work, driverId: string): Promise<void> {
+  const { tx, companyId, actor } = work;
+  await lockDriver(work, driverId);
+  // The driver may have been removed while this waited for the lock.
+  await tx
+    .selectFrom('members')
+    .select('id')
+    .where((is) => is.and({ companyId, id: actor.id }))
+    .executeTakeFirstOrThrow(() =>
+      refusal(403, 'no_membership', 'You are no longer a member of this company.'),
+    );
+  await lockPosition(work, driverId);
+}
+
+async function confirmAlerts(work: Work, driverId: string, ids: string[] = []): Promise<void> {
+  if (ids.length === 0) return;
+  const confirmed = await work.tx
+    .updateTable('alerts')
+    .set({ delivered: true })
+    .where((is) =>
+      is.and({ companyId: work.companyId, recipientId: driverId, forDriver: true, delivered: false }),
+    )
+    .where('id', 'in', ids)
+    .returning('tripId')
+    .execute();
+  const tripIds = confirmed.flatMap(({ tripId }) => tripId ?? []);
+  if (tripIds.length > 0) await markDelivered(work, tripIds);
+}
+
+async function readStanding(work: Work, batch: Batch, entries: FixEntry[]): Promise<Standing> {
+  const [standing] = await readStandings(runWithin(work.tx), [questionOf(batch, entries)]);
+  if (!standing) throw new Error('A locked driver has no position.');
+  return standing;
+}
+
+async function storeFixes(work: Work, batch: Batch, entries: FixEntry[]): Promise<Report> {
+  const standing = await readStanding(work, batch, entries);
+  const report = await reportOf(batch, admitFixes(batch, entries, standing), standing);
+  const [duplicates] = await storeReports(runWithin(work.tx), [report]);
+  if (!duplicates) throw new Error('A locked position has changed.');
+  markDuplicates(entries, duplicates);
+  for (const tripId of tripsToRemeasure(report.fixes, standing)) await remeasureTrip(work, tripId);
+  return report;
+}
+
+/** End takes a fix, which the phone queues behind it. Stored first, it is part of the distance that End announces. */
+function withEndsAfterTheirFixes(entries: Entry[]): Entry[] {
+  const ordered: Entry[] = [];
+  for (const entry of entries) {
+    const tap = ordered.at(-1)?.command;
+    const belongsToEnd = tap?.type === 'end' && entry.fix && entry.fix.at <= Date.parse(tap.at);
+    ordered.splice(belongsToEnd ? -1 : ordered.length, 0, entry);
+  }
+  return ordered;
+}
+
+/** Works through a batch in order, under its driver's lock. */
+export async function writeLocked(work: Work, batch: Batch): Promise<Answer> {
+  const { driverId } = batch;
+  await lockMember(work, driverId);
+  await confirmAlerts(work, driverId, batch.body.deliveredAlertIds);
+
+  const fixes: FixEntry[] = [];
+  for (const entry of withEndsAfterTheirFixes(batch.entries)) {
+    if (isFix(entry)) fixes.push(entry);
+    if (!entry.command) continue;
+    if (fixes.length > 0) await storeFixes(work, batch, fixes.splice(0));
+    entry.verdict = { ...(await applyTap(work, driverId, entry.command)), clientId: entry.verdict.clientId };
+  }
+  const report = await storeFixes(work, batch, fixes);
+  work.publish('office', { type: 'positions', positions: [toPosition(report)] });
+
+  const standing = await readStanding(work, batch, []);
+  return answerTo(batch, standing, standing.hasTrips ? await openTripsOf(work, driverId) : []);
+}
