@@ -3,9 +3,10 @@ import { runWithin } from '../db/statement.ts';
 import { lockDriver } from '../fleet/driver-queries.ts';
 import type { Work } from '../live/work.ts';
 import { lockPosition } from '../tracking/positions.ts';
-import { type Report, storeReports, toPosition } from '../tracking/store-reports.ts';
+import { storeReports, toPosition } from '../tracking/store-reports.ts';
 import { remeasureTrip } from '../trips/remeasure.ts';
 import { openTripsOf } from '../trips/trip-queries.ts';
+import { attempt } from './attempt.ts';
 import {
   admitFixes,
   type Answer,
@@ -56,14 +57,14 @@ async function readStanding(work: Work, batch: Batch, entries: FixEntry[]): Prom
   return standing;
 }
 
-async function storeFixes(work: Work, batch: Batch, entries: FixEntry[]): Promise<Report> {
+async function storeFixes(work: Work, batch: Batch, entries: FixEntry[]): Promise<void> {
   const standing = await readStanding(work, batch, entries);
   const report = await reportOf(batch, admitFixes(batch, entries, standing), standing);
   const [duplicates] = await storeReports(runWithin(work.tx), [report]);
   if (!duplicates) throw new Error('A locked position has changed.');
   markDuplicates(entries, duplicates);
   for (const tripId of tripsToRemeasure(report.fixes, standing)) await remeasureTrip(work, tripId);
-  return report;
+  work.publish('office', { type: 'positions', positions: [toPosition(report)] });
 }
 
 /** End takes a fix, which the phone queues behind it. Stored first, it is part of the distance that End announces. */
@@ -84,14 +85,18 @@ export async function writeLocked(work: Work, batch: Batch): Promise<Answer> {
   await confirmAlerts(work, driverId, batch.body.deliveredAlertIds);
 
   const fixes: FixEntry[] = [];
+  const flush = (): Promise<void> => attempt(work, fixes.splice(0), (within, some) => storeFixes(within, batch, some));
   for (const entry of withEndsAfterTheirFixes(batch.entries)) {
     if (isFix(entry)) fixes.push(entry);
-    if (!entry.command) continue;
-    if (fixes.length > 0) await storeFixes(work, batch, fixes.splice(0));
-    entry.verdict = { ...(await applyTap(work, driverId, entry.command)), clientId: entry.verdict.clientId };
+    const { command, verdict } = entry;
+    if (!command) continue;
+    if (fixes.length > 0) await flush();
+    await attempt(work, [entry], async (within) => {
+      entry.verdict = { ...(await applyTap(within, driverId, command)), clientId: verdict.clientId };
+    });
   }
-  const report = await storeFixes(work, batch, fixes);
-  work.publish('office', { type: 'positions', positions: [toPosition(report)] });
+  // Also with no fix left, for the phone's permission and battery.
+  await flush();
 
   const standing = await readStanding(work, batch, []);
   return answerTo(batch, standing, standing.hasTrips ? await openTripsOf(work, driverId) : []);
