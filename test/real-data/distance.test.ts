@@ -6,12 +6,14 @@ import { parse } from 'csv-parse/sync';
 import { expect, test } from 'vitest';
 
 function recording(name) {
-  return parse(readFileSync(join(process.env.REAL_DATA, 'gps', `${name}.csv`)), { columns: true }).map((row) => ({
-    recordedAt: row.time,
-    lat: Number(row.lat),
-    lng: Number(row.lng),
-    speedKmh: Number(row.speed_ms) * 3.6,
-  }));
+  return parse(readFileSync(join(process.env.REAL_DATA, 'gps', `${name}.csv`)), { columns: true }).map(
+    (row) => ({
+      recordedAt: row.time,
+      lat: Number(row.lat),
+      lng: Number(row.lng),
+      speedKmh: Number(row.speed_ms) * 3.6,
+    }),
+  );
 }
 
 function fastestStepKmh(points) {
@@ -36,7 +38,8 @@ test('a parked phone measures nothing', () => {
 
 test('a jump of 470 m in a second is not driven', () => {
   const points = recording('munich-barefoot');
-  const everyStepKm = points.slice(1).reduce((sum, to, index) => sum + metresBetween(points[index], to), 0) / 1000;
+  const everyStepKm =
+    points.slice(1).reduce((sum, to, index) => sum + metresBetween(points[index], to), 0) / 1000;
   expect(fastestStepKmh(points)).toBeGreaterThan(1600);
   expect(everyStepKm - measureRoute(points).km).toBeGreaterThan(0.47);
   expect(measureRoute(points).km).toBeGreaterThan(0.9 * everyStepKm);

@@ -7,7 +7,13 @@ import { metresBetween } from './haversine.ts';
 const METRES_PER_DEGREE = 111_195.08;
 
 function point(metres, seconds, speedKmh = 36) {
-  return { metres, lat: 50 + metres / METRES_PER_DEGREE, lng: 10, speedKmh, recordedAt: toInstant(seconds * 1000) };
+  return {
+    metres,
+    lat: 50 + metres / METRES_PER_DEGREE,
+    lng: 10,
+    speedKmh,
+    recordedAt: toInstant(seconds * 1000),
+  };
 }
 
 /** Reads `metres@seconds`, with `p` after a parked fix. */
@@ -23,7 +29,11 @@ test.each([
   ['a run at the start that stays put is left out', '16000@0 16010@5 16020@10 0@30 300@60', 0.3, [0, 300]],
   ['a run at the end that stays put is left out', '0@0 300@30 600@60 16000@90 16010@95', 0.6, [0, 300, 600]],
   ['five stray points are left out', '0@0 300@30 90000@31 90001@32 90002@33 90003@34 90004@35 600@60', 0.6],
-  ['six stray points stay, and their jumps add nothing', '0@0 300@30 9e4@31 9e4@32 9e4@33 9e4@34 9e4@35 9e4@36 600@60 900@90', 0.6],
+  [
+    'six stray points stay, and their jumps add nothing',
+    '0@0 300@30 9e4@31 9e4@32 9e4@33 9e4@34 9e4@35 9e4@36 600@60 900@90',
+    0.6,
+  ],
   ['a lasting jump adds nothing', '0@0 300@30 600@60 900@90 50900@120 51200@150 51500@180 51800@210', 1.8],
   ['two places at one instant count as one', '0@0 300@30 700@30 600@60', 0.6, [0, 300, 600]],
   ['just under 200 km/h is plausible', '0@0 1660@30', 1.66],
@@ -45,7 +55,10 @@ test('a parked car gains no distance', () => {
 
 test('distance is measured over the globe, across the date line too', () => {
   expect(metresBetween({ lat: 0, lng: 179.5 }, { lat: 0, lng: -179.5 })).toBeCloseTo(METRES_PER_DEGREE, 1);
-  expect(metresBetween({ lat: 60, lng: 0 }, { lat: 60, lng: 0.002 })).toBeCloseTo(METRES_PER_DEGREE / 1000, 2);
+  expect(metresBetween({ lat: 60, lng: 0 }, { lat: 60, lng: 0.002 })).toBeCloseTo(
+    METRES_PER_DEGREE / 1000,
+    2,
+  );
 });
 
 const drive = fc.array(fc.integer({ min: 60, max: 1200 }), { minLength: 4, maxLength: 60 }).map((steps) => {
@@ -53,19 +66,21 @@ const drive = fc.array(fc.integer({ min: 60, max: 1200 }), { minLength: 4, maxLe
   return [0, ...steps].map((step, index) => point((metres += step), index * 30));
 });
 
-test('up to five stray points anywhere change neither trace nor distance', () => {
+test('up to five stray points anywhere change neither trace nor distance', async () => {
   const strays = fc.property(drive, fc.nat(), fc.integer({ min: 1, max: 5 }), (clean, where, count) => {
     const before = where % (clean.length + 1);
-    const stray = Array.from({ length: count }, (_, index) => point(900_000 + index, before * 30 - 20 + index));
+    const stray = Array.from({ length: count }, (_, index) =>
+      point(900_000 + index, before * 30 - 20 + index),
+    );
     expect(measureRoute(clean.toSpliced(before, 0, ...stray))).toEqual({
       counted: clean,
       km: clean.at(-1).metres / 1000,
     });
   });
-  fc.assert(strays, { seed: 1, numRuns: 300 });
+  await fc.assert(strays, { seed: 1, numRuns: 300 });
 });
 
-test('whatever the points, the trace keeps their order and no car exceeds 200 km/h', () => {
+test('whatever the points, the trace keeps their order and no car exceeds 200 km/h', async () => {
   const anywhere = fc.tuple(fc.oneof(fc.nat(200), fc.nat(40_000)), fc.nat(600), fc.nat(8));
   const bounded = fc.property(fc.array(anywhere, { minLength: 1, maxLength: 80, size: 'max' }), (drawn) => {
     const inOrder = drawn.toSorted((a, b) => a[1] - b[1]);
@@ -75,7 +90,7 @@ test('whatever the points, the trace keeps their order and no car exceeds 200 km
     expect(counted.length).toBeGreaterThan(0);
     expect(km).toBeLessThanOrEqual((200 * (inOrder.at(-1)[1] - inOrder[0][1])) / 3600 + 0.001);
   });
-  fc.assert(bounded, { seed: 2, numRuns: 500 });
+  await fc.assert(bounded, { seed: 2, numRuns: 500 });
 });
 
 test('the work grows in step with the points, even when every step is a jump', () => {

@@ -57,13 +57,19 @@ function mendJump(before: AnyStop[], after: AnyStop[]): { back: number; ahead: n
 function withoutJumps<P extends RoutePoint>(points: readonly P[]): Stop<P>[] {
   const stops = points.map((point) => ({ point, ms: Date.parse(point.recordedAt), afterJump: false }));
   const kept: Stop<P>[] = [];
+  let falseStart: Stop<P>[] = [];
   for (let index = 0, stop = stops[0]; stop; stop = stops[index]) {
     const last = kept[kept.length - 1];
     const jumps = last !== undefined && !plausible(last, stop);
     const mend = jumps && mendJump(kept, stops.slice(index, index + MOST_LEFT_OUT + 1));
     if (mend) {
-      kept.length -= mend.back;
+      const leftOut = kept.splice(kept.length - mend.back);
       index += mend.ahead;
+      if (kept.length > 0) continue;
+      // The trip's first points may have given way to a longer run that has now proved to be the stray one.
+      const [from, to] = [falseStart[falseStart.length - 1], stops[index]];
+      if (from && to && plausible(from, to)) kept.push(...falseStart);
+      falseStart = kept.length > 0 ? [] : leftOut;
     } else {
       stop.afterJump = jumps;
       kept.push(stop);

@@ -34,6 +34,13 @@ export function unnested(alias: string, types: Record<string, string>, first = 1
   return `unnest(${arrays.join(', ')}) with ordinality ${alias} (${Object.keys(types).join(', ')}, n)`;
 }
 
+/** Puts each row where its `n` says, leaving gaps for what was not found. */
+export function byPosition<Row extends { n: number }>(rows: Row[]): (Row | undefined)[] {
+  const placed: Row[] = [];
+  for (const row of rows) placed[row.n - 1] = row;
+  return placed;
+}
+
 /** SQL for an instant as milliseconds since 1970, and back. */
 export const toMs = (instant: string): string => `round(date_part('epoch', ${instant}) * 1000)`;
 export const fromMs = (ms: string): string => `to_timestamp(${ms} / 1000::float8)`;

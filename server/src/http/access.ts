@@ -52,6 +52,10 @@ export function accessGuard(
     }
     const caller = await identify(request);
     await spend(bySession, caller.sessionId, TOO_MANY);
+    // An outbox names the membership that it was filled under, so that it never follows a user to another company.
+    const queuedBy = request.headers['member-id'];
+    if (queuedBy && caller.member && queuedBy !== caller.member.id)
+      throw refusal(401, 'other_membership', 'Sign in again to send this.');
     if (access === 'user') return caller;
     if (!caller.member) throw refusal(403, 'no_membership', 'You are not a member of a company.');
     if (!roles[access].allowed.includes(caller.member.role))

@@ -2,15 +2,19 @@ import { hash } from 'node:crypto';
 import type { Company } from '@cab/core/companies/schema';
 import type { Member } from '@cab/core/staff/schema';
 import { DAY, HOUR, toInstant } from '@cab/core/time/calendar';
+import { LRUCache } from 'lru-cache';
+import type { Database } from '../db/database.ts';
+import { grouped } from '../db/grouped.ts';
+import { byPosition, column, runPrepared, type Statement, toMs, unnested } from '../db/statement.ts';
 import type { Services } from '../services.ts';
 
 export const SESSION_LIFE_MS = 90 * DAY;
+const COMPANIES_KEPT = 10_000;
 
 /** Who a session belongs to, as of this request. */
 export interface Caller {
   sessionId: string;
   userId: string;
-  lastUsedAt: string;
   /** Null on the session that tracks. */
   trackedUntil: string | null;
   member: Member | null;
@@ -26,38 +30,79 @@ export function hashToken(token: string): Buffer {
   return hash('sha256', token, 'buffer');
 }
 
-const FIND_CALLER = `
-  select s.id as "sessionId", s.user_id as "userId", s.last_used_at as "lastUsedAt", s.tracked_until as "trackedUntil",
-    case when m.id is not null then json_build_object(
-      'id', m.id, 'companyId', m.company_id, 'userId', m.user_id, 'role', m.role, 'driverId', m.driver_id,
-      'name', coalesce(m.name, d.name), 'muteRoutineAlerts', m.mute_routine_alerts) end as member,
-    case when c.id is not null then json_build_object(
-      'id', c.id, 'name', c.name, 'phone', c.phone, 'country', c.country, 'timezone', c.timezone,
-      'ownerUserId', c.owner_user_id, 'createdAt', c.created_at, 'distanceUnit', c.distance_unit, 'currency', c.currency,
-      'dueSoonMinutes', c.due_soon_minutes, 'acceptWithinMinutes', c.accept_within_minutes,
-      'lateAfterMinutes', c.late_after_minutes, 'silentAfterMinutes', c.silent_after_minutes,
-      'longTripMinutes', c.long_trip_minutes) end as company
-  from sessions s
-  left join members m on m.user_id = s.user_id
-  left join companies c on c.id = m.company_id
-  left join drivers d on d.company_id = m.company_id and d.id = m.driver_id
-  where s.token_hash = $1 and s.last_used_at > $2`;
+type SessionRow = Omit<Member, 'id'> & {
+  n: number;
+  sessionId: string;
+  lastUsedAt: number;
+  trackedUntil: string | null;
+  /** The member's. Null, like all that follows, for a user who is none. */
+  id: string | null;
+  companyVersion: string;
+};
 
-/** Looks up the session of a token, and extends its life. */
+const FIND_SESSIONS: Statement = {
+  name: 'find-sessions',
+  text: `
+    select q.n, s.id as "sessionId", s.user_id as "userId", ${toMs('s.last_used_at')} as "lastUsedAt",
+      s.tracked_until as "trackedUntil", m.id, m.company_id as "companyId", m.role, m.driver_id as "driverId",
+      coalesce(m.name, (select name from drivers where company_id = m.company_id and id = m.driver_id)) as name,
+      m.mute_routine_alerts as "muteRoutineAlerts", (select xmin from companies where id = m.company_id) as "companyVersion"
+    from ${unnested('q', { hash: 'text' })}
+    cross join lateral (select * from sessions where token_hash = decode(q.hash, 'hex') limit 1) s
+    left join lateral (select * from members where user_id = s.user_id limit 1) m on true`,
+};
+
+/** A company is read once per version of its row, which each session lookup gives, so none is ever stale. */
+function companyReader({ acrossCompanies }: Database): (session: SessionRow) => Promise<Company | undefined> {
+  const companies = new LRUCache<string, Company, string>({
+    max: COMPANIES_KEPT,
+    fetchMethod: (_key, _stale, { context: id }) =>
+      acrossCompanies.selectFrom('companies').selectAll().where('id', '=', id).executeTakeFirst(),
+  });
+  return ({ companyId, companyVersion }) =>
+    companies.fetch(companyId + companyVersion, { context: companyId });
+}
+
+/**
+ * Looks up the session of a token, and extends its life. Sessions and memberships are never cached, so access ends at
+ * once in every process; requests that arrive together share the query instead.
+ */
 export function callerFinder({ database, clock }: Services): (token: string) => Promise<Caller | undefined> {
+  const run = runPrepared(database.crossingPool);
+  const companyOf = companyReader(database);
+  const findSession = grouped(
+    async (tokens: string[]) =>
+      byPosition(
+        await run<SessionRow>(FIND_SESSIONS, [column(tokens, (token) => hashToken(token).toString('hex'))]),
+      ),
+    { lanes: 1, fullAt: 500 },
+  );
+
   return async (token) => {
     const now = clock();
-    const values = [hashToken(token), toInstant(now - SESSION_LIFE_MS)];
-    const [caller] = (
-      await database.crossingPool.query<Caller>({ name: 'find-caller', text: FIND_CALLER, values })
-    ).rows;
-    if (caller && now - Date.parse(caller.lastUsedAt) > HOUR) {
+    const session = await findSession(token);
+    if (!session || now - session.lastUsedAt >= SESSION_LIFE_MS) return undefined;
+    const {
+      sessionId,
+      userId,
+      lastUsedAt,
+      trackedUntil,
+      id,
+      companyId,
+      role,
+      driverId,
+      name,
+      muteRoutineAlerts,
+    } = session;
+    if (now - lastUsedAt > HOUR) {
       await database.acrossCompanies
         .updateTable('sessions')
         .set({ lastUsedAt: toInstant(now) })
-        .where('id', '=', caller.sessionId)
+        .where('id', '=', sessionId)
         .execute();
     }
-    return caller;
+    const company = (id && (await companyOf(session))) || null;
+    const member = id && company ? { id, companyId, userId, role, driverId, name, muteRoutineAlerts } : null;
+    return { sessionId, userId, trackedUntil, member, company };
   };
 }

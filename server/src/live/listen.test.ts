@@ -20,7 +20,10 @@ async function startRelay() {
   });
   await once(relay.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => void relay.close());
-  return { links, url: Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${relay.address().port}` }).href };
+  return {
+    links,
+    url: Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${relay.address().port}` }).href,
+  };
 }
 
 test.each([

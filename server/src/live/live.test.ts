@@ -25,11 +25,17 @@ async function heardBy(socket, own = firm) {
   const mark = crypto.randomUUID();
   await tell(news(mark), own);
   await socket.next('changed', ({ topics }) => topics[0] === mark);
-  return new Set(socket.messages.map(({ type }) => type)).difference(new Set(['ready', 'changed', 'heartbeat']));
+  return new Set(socket.messages.map(({ type }) => type)).difference(
+    new Set(['ready', 'changed', 'heartbeat']),
+  );
 }
 
-test("the office hears its company, a driver only their own trips and alerts, and a stranger nothing", async () => {
-  const [driver, colleague, rival] = [await firm.addDriver(), await firm.addDriver(), await registerFirm(server)];
+test('the office hears its company, a driver only their own trips and alerts, and a stranger nothing', async () => {
+  const [driver, colleague, rival] = [
+    await firm.addDriver(),
+    await firm.addDriver(),
+    await registerFirm(server),
+  ];
   const sessions = [firm.owner, driver, colleague, rival.owner];
   const [office, own, other, stranger] = await Promise.all(sessions.map((one) => openSocket(server, one)));
   await assignTrip(firm, driver.id, server.clock.at());

@@ -22,7 +22,8 @@ beforeEach(async () => {
 });
 
 const marker = () => firm.owner.call(drivers.get, { params: { id: driver.id } });
-const stored = () => rowsOf(server, 'select * from location_points where driver_id = $1 order by recorded_at', driver.id);
+const stored = () =>
+  rowsOf(server, 'select * from location_points where driver_id = $1 order by recorded_at', driver.id);
 
 test('a fix is stored, moves the marker and reaches the office with its place', async () => {
   reverse.mockResolvedValue({ label: 'The "Swan" \\ {Straße}, 東京' });
@@ -56,9 +57,23 @@ test('the same fix is one row: repeated later, within a batch, or in requests at
 });
 
 test('a malformed or refused item blocks none behind it, and verdicts keep the order', async () => {
-  const bad = [null, 7, { type: 'wave', clientId: 'x' }, fix(0, 5, { lat: 91 }), fix(0, 6, { at: '2031-02-30T00:00:00Z' })];
-  const { results } = await upload(driver, [...bad, fix(0, 10, { accuracyM: 101 }), fix(0, 20, { accuracyM: 100 })]);
-  expect(results.map(({ problem }) => problem?.code)).toEqual([...bad.map(() => 'invalid'), 'inaccurate', undefined]);
+  const bad = [
+    null,
+    7,
+    { type: 'wave', clientId: 'x' },
+    fix(0, 5, { lat: 91 }),
+    fix(0, 6, { at: '2031-02-30T00:00:00Z' }),
+  ];
+  const { results } = await upload(driver, [
+    ...bad,
+    fix(0, 10, { accuracyM: 101 }),
+    fix(0, 20, { accuracyM: 100 }),
+  ]);
+  expect(results.map(({ problem }) => problem?.code)).toEqual([
+    ...bad.map(() => 'invalid'),
+    'inaccurate',
+    undefined,
+  ]);
   expect(results.slice(0, 4).map(({ clientId }) => clientId)).toEqual([null, null, 'x', bad[3].clientId]);
   expect(await verdictsOn(driver, [bad[3], status('on_trip', 30)])).toEqual(['invalid', 'applied']);
 });
@@ -70,9 +85,20 @@ test('numbers too large or small for their columns are brought into range', asyn
 });
 
 test('a fix is judged by the status at its own time, not at its arrival', async () => {
-  await upload(driver, [status('not_available', 100), status('available', 200), status('not_available', 300)]);
+  await upload(driver, [
+    status('not_available', 100),
+    status('available', 200),
+    status('not_available', 300),
+  ]);
   const late = [50, 100, 150, 200, 250, 350].map((seconds) => fix(0, seconds));
-  expect(await verdictsOn(driver, late)).toEqual(['applied', 'off_duty', 'off_duty', 'applied', 'applied', 'off_duty']);
+  expect(await verdictsOn(driver, late)).toEqual([
+    'applied',
+    'off_duty',
+    'off_duty',
+    'applied',
+    'applied',
+    'off_duty',
+  ]);
   expect((await marker()).lastFixAt).toBe(at(250));
 });
 
@@ -125,9 +151,19 @@ test('the newest phone tracks; the old one may empty its outbox, and is told to 
 
 test('a place is looked up once per minute of fix time, across requests', async () => {
   reverse.mockResolvedValue({ label: 'High Street' });
-  await upload(driver, [10, 40, 70].map((seconds) => fix(0, seconds)));
+  await upload(
+    driver,
+    [10, 40, 70].map((seconds) => fix(0, seconds)),
+  );
   await upload(driver, [fix(0, 100), status('on_trip', 110), fix(0, 130), fix(0, 160)]);
-  expect((await stored()).map(({ place }) => place !== null)).toEqual([true, false, true, false, true, false]);
+  expect((await stored()).map(({ place }) => place !== null)).toEqual([
+    true,
+    false,
+    true,
+    false,
+    true,
+    false,
+  ]);
   expect(reverse).toHaveBeenCalledTimes(3);
 });
 
@@ -142,14 +178,20 @@ test('when lookups fail, fixes are stored and the marker keeps its last place fo
 
 test('a lookup that never answers costs a batch its places and nothing else', async () => {
   reverse.mockReturnValue(new Promise(() => {}));
-  expect(await verdictsOn(driver, [fix(0, 10), status('on_trip', 20), fix(0, 100)])).toEqual(Array(3).fill('applied'));
+  expect(await verdictsOn(driver, [fix(0, 10), status('on_trip', 20), fix(0, 100)])).toEqual(
+    Array(3).fill('applied'),
+  );
   expect(reverse).toHaveBeenCalledTimes(1);
 });
 
 test('an empty sync tells the office of the permission and the battery, and keeps the position', async () => {
   await upload(driver, [fix(300, 30)]);
   const office = await openSocket(server, firm.owner);
-  const phone = { permission: 'denied', hindrances: ['battery_optimised', 'notifications_off'], batteryPct: 9 };
+  const phone = {
+    permission: 'denied',
+    hindrances: ['battery_optimised', 'notifications_off'],
+    batteryPct: 9,
+  };
   await upload(driver, [], phone);
   expect((await office.next('positions')).positions).toMatchObject([{ ...phone, lastLat: latitudeAt(300) }]);
   expect(await marker()).toMatchObject({ ...phone, lastFixAt: at(30) });

@@ -85,7 +85,8 @@ export async function writeLocked(work: Work, batch: Batch): Promise<Answer> {
   await confirmAlerts(work, driverId, batch.body.deliveredAlertIds);
 
   const fixes: FixEntry[] = [];
-  const flush = (): Promise<void> => attempt(work, fixes.splice(0), (within, some) => storeFixes(within, batch, some));
+  const flush = (): Promise<void> =>
+    attempt(work, fixes.splice(0), (within, some) => storeFixes(within, batch, some));
   for (const entry of withEndsAfterTheirFixes(batch.entries)) {
     if (isFix(entry)) fixes.push(entry);
     const { command, verdict } = entry;

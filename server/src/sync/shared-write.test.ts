@@ -25,7 +25,11 @@ test('requests of several companies that arrive together share a commit', async 
       return server.api.app.inject({ method: 'POST', url: '/api/v1/sync', headers, body });
     }),
   );
-  const rows = await rowsOf(server, 'select xmin, driver_id, client_id from location_points where recorded_at = $1', at(10));
+  const rows = await rowsOf(
+    server,
+    'select xmin, driver_id, client_id from location_points where recorded_at = $1',
+    at(10),
+  );
   expect(new Set(rows.map((row) => row.xmin)).size).toBeLessThan(fleet.length);
   expect(new Set(rows.map((row) => row.driver_id + row.client_id))).toEqual(
     new Set(fleet.map(({ id }, index) => id + items[index].clientId)),
@@ -36,12 +40,18 @@ test('two companies that use the same ids see nothing of each other', async () =
   const id = crypto.randomUUID();
   const twins = [];
   for (const { owner } of firms) {
-    const { inviteCode } = await owner.call(drivers.create, { body: { name: 'Test Twin', phone: newPhone() } }, id);
+    const { inviteCode } = await owner.call(
+      drivers.create,
+      { body: { name: 'Test Twin', phone: newPhone() } },
+      id,
+    );
     twins.push(await signIn(server));
     await twins.at(-1).call(join, { body: { code: inviteCode } });
   }
   await assignTrip(firms[0], id, at(0));
-  const replies = await Promise.all(twins.map((twin, index) => upload(twin, [fix(index, 3660, { clientId: id })])));
+  const replies = await Promise.all(
+    twins.map((twin, index) => upload(twin, [fix(index, 3660, { clientId: id })])),
+  );
   expect(replies).toMatchObject([
     { results: [{ outcome: 'applied' }], driver: { trips: [{}] }, alerts: [{}] },
     { results: [{ outcome: 'applied' }], driver: { trips: [] }, alerts: [] },
@@ -74,7 +84,10 @@ test("values that the database refuses fail no other driver's request", async ()
 });
 
 test('a tap that the database refuses blocks none behind it', async () => {
-  await rowsOf(server, "alter table driver_statuses add constraint no_hail check (status <> 'on_trip') not valid");
+  await rowsOf(
+    server,
+    "alter table driver_statuses add constraint no_hail check (status <> 'on_trip') not valid",
+  );
   const { results, driver } = await upload(fleet[0], [status('on_trip', 40), fix(0, 50)]);
   expect(results).toMatchObject([{ problem: { code: 'unstorable' } }, { outcome: 'applied' }]);
   expect(driver.status).toBe('available');

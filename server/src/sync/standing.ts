@@ -3,7 +3,7 @@ import type { Fix } from '@cab/core/tracking/fix-rules';
 import type { Marker } from '@cab/core/tracking/marker';
 import type { DutyHistory } from '@cab/core/tracking/on-duty';
 import type { toAlert } from '../alerts/unread.ts';
-import { column, fromMs, type Run, type Statement, toMs, unnested } from '../db/statement.ts';
+import { byPosition, column, fromMs, type Run, type Statement, toMs, unnested } from '../db/statement.ts';
 import type { PhoneState } from '../tracking/store-reports.ts';
 
 const ALERTS_PER_REPLY = 100;
@@ -113,7 +113,5 @@ export async function readStandings(run: Run, questions: Question[]): Promise<(S
     time(Math.max),
     column(questions, tripsNamed),
   ]);
-  const standings: Standing[] = [];
-  for (const row of rows) standings[row.n - 1] = row;
-  return standings;
+  return byPosition(rows);
 }

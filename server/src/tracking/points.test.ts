@@ -30,11 +30,19 @@ beforeEach(async () => {
 const fix = (metres, seconds) => road.fix(metres, seconds, { tripId: trip.id });
 const tap = (type, seconds) => road.tap(type, trip.id, seconds);
 const km = async () => (await owner.call(getTrip, { params })).distanceKm;
-const counted = async (reader = owner) => (await reader.call(listTripPoints, { params })).items.map((one) => one.counted);
+const counted = async (reader = owner) =>
+  (await reader.call(listTripPoints, { params })).items.map((one) => one.counted);
 
 test('a trip lists every point in time order, and counts the plausible ones from its Start to its End', async () => {
   const route = [fix(0, 100), fix(300, 130), fix(9000, 160), fix(900, 190)];
-  await upload(driver, [fix(-300, 70), tap('start', 100), ...route, tap('end', 220), fix(1200, 220), fix(1500, 250)]);
+  await upload(driver, [
+    fix(-300, 70),
+    tap('start', 100),
+    ...route,
+    tap('end', 220),
+    fix(1200, 220),
+    fix(1500, 250),
+  ]);
   expect(await km()).toBe(1.2);
   expect(await counted()).toEqual([false, true, true, false, true, true, false]);
   expect(await counted(driver)).toEqual(await counted());
@@ -129,7 +137,8 @@ test("purging takes old off-trip points and deleted drivers' points, and keeps t
   await owner.call(drivers.remove, { params: { id: leaver.id } });
 
   await purgeOffTripPoints(server.database.acrossCompanies, road.at(5000));
-  const left = 'select driver_id, recorded_at from location_points where driver_id = any($1) order by recorded_at';
+  const left =
+    'select driver_id, recorded_at from location_points where driver_id = any($1) order by recorded_at';
   expect(await rowsOf(server, left, [driver.id, leaver.id, idle.id])).toEqual(
     [100, 6000].map((seconds) => ({ driver_id: driver.id, recorded_at: road.at(seconds) })),
   );
