@@ -1,10 +1,11 @@
-import { type Trip, trip } from '@cab/core/trips/schema';
+import type { Trip } from '@cab/core/trips/schema';
 import { sql } from 'kysely';
 import type { Database, Queries } from '../db/database.ts';
 import { grouped } from '../db/grouped.ts';
 import { isBadData, runPrepared } from '../db/statement.ts';
 import { type Envelope, notify } from '../live/notify.ts';
 import { type Report, storeReports, toPosition } from '../tracking/store-reports.ts';
+import { IS_HELD, TRIP_COLUMNS } from '../trips/trip-queries.ts';
 import {
   admitFixes,
   type Answer,
@@ -33,11 +34,11 @@ async function readOpenTrips(queries: Queries, batches: Batch[]): Promise<Trip[]
   const [companies, drivers] = [batches.map((one) => one.companyId), batches.map((one) => one.driverId)];
   const trips = await queries
     .selectFrom('trips')
-    .select(trip.keyof().options)
+    .select(TRIP_COLUMNS)
     .where(
       sql<boolean>`(company_id, driver_id) in (select * from unnest(${companies}::uuid[], ${drivers}::uuid[]))`,
     )
-    .where('state', 'in', ['assigned', 'started'])
+    .where(IS_HELD)
     .orderBy('scheduledAt')
     .orderBy('id')
     .$castTo<Trip>()

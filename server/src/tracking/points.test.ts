@@ -7,11 +7,10 @@ import { assignTrip, latitudeAt, roadFrom, upload, verdictsOn } from '@cab/test/
 import { startServer } from '@cab/test/support/server';
 import { refusalOf, rowsOf } from '@cab/test/support/site';
 import { openSocket } from '@cab/test/support/socket';
-import { afterAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeEach, expect, test, vi } from 'vitest';
 import { purgeOffTripPoints } from './purge.ts';
 
-let duringLookup;
-const reverse = async () => (await duringLookup?.(), null);
+const reverse = vi.fn(async () => null);
 const server = await startServer({ geo: { search: async () => [], reverse } });
 afterAll(server.close);
 const firm = await registerFirm(server);
@@ -62,9 +61,8 @@ test.each([
 ])('points count though %s overtakes them after they were judged', async (_closing, close) => {
   await upload(driver, [tap('start', 100), fix(0, 100)]);
   let closed;
-  duringLookup = () => (closed = close());
+  reverse.mockImplementationOnce(() => (closed = close().then(() => null)));
   await upload(driver, [fix(900, 190)]);
-  duringLookup = undefined;
   await closed;
   expect(await km()).toBe(0.9);
 });
