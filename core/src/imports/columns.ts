@@ -42,6 +42,11 @@ export const fieldNames = {
 export type ImportField = keyof typeof fieldNames;
 export const importField = z.enum(Object.keys(fieldNames) as ImportField[]);
 
+/** Notes may be gathered from several columns. Any other field has one. */
+export function mayRepeat(field: ImportField | null): boolean {
+  return field === null || field === 'notes';
+}
+
 const NAMES = ['name', 'firstName', 'middleName', 'lastName'] as const;
 const PHONES = ['phone', 'otherPhone'] as const;
 const CUSTOMER = [...NAMES, 'organisation', ...PHONES] as const;

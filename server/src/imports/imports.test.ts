@@ -31,6 +31,7 @@ const server = await startServer({
   geo: { search: async (text) => map[text] ?? [], reverse: async () => null },
 });
 afterAll(server.close);
+server.clock.set('2031-07-01T00:00:00Z');
 
 const HEADER = 'Date,Time,Customer,Phone,From,To,Driver,Bill to,Status\n';
 const JOURNEY = '2031-07-14,07:15,Test Customer,020 7946 0123,High Street,Airport';

@@ -11,10 +11,10 @@ export function importRoutes(api: Api): void {
   const findAddresses = addressFinder(api.services);
   api.app.addHook('onClose', threads.close);
 
-  api.bareRoute(previewImport, ({ params, query, body: file = new Uint8Array(), caller }) => {
+  api.bareRoute(previewImport, ({ params, query, body: file = new Uint8Array(), caller, now }) => {
     if (!(file instanceof Uint8Array))
       throw refusal(415, 'not_a_file', 'Send the file as application/octet-stream.');
-    const job = { file, kind: params.kind, company: caller.company, corrections: query };
+    const job = { file, kind: params.kind, company: caller.company, corrections: query, now };
     return previewSheet({ database: api.services.database, threads, findAddresses }, job);
   });
   api.bareRoute(lookUpAddresses, async ({ body, caller }) => ({

@@ -38,8 +38,8 @@ export function AddressesStep({ importing }: { importing: Importing }): ReactNod
             {format.count(doubtful.length, 'address is', 'addresses are')} in doubt
           </Text>
           <Text tone="faint">
-            {format.number(certain.length)} of {format.number(addresses.length)} were found for certain. One
-            that you keep as typed is booked too, with no place on the map.
+            Found for certain: {format.number(certain.length)} of {format.number(addresses.length)}. One that
+            you keep as typed is booked too, with no place on the map.
           </Text>
         </Stack>
       }

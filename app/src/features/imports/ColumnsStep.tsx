@@ -1,4 +1,10 @@
-import { fieldNames, fieldsOf, type ImportField, type ImportKind } from '@cab/core/imports/columns';
+import {
+  fieldNames,
+  fieldsOf,
+  mayRepeat,
+  type ImportField,
+  type ImportKind,
+} from '@cab/core/imports/columns';
 import type { Preview } from '@cab/core/imports/schema';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
@@ -9,6 +15,7 @@ import { Section } from '../../ui/Section';
 import { Select } from '../../ui/Select';
 import { Slip } from '../../ui/Slip';
 import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
 import type { Importing } from './importing';
 
 type Props = { kind: ImportKind; preview: Preview; importing: Importing };
@@ -16,6 +23,7 @@ type Props = { kind: ImportKind; preview: Preview; importing: Importing };
 const IGNORED = 'ignored';
 
 export function ColumnsStep({ kind, preview, importing }: Props): ReactNode {
+  const { desk } = useTheme();
   const fields = importing.corrections.columns ?? preview.columns.map(({ field }) => field);
   const options = [
     { value: IGNORED, label: 'Not imported' } as const,
@@ -24,7 +32,7 @@ export function ColumnsStep({ kind, preview, importing }: Props): ReactNode {
 
   /** A field has one column, so it leaves the one that had it. */
   function match(column: number, choice: ImportField | typeof IGNORED): void {
-    const columns = fields.map((field) => (field === choice ? null : field));
+    const columns = fields.map((field) => (field === choice && !mayRepeat(field) ? null : field));
     columns[column] = choice === IGNORED ? null : choice;
     void importing.correct({ columns });
   }
@@ -44,12 +52,21 @@ export function ColumnsStep({ kind, preview, importing }: Props): ReactNode {
             const field = fields[column];
             return (
               (!!sample || !!field) && (
-                <Row key={column} style={{ paddingHorizontal: 12, paddingVertical: 8 }}>
-                  <Stack gap={0} grow>
-                    <Text variant="strong" tone={field ? 'ink' : 'faint'} numberOfLines={2}>
+                <Row key={column} style={{ paddingHorizontal: 12, paddingVertical: desk ? 4 : 8 }}>
+                  <Stack
+                    gap={desk ? 16 : 0}
+                    grow
+                    style={desk && { flexDirection: 'row', alignItems: 'center' }}
+                  >
+                    <Text
+                      variant="strong"
+                      tone={field ? 'ink' : 'faint'}
+                      numberOfLines={2}
+                      style={desk && { width: 220 }}
+                    >
                       {name}
                     </Text>
-                    <Text variant="small" tone="faint" numberOfLines={1}>
+                    <Text variant="small" tone="faint" numberOfLines={1} grow={desk}>
                       {sample || 'Empty'}
                     </Text>
                   </Stack>
@@ -60,7 +77,7 @@ export function ColumnsStep({ kind, preview, importing }: Props): ReactNode {
                     options={options}
                     value={field ?? IGNORED}
                     onChange={(choice) => match(column, choice)}
-                    style={{ width: '50%' }}
+                    style={{ width: desk ? 260 : '50%' }}
                   />
                 </Row>
               )

@@ -71,7 +71,7 @@ function ImportOf({ kind, onStart }: { kind: ImportKind; onStart: (kind: ImportK
   useLeaveGuard(importing);
 
   const { label, noun } = kinds[kind];
-  const heading = { title: `Import ${label.toLowerCase()}`, subtitle: file?.name, width: 'form' } as const;
+  const heading = { title: `Import ${label.toLowerCase()}`, subtitle: file?.name, width: 'page' } as const;
   if (importing.finished && preview && file) {
     return (
       <Screen {...heading}>

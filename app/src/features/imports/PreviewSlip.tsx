@@ -9,10 +9,11 @@ import { Row, Stack } from '../../ui/layout';
 import { Slip } from '../../ui/Slip';
 import { Stamp } from '../../ui/Stamp';
 import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
 
 export const verdicts = {
   new: { label: 'New', tone: 'green' },
-  noted: { label: 'New, check', tone: 'amber' },
+  noted: { label: 'To check', tone: 'amber' },
   rejected: { label: 'Rejected', tone: 'red' },
   duplicate: { label: 'Already there', tone: 'grey' },
   skipped: { label: 'Left out', tone: 'grey' },
@@ -69,31 +70,58 @@ function Stops({ trip, marked }: { trip: ImportRecords['trips']; marked: boolean
 export function PreviewSlip({ row }: { row: PreviewRow }): ReactNode {
   const { record, messages } = row;
   const format = useFormat();
+  const { desk } = useTheme();
   const stamp = verdicts[verdictOf(row)];
+  const number = `Row ${row.row}`;
   const { title, details, figure }: Wording = record
     ? wordingOf(record, row, format)
-    : { title: `Row ${row.row}`, details: [row.text] };
-  return (
-    <Slip testID={`row-${row.row}`} style={{ padding: 12, gap: 4 }}>
-      <Row wrap justify="space-between">
-        <Text variant={figure ? 'figure' : 'strong'} style={{ flexShrink: 1 }}>
-          {title}
-        </Text>
-        <Stamp {...stamp} />
-      </Row>
-      {record && 'pickupText' in record && (
-        <Stack gap={0}>
-          <Stops trip={record} marked={row.outcome === 'new'} />
-        </Stack>
-      )}
+    : { title: number, details: [row.text] };
+
+  const heading = (
+    <Text variant={figure ? 'figure' : 'strong'} style={desk ? { width: 200 } : { flexShrink: 1 }}>
+      {title}
+    </Text>
+  );
+  const stops = record && 'pickupText' in record && (
+    <Stack gap={0} grow={desk}>
+      <Stops trip={record} marked={row.outcome === 'new'} />
+    </Stack>
+  );
+  const remarks = (
+    <Stack gap={2} grow={desk}>
       <Text variant="small" tone="faint" numberOfLines={4}>
-        {[record && `Row ${row.row}`, ...details].filter(Boolean).join(' · ')}
+        {[record && !desk && number, ...details].filter(Boolean).join(' · ')}
       </Text>
       {messages.map((message) => (
         <Text key={message} variant="small" tone={stamp.tone}>
           {message}
         </Text>
       ))}
+    </Stack>
+  );
+  return desk ? (
+    <Slip
+      testID={`row-${row.row}`}
+      style={{ flexDirection: 'row', alignItems: 'center', gap: 16, paddingVertical: 6 }}
+    >
+      <Text variant="label" style={{ width: 68 }}>
+        {number}
+      </Text>
+      {record && heading}
+      {stops}
+      {remarks}
+      <Stack align="flex-end" style={{ width: 112 }}>
+        <Stamp {...stamp} />
+      </Stack>
+    </Slip>
+  ) : (
+    <Slip testID={`row-${row.row}`} style={{ padding: 12, gap: 4 }}>
+      <Row wrap justify="space-between">
+        {heading}
+        <Stamp {...stamp} />
+      </Row>
+      {stops}
+      {remarks}
     </Slip>
   );
 }

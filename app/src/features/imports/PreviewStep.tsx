@@ -24,7 +24,7 @@ export function PreviewStep({
     ...(Object.keys(verdicts) as Verdict[]).map((value) => ({
       value,
       name: verdicts[value].label,
-      items: rows.filter((row) => verdictOf(row) === value),
+      items: rows.filter((row) => row.outcome === value || verdictOf(row) === value),
     })),
   ].filter(({ items }) => items.length > 0);
   const options = groups.map(({ value, name, items }) => ({

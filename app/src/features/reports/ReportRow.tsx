@@ -1,11 +1,11 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../ui/Button';
 import { Row, Stack } from '../../ui/layout';
 import { Press } from '../../ui/Press';
 import { Text } from '../../ui/Text';
-import { makeStyles, useTheme } from '../../ui/theme';
+import { makeStyles } from '../../ui/theme';
 import type { Figure } from './measures';
 
 /** A driver, customer or day in a report's list. */
@@ -13,9 +13,9 @@ export type ReportLine = {
   title: string;
   /** The length of its bar, from 0 to 1. */
   share: number;
-  /** A desk shows these as columns. */
+  /** A wide window shows these as columns. */
   figures: Figure[];
-  /** A phone shows these. */
+  /** A narrow one shows these. */
   headline: string;
   summary: string;
   onPress: () => void;
@@ -25,12 +25,17 @@ export type ReportLine = {
 const NARROW = ['Trips', 'Completed', 'Cancelled', 'On time'];
 
 function widthOf(label: string): { width: number } {
-  return { width: NARROW.includes(label) ? 68 : 92 };
+  return { width: NARROW.includes(label) ? 80 : 100 };
+}
+
+/** A narrow desk has no room for both the columns and a name. */
+function useColumns(): boolean {
+  return useWindowDimensions().width >= 1240;
 }
 
 export function ReportHeadings({ title, figures }: Pick<ReportLine, 'title' | 'figures'>): ReactNode {
   const styles = useStyles();
-  if (!useTheme().desk) return <View style={styles.headings} />;
+  if (!useColumns()) return <View style={styles.headings} />;
   return (
     <Row aria-hidden gap={4} style={styles.headings}>
       <Text variant="label" grow>
@@ -48,10 +53,9 @@ export function ReportHeadings({ title, figures }: Pick<ReportLine, 'title' | 'f
 export function ReportRow({ line }: { line: ReportLine }): ReactNode {
   const { title, share, figures, headline, summary, onPress, onStatement } = line;
   const styles = useStyles();
-  const { desk } = useTheme();
-  const spoken = [title, ...figures.map(({ label, value }) => `${label} ${value}`)].join(', ');
+  const columns = useColumns();
   const name = (
-    <Text variant="strong" numberOfLines={desk ? 1 : 2} grow={!desk}>
+    <Text variant="strong" numberOfLines={columns ? 1 : 2} grow={!columns}>
       {title}
     </Text>
   );
@@ -62,15 +66,22 @@ export function ReportRow({ line }: { line: ReportLine }): ReactNode {
   );
   return (
     <Row gap={0} style={styles.row}>
-      <Press onPress={onPress} aria-label={spoken} style={styles.face}>
-        {desk ? (
+      <Press onPress={onPress} style={styles.face}>
+        {columns ? (
           <>
             <Stack gap={2} grow>
               {name}
               {bar}
             </Stack>
             {figures.map(({ label, value }) => (
-              <Text key={label} variant="figure" size={13} align="right" style={widthOf(label)}>
+              <Text
+                key={label}
+                aria-label={`${label} ${value}`}
+                variant="figure"
+                size={13}
+                align="right"
+                style={widthOf(label)}
+              >
                 {value}
               </Text>
             ))}

@@ -1,4 +1,4 @@
-import { getCustomerStatement, getDriverStatement } from '@cab/core/reports/schema';
+import { getCustomerStatement, getDriverStatement, type Statement } from '@cab/core/reports/schema';
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
 import { useGo, useParams } from '../../navigation/go';
@@ -14,7 +14,7 @@ import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { ExportButton } from '../exports/ExportButton';
-import { workFigures } from './measures';
+import { workFigures, type Figure } from './measures';
 import { PeriodPicker } from './PeriodPicker';
 import { usePeriod } from './periods';
 import { statementPage } from './statement-page';
@@ -65,7 +65,6 @@ function StatementOf({ id, isDriver }: { id: string; isDriver: boolean }): React
       title="Statement"
       subtitle={spelled}
       scroll={false}
-      width="page"
       actions={
         <>
           {statement && (
@@ -93,25 +92,40 @@ function StatementOf({ id, isDriver }: { id: string; isDriver: boolean }): React
           />
         }
         header={
-          statement && (
-            <Stack gap={16} style={{ paddingHorizontal: gutter, paddingBottom: 8 }}>
-              <Stack gap={2}>
-                <Text variant="label">{title}</Text>
-                <Text variant="title">{statement.name}</Text>
-                <Text tone="faint">{format.phone(statement.phone)}</Text>
-              </Stack>
-              {isDriver && worthPrinting && <FigureBoxes figures={figures} />}
-              {statement.items.length > 0 && (
-                <>
-                  <TakingsSlip totals={statement.totals} style={desk && { width: 360 }} />
-                  <Section title={format.count(statement.items.length, 'trip')} />
-                </>
-              )}
-            </Stack>
-          )
+          statement && <Heading title={title} statement={statement} figures={worthPrinting ? figures : []} />
         }
         footer={<Stack style={{ height: gutter }} />}
       />
     </Screen>
+  );
+}
+
+function Heading({
+  title,
+  statement,
+  figures,
+}: {
+  title: string;
+  statement: Statement;
+  figures: Figure[];
+}): ReactNode {
+  const { name, phone, totals, items } = statement;
+  const { desk, gutter } = useTheme();
+  const format = useFormat();
+  return (
+    <Stack gap={16} style={{ paddingHorizontal: gutter, paddingVertical: 8 }}>
+      <Stack gap={16} style={desk && { flexDirection: 'row' }}>
+        <Stack gap={16} grow={desk} justify="space-between">
+          <Stack gap={2}>
+            <Text variant="label">{title}</Text>
+            <Text variant="title">{name}</Text>
+            <Text tone="faint">{format.phone(phone)}</Text>
+          </Stack>
+          {figures.length > 0 && <FigureBoxes figures={figures} />}
+        </Stack>
+        {items.length > 0 && <TakingsSlip totals={totals} style={desk && { width: 300 }} />}
+      </Stack>
+      {items.length > 0 && <Section title={format.count(items.length, 'trip')} />}
+    </Stack>
   );
 }

@@ -45,7 +45,7 @@ export function lineOf(item: ReportItem, { period, measure, most, format, go }: 
     return { ...shown, share, title: item.customerName, onPress: open, onStatement: open };
   }
 
-  const figures = [...workFigures(item, format), { label: 'Takings', value: total }];
+  const figures = [...workFigures(item, format, { inHours: true }), { label: 'Takings', value: total }];
   const inHeadline = measure.name === 'Trips' ? 'Completed' : measure.name;
   const shown = {
     share,

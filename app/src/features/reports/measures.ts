@@ -27,13 +27,19 @@ export function measureNamed(name: MeasureName, format: Format, { distanceUnit }
 
 export type Figure = { label: string; value: string };
 
+const MANY_MINUTES = 100 * 60;
+const tenths = new Intl.NumberFormat('en', { minimumFractionDigits: 1, maximumFractionDigits: 1 });
+
 /** The figures of a period's work, in the order in which every report and statement gives them. */
-export function workFigures(figures: TripFigures & { onDutyMinutes?: number }, format: Format): Figure[] {
+export function workFigures(
+  figures: TripFigures & { onDutyMinutes?: number },
+  format: Format,
+  { inHours = false } = {},
+): Figure[] {
   const { completedTrips, onDutyMinutes } = figures;
   const punctual = percentPunctual(figures);
-  // Past a hundred hours the minutes are noise, and no longer fit.
   const time = (minutes: number): string =>
-    minutes < 6000 ? format.duration(minutes) : `${format.number(minutes / 60)} h`;
+    inHours || minutes >= MANY_MINUTES ? `${tenths.format(minutes / 60)} h` : format.duration(minutes);
   return [
     { label: 'Completed', value: format.number(completedTrips) },
     { label: 'Cancelled', value: format.number(figures.cancelledTrips) },

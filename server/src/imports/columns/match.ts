@@ -1,4 +1,4 @@
-import { fieldsOf, type ImportField, type ImportKind } from '@cab/core/imports/columns';
+import { fieldsOf, type ImportField, type ImportKind, mayRepeat } from '@cab/core/imports/columns';
 import { hasDate, hasTime } from '../values/moments.ts';
 import { conceptsOf } from './concepts.ts';
 import type { Concept } from './vocabulary.ts';
@@ -111,7 +111,7 @@ export function matchColumns(kind: ImportKind, columns: Column[]): (ImportField 
       ranked.filter((column) => !fields.has(column) && fits(field, pattern, column, concepts.get(column))),
     );
     const column = candidates.find(({ samples }) => samples.length > 0) ?? candidates[0];
-    if (column) fields.set(column, field);
+    for (const one of candidates) if (one === column || mayRepeat(field)) fields.set(one, field);
   }
   return columns.map((column) => fields.get(column) ?? null);
 }

@@ -18,6 +18,7 @@ function draft(kind: ImportKind, file: string | Uint8Array, query = {}) {
   return draftSheet({
     kind,
     company,
+    now: '2031-01-01T00:00:00.000Z',
     file: Buffer.from(file),
     corrections: previewImport.query.parse(query),
   });
@@ -67,6 +68,7 @@ describe('a sheet gives the same trips', async () => {
       'with stray characters': CLEAN.normalize('NFD')
         .replace('Test ', 'Test\u00a0')
         .replace('Airport', 'Airport;\0'),
+      'above a row of totals': `${CLEAN}Total,,,,,,£57.50`,
       'in a code fence': `\`\`\`csv\n${CLEAN}\`\`\``,
     }),
   )('%s', async (_, file) => expect(await recordsOf('trips', file)).toEqual(expected));
@@ -161,6 +163,19 @@ test.each([
   expect(
     await recordsOf('customers', `${header},Home Phone,Mobile Phone\n${row},020 7946 0123,`),
   ).toMatchObject([{ name, phone: '+442079460123' }]);
+});
+
+test("one column may hold date and time as a spreadsheet's serial number, and several may hold notes", async () => {
+  const file =
+    'Pickup time,Name,Phone,From,To,Notes,Driver instructions\n48043.5,Test A,020 7946 0123,Station,Airport,Child seat,Ring twice';
+  expect(await recordsOf('trips', file)).toMatchObject([
+    { scheduledAt: '2031-07-14T11:00:00.000Z', notes: 'Child seat\nRing twice' },
+  ]);
+});
+
+test('a booking whose time has passed is pointed out', async () => {
+  const { rows } = await draft('trips', CLEAN.replace('2031', '2030'));
+  expect(rows.map(({ messages }) => messages)).toEqual([['This time has passed.'], []]);
 });
 
 test('day and month order is asked when no date settles it', async () => {

@@ -5,6 +5,7 @@ import {
   fieldsOf,
   type ImportField,
   type ImportKind,
+  mayRepeat,
   missingFields,
 } from '@cab/core/imports/columns';
 import { type Corrections, importRecords, type Preview, type PreviewRow } from '@cab/core/imports/schema';
@@ -23,6 +24,7 @@ export interface SheetJob {
   kind: ImportKind;
   company: Company;
   corrections: Corrections;
+  now: string;
 }
 
 export type DraftRow = PreviewRow & Pick<Draft, 'links'> & { cells: string[] };
@@ -47,7 +49,7 @@ function chosenFields(
     if (!field) continue;
     if (!fieldsOf[kind].includes(field))
       throw invalid({ columns: `A sheet of ${kind} has no "${fieldNames[field]}".` });
-    if (fields.indexOf(field) < at)
+    if (fields.indexOf(field) < at && !mayRepeat(field))
       throw invalid({ columns: `Only one column can be "${fieldNames[field]}".` });
   }
   return fields;
@@ -59,13 +61,13 @@ function describe({ path, message }: z.core.$ZodIssue): string {
 }
 
 /** All that can be told from the file alone. */
-export async function draftSheet({ file, kind, company, corrections }: SheetJob): Promise<DraftSheet> {
+export async function draftSheet({ file, kind, company, corrections, now }: SheetJob): Promise<DraftSheet> {
   const table = await readTable(Buffer.from(file.buffer, file.byteOffset, file.length), kind, corrections);
   const fields = corrections.columns
     ? chosenFields(kind, table, corrections.columns)
     : matchColumns(kind, table.columns);
   const missing = missingFields(kind, fields);
-  const lines = (missing.length > 0 ? [] : table.rows).map((line) => ({
+  const lines = table.rows.map((line) => ({
     ...line,
     row: new Row(line.cells, fields),
   }));
@@ -80,7 +82,7 @@ export async function draftSheet({ file, kind, company, corrections }: SheetJob)
 
   const damageOf = damageFinder(table, fields);
   const earlier = new Map<string, Map<string, number>>();
-  const rows = lines.map(({ number, cells, row }): DraftRow => {
+  const rows = (missing.length > 0 ? [] : lines).map(({ number, cells, row }): DraftRow => {
     const base = { row: number, cells, record: null };
     const damage = damageOf(cells);
     if (damage) return { ...base, outcome: 'rejected', messages: [damage] };
@@ -103,6 +105,7 @@ export async function draftSheet({ file, kind, company, corrections }: SheetJob)
     const { data: record, error } = importRecords[kind].safeParse({ id, ...values });
     if (error) return { ...base, outcome: 'rejected', messages: error.issues.map(describe) };
     if (twin) return { ...base, record, outcome: 'duplicate', messages: [`The same as row ${twin}.`] };
+    if ('scheduledAt' in record && record.scheduledAt < now) row.notes.push('This time has passed.');
     earlier.set(key, variants.set(variant, number));
     return { ...base, record, links, outcome: 'new', messages: row.notes };
   });

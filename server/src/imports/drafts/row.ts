@@ -32,9 +32,10 @@ export class Row {
 
   /** With its line breaks turned into `between`. */
   text(field: ImportField, between = ' '): string {
-    const cell = this.#cells[this.#fields.indexOf(field)] ?? '';
-    const empty = NOTHING.test(cell) || (DASH.test(cell) && !KEEPS_DASH.includes(field));
-    return empty ? '' : cell.replace(/ ?\n ?/g, between);
+    const isEmpty = (cell: string): boolean =>
+      !cell || NOTHING.test(cell) || (DASH.test(cell) && !KEEPS_DASH.includes(field));
+    const cells = this.#cells.filter((cell, at) => this.#fields[at] === field && !isEmpty(cell));
+    return cells.join('\n').replace(/ ?\n ?/g, between);
   }
 
   take<T>(value: T | Fault): T | undefined {

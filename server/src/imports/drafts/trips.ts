@@ -17,7 +17,7 @@ function addressOf(row: Row, stop: 'pickup' | 'drop'): string {
 function positionOf(row: Row, stop: 'pickup' | 'drop'): Record<string, number | null> {
   const typed = [row.text(`${stop}Lat`), row.text(`${stop}Lng`)];
   const [lat = NaN, lng = NaN] = typed.map((text) =>
-    text ? Number(text.replace(',', '.').replace('−', '-')) : NaN,
+    text ? Number(text.normalize('NFKC').replace(',', '.').replace('−', '-')) : NaN,
   );
   // Other systems write 0, 0 for an address that they could not find.
   const absent = typed.every((text) => /^[0.,]*$/.test(text));

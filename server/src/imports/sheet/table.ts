@@ -17,6 +17,7 @@ export interface Table extends Pick<Grid, 'tab' | 'delimiter'> {
 }
 
 const SAMPLED = 30;
+const SUM = /^((sub|grand) ?)?(total[es]?|totaal|sum(m[ae])?|gesamt|yhteensä|razem|toplam|итого):?$/i;
 const tabConcepts = { drivers: 'driver', cars: 'car', customers: 'customer', trips: 'booking' } as const;
 
 function filled({ cells }: GridRow): number {
@@ -29,6 +30,12 @@ function knownHeaders({ cells }: GridRow): number {
 
 function hasFigures({ cells }: GridRow): boolean {
   return cells.some((cell) => cell.replace(/\D/g, '').length > cell.length / 3);
+}
+
+/** "Total", then nothing but figures, of which none is long enough to be a phone number. */
+function isSum({ cells }: GridRow): boolean {
+  const [label = '', ...figures] = cells.filter(Boolean);
+  return SUM.test(label) && figures.every((cell) => /^\D{0,4}(\d[ .,']?){1,7}\D{0,4}$/.test(cell));
 }
 
 function usualWidth(rows: GridRow[]): number {
@@ -54,7 +61,7 @@ function locate(rows: GridRow[]): { header?: GridRow; body: GridRow[] } {
   const start = header ? header.number + 1 : (wide[0]?.number ?? 0);
   const repeatsHeader = ({ cells }: GridRow): boolean =>
     !!header?.cells.every((cell, at) => cell === cells[at]);
-  return { header, body: rows.filter((row) => row.number >= start && !repeatsHeader(row)) };
+  return { header, body: rows.filter((row) => row.number >= start && !repeatsHeader(row) && !isSum(row)) };
 }
 
 function columnsOf({ header, body }: ReturnType<typeof locate>): Column[] {

@@ -85,9 +85,9 @@ export function isAmbiguousDate(typed: string): boolean {
   return !!day_first && !!month_first && day_first !== month_first;
 }
 
-/** Whether this is plainly a date, which a bare number is not. */
+/** Whether this is plainly a date, which a whole number is not. */
 export function hasDate(typed: string): boolean {
-  return !/^\d+([.,]\d+)?$/.test(typed) && Object.values(readings(typed)).some(Boolean);
+  return !/^\d+$/.test(typed) && Object.values(readings(typed)).some(Boolean);
 }
 
 /** Whether this is plainly a time and no more, which `12.50` is not. */
