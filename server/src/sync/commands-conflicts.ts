@@ -4,7 +4,7 @@ import type { TripEvent } from '@cab/core/trips/events';
 import type { Trip } from '@cab/core/trips/schema';
 import { changesBetween } from '@cab/core/trips/timeline';
 import type { Work } from '../live/work.ts';
-import { recordEvents } from '../trips/save-trips.ts';
+import { noteOnTimeline } from '../trips/save-trips.ts';
 import { selectEvents, selectTrips } from '../trips/trip-queries.ts';
 
 /** What the office did to a trip that overrules this driver, judged by the events that name them. */
@@ -27,6 +27,17 @@ function overruling(
   return undefined;
 }
 
+/** Whether it is a new one: a Start and its End are one conflict, and one alert. */
+async function openConflict({ tx, companyId }: Work, tripId: string, driverId: string): Promise<boolean> {
+  const opened = await tx
+    .insertInto('conflicts')
+    .values({ companyId, tripId, driverId })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('tripId')
+    .executeTakeFirst();
+  return opened !== undefined;
+}
+
 /**
  * The office's change stands, and the tap goes on the timeline with any fare that came with it. The trip may be
  * another driver's by now, so its row is neither locked nor written.
@@ -43,15 +54,9 @@ async function recordConflict(work: Work, trip: Trip, driverId: string, command:
     driverId,
     driverName: work.actor.name,
   } as const;
-  await recordEvents(work, [{ after: trip, events: [event] }]);
-
   const bothSayDone = trip.state === 'completed' && trip.driverId === driverId;
-  if (bothSayDone && (fare === null || fare === trip.fare)) return;
-  await work.tx
-    .insertInto('conflicts')
-    .values({ companyId: work.companyId, tripId: trip.id, driverId })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  const agreed = bothSayDone && (fare === null || fare === trip.fare);
+  await noteOnTimeline(work, trip, event, !agreed && (await openConflict(work, trip.id, driverId)));
 }
 
 /** Gives a refused tap the reason that only the server knows, and records a Start or End that crossed a change. */

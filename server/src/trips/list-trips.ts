@@ -1,4 +1,5 @@
 import { id, type Page } from '@cab/core/api/fields';
+import { notBefore } from '@cab/core/duty/duty';
 import { dayOf, endOfDay, startOfDay } from '@cab/core/time/calendar';
 import type { TripFilters } from '@cab/core/trips/endpoints';
 import type { Trip } from '@cab/core/trips/schema';
@@ -42,13 +43,14 @@ function inOrder(filters: TripFilters, tripId = sql`id`): RawBuilder<unknown> {
   return sql`${timeColumn(filters)} ${direction}, ${tripId} ${direction}`;
 }
 
-/** Leaves out a trip after today if its series has an earlier one like it after today. */
-function nextOfSeries({ company, now }: Reader): Condition {
+/** Of a series' trips in the list's days after today, keeps the first in each state. */
+function nextOfSeries({ company, now }: Reader, { from }: TripFilters): Condition {
   const tomorrow = endOfDay(dayOf(now, company.timezone), company.timezone);
+  const since = notBefore(tomorrow, from && startOfDay(from, company.timezone));
   return sql`(series_id is null or scheduled_at < ${tomorrow} or id = (
     select id from trips next
     where next.company_id = trips.company_id and next.series_id = trips.series_id
-      and next.scheduled_at >= ${tomorrow} and next.state is not distinct from trips.state
+      and next.scheduled_at >= ${since} and next.state is not distinct from trips.state
     order by next.scheduled_at limit 1
   ))`;
 }
@@ -63,7 +65,7 @@ function matches(reader: Reader, filters: TripFilters): Condition {
     customerId && sql`customer_id = ${customerId}`,
     payerId && sql`(bill_to_id = ${payerId} or customer_id = ${payerId} and bill_to_id is null)`,
     seriesId && sql`series_id = ${seriesId}`,
-    filters.foldSeries && nextOfSeries(reader),
+    filters.foldSeries && nextOfSeries(reader, filters),
     ...termsOf(filters.q).map(hasTerm),
   ]);
 }

@@ -14,7 +14,7 @@ import { newReferences } from './references.ts';
 import { releaseDriver } from './release-driver.ts';
 import { measured } from './remeasure.ts';
 import { eventsOfEdit, revise } from './revise.ts';
-import { type NewEvent, recordEvents, saveTrips } from './save-trips.ts';
+import { type NewEvent, noteOnTimeline, saveTrips } from './save-trips.ts';
 import { lockTrip, requireState } from './trip-locks.ts';
 
 async function save(work: Work, before: Trip, after: Trip, events: NewEvent[]): Promise<Trip> {
@@ -110,6 +110,6 @@ export async function settle(work: Work, id: string, reason?: string): Promise<T
     .executeTakeFirst();
   if (!settled) return trip;
   const event: NewEvent = { type: 'conflict_settled', note: reason || null, driverName: null, ...settled };
-  await recordEvents(work, [{ after: trip, events: [event] }]);
+  await noteOnTimeline(work, trip, event);
   return trip;
 }

@@ -90,27 +90,38 @@ export async function storeTrips(work: CompanyWork, revisions: Revision[]): Prom
   await announce(work, revisions);
 }
 
-function happeningOf({ companyId, now, actor }: Work, trip: Trip, event: NewEvent): Happening {
+function happeningOf(
+  { companyId, now, actor }: Work,
+  { before, after }: Revision,
+  event: NewEvent,
+): Happening {
+  // A driver who loses a trip learns nothing of what else the same edit changed.
+  const trip = before && event.type === 'trip_unassigned' ? { ...before, driverId: null } : after;
   const { id: tripId, driverId, driverName } = trip;
   const by = { actorName: actor.name, byOffice: actor.driverId === null };
   const usual = { at: now, driverId, driverName, note: null, changes: [] };
   return { trip, event: { id: crypto.randomUUID(), companyId, tripId, ...by, ...usual, ...event } };
 }
 
-/** Puts events on the timelines of trips that are stored as given, and tells whom they concern. */
-export async function recordEvents(work: Work, changes: Omit<TripChange, 'before'>[]): Promise<void> {
-  const happenings = changes.flatMap(({ after, events }) =>
-    events.map((event) => happeningOf(work, after, event)),
+async function writeEvents(work: Work, changes: TripChange[]): Promise<Happening[]> {
+  const happenings = changes.flatMap((change) =>
+    change.events.map((event) => happeningOf(work, change, event)),
   );
   const rows = happenings.map(({ event }) => ({ ...event, changes: JSON.stringify(event.changes) }));
   for (const batch of batchesOf(rows)) await work.tx.insertInto('events').values(batch).execute();
-  await raiseAlerts(work, happenings);
-  if (changes.length > MOST_TRIPS_SENT) return;
+  if (changes.length > MOST_TRIPS_SENT) return happenings;
   for (const { event, trip } of happenings) {
     const { driverId } = trip;
     work.publish('office', { type: 'event', event });
     if (driverId && concernsDriver(event, driverId)) work.publish({ driverId }, { type: 'event', event });
   }
+  return happenings;
+}
+
+/** Adds a line to the timeline of a trip that stays as it is. It needs no lock, and alerts only if told to. */
+export async function noteOnTimeline(work: Work, trip: Trip, event: NewEvent, alert = false): Promise<void> {
+  const happenings = await writeEvents(work, [{ before: trip, after: trip, events: [event] }]);
+  if (alert) await raiseAlerts(work, happenings);
 }
 
 function stamped({ actor, now }: Work, change: TripChange): TripChange {
@@ -130,6 +141,6 @@ export async function saveTrips<const Changes extends TripChange[]>(
   const all = changes.map((change) => (change.events.length > 0 ? stamped(work, change) : change));
   const real = all.filter(({ events }) => events.length > 0);
   await storeTrips(work, real);
-  await recordEvents(work, real);
+  await raiseAlerts(work, await writeEvents(work, real));
   return all.map(({ after }) => after) as { [Index in keyof Changes]: Trip };
 }

@@ -6,7 +6,7 @@ import { alertDriver, alertOffice, type News } from '../alerts/raise.ts';
 import type { Work } from '../live/work.ts';
 import { formatOf } from './company-format.ts';
 
-/** An event, and its trip as that event left it. */
+/** An event, and its trip as the driver whom it names last knew it. */
 export interface Happening {
   event: TripEvent;
   trip: Trip;
@@ -55,10 +55,11 @@ async function tellDrivers(work: Work, happenings: Happening[]): Promise<void> {
   const justAssigned = new Set(
     happenings.filter(({ event }) => event.type === 'trip_assigned').map(({ trip }) => trip.id),
   );
-  const news = happenings.filter(
-    ({ event, trip }) =>
-      event.type !== 'trip_updated' || (OPEN_STATES.includes(trip.state) && !justAssigned.has(trip.id)),
-  );
+  const news = happenings.filter(({ event: { type }, trip }) => {
+    if (type === 'trip_updated' && justAssigned.has(trip.id)) return false;
+    // A corrected fare, or the driver of a trip that is recorded as done, is nothing to act on.
+    return OPEN_STATES.includes(trip.state) || (type !== 'trip_updated' && type !== 'trip_assigned');
+  });
   for (const [driverId, own] of Map.groupBy(news, ({ event }) => event.driverId)) {
     for (const [type, alike] of Map.groupBy(own, ({ event }) => event.type)) {
       const title = driverTitles[type];
