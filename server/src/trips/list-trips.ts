@@ -7,7 +7,7 @@ import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import { readCursor, toPage } from '../db/pages.ts';
 import type { Work } from '../live/work.ts';
-import { selectTrips, type TripQuery } from './trip-queries.ts';
+import { selectTrips } from './trip-queries.ts';
 import { hasTerm, rarestTerm, termsOf } from './trip-search.ts';
 
 type Reader = Omit<Work, 'publish'>;
@@ -68,12 +68,6 @@ function matches(reader: Reader, filters: TripFilters): Condition {
     filters.foldSeries && nextOfSeries(reader, filters),
     ...termsOf(filters.q).map(hasTerm),
   ]);
-}
-
-/** Every trip of a list, in order, for an export to stream. */
-export function tripsMatching(reader: Reader, filters: TripFilters): { query: TripQuery } {
-  const query = selectTrips(reader).where(inRange(reader, filters)).where(matches(reader, filters));
-  return { query: query.orderBy(inOrder(filters)) };
 }
 
 /**
