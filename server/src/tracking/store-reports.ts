@@ -67,7 +67,7 @@ const STORE: Statement = {
         where company_id = r.company_id and driver_id = r.driver_id and xmin = r.version
         for no key update skip locked
       ) unchanged
-      where p.ctid = any(array[unchanged.ctid])
+      where p.ctid = unchanged.ctid
       returning r.n, r.company_id, r.driver_id, r.received_at
     ), added as (
       insert into location_points (
