@@ -68,7 +68,7 @@ function settlementOf(stretch: Piece[], atlas: Atlas): string {
 
 function gatherStreets(pieces: Piece[], atlas: Atlas): Piece[][] {
   const stretches = groupsBy(pieces, ({ at }) => atlas.boundedTown(at)).flatMap((inTown) =>
-    touching(inTown, footprint, CELL_M),
+    touching(inTown, footprint, CELL_M * 2),
   );
   if (stretches.length < 2) return stretches;
   return groupsBy(stretches, (stretch) => settlementOf(stretch, atlas))

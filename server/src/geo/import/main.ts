@@ -19,7 +19,12 @@ const USAGE = `Usage:
 FILE is an OpenStreetMap extract (.osm.pbf, from https://download.geofabrik.de/; needs osmium-tool),
 a GeoJSON sequence from "osmium export" (.geojsonseq), or a list of places (.csv).`;
 
-const OPTIONS = { name: { type: 'string' }, remove: { type: 'string' }, list: { type: 'boolean' } } as const;
+const OPTIONS = {
+  name: { type: 'string' },
+  remove: { type: 'string' },
+  list: { type: 'boolean' },
+  help: { type: 'boolean' },
+} as const;
 
 async function load(pool: pg.Pool, file: string, name?: string): Promise<void> {
   // npm runs scripts from the project's root, and says here where it was called.

@@ -112,6 +112,7 @@ beforeAll(async () => {
         [300, index * 500],
       ]),
     ),
+    abroad.house('Gerberweg', '2', [0, -20_000]),
     abroad.house('улица Щорса', '18 к1', [20, 20], { 'addr:country': 'RU' }),
     abroad.house('Leather Lane', '50', [0, -50_000], {
       'addr:postcode': 'WX1N 7TP',
@@ -155,6 +156,7 @@ describe('the first result, from the middle of Altstadt', () => {
     ['extra words', 'gerberstr 15 hinterhof bitte klingeln', 'Gerberstraße 15, Altstadt'],
     ['the wrong town', 'Käthe-Kollwitz-Straße Neudorf', 'Käthe-Kollwitz-Straße, Altstadt'],
     ['the wrong street type', '750 East Pratt Avenue', '750 East Pratt Street, Harborton'],
+    ['a street type that is right only far away', 'gerberweg 15', 'Gerberstraße 15, Altstadt'],
     ['an abbreviation', 'hbf', 'Altstadt Hauptbahnhof, Altstadt'],
     ["an airport's code", 'xal', 'Flughafen Altstadt, Altstadt'],
     ['the beginning of an airport and of a nearer street', 'flug', 'Flughafen Altstadt, Altstadt'],

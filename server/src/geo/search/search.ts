@@ -76,12 +76,12 @@ export async function searchGazetteer(pool: pg.Pool, typed: string, near?: LatLn
   const numbers = typedNumbers(tokens, text);
   const strict = await fetchCandidates(pool, strictQueries(tokens), tokens, digitsAround(numbers, 0), near);
   const matches = rank(strict, tokens, text, near);
-  const whole = matches.filter(({ isWhole }) => isWhole);
-  if (whole.some(({ place }) => kmFrom(near, place) <= LONGEST_USUAL_TRIP_KM)) return present(matches, unit);
+  const nearby = matches.filter(({ place }) => kmFrom(near, place) <= LONGEST_USUAL_TRIP_KM);
+  if (nearby.some(({ isWhole }) => isWhole)) return present(matches, unit);
 
   const doubted = await doubtTokens(pool, tokens);
-  const hasEveryWord = whole.length > 0 || matches[0]?.place.kind === 'street';
-  const queries = hasEveryWord ? strictQueries(doubted) : looseQueries(doubted);
+  const lacksOnlyNumber = nearby[0]?.place.kind === 'street';
+  const queries = lacksOnlyNumber ? strictQueries(doubted) : looseQueries(doubted);
   const more = await fetchCandidates(pool, queries, doubted, digitsAround(numbers, NEIGHBOURING_DOORS), near);
   return present(rank([...strict, ...more], doubted, text, near), unit);
 }
