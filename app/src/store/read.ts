@@ -8,8 +8,16 @@ import { createContext, use, useMemo } from 'react';
 import type { z } from 'zod';
 import { api, isGone, requestOf } from './api';
 
-/** A screen that is out of view stays mounted. It keeps what it shows, and catches up when it returns. */
+/** A screen that is out of view stays mounted. */
 export const InViewContext = createContext(true);
+
+/** A screen that has been left keeps what it shows, and catches up when it returns. */
+function useLeft(): boolean {
+  const inView = use(InViewContext);
+  const [seen, setSeen] = useState(inView);
+  if (inView && !seen) setSeen(true);
+  return seen && !inView;
+}
 
 type Options = {
   /** Goes on showing the last reply while a changed input is fetched, as under a search box. */
@@ -51,8 +59,8 @@ export function useRead<E extends Endpoint>(
   input: Input<E> | null,
   options: Options = {},
 ): Read<Output<E>> {
-  const inView = use(InViewContext);
-  const query = api.useReadQuery(input && inView ? requestOf(endpoint, input) : skipToken, {
+  const left = useLeft();
+  const query = api.useReadQuery(input && !left ? requestOf(endpoint, input) : skipToken, {
     pollingInterval: options.pollMs,
     refetchOnMountOrArgChange: options.pollMs !== undefined,
   });
@@ -71,9 +79,9 @@ export function usePages<E extends Endpoint & { query: z.ZodObject }>(
   endpoint: E,
   filter: z.input<E['query']> | null,
 ): Pages<ItemOf<E>> {
-  const inView = use(InViewContext);
+  const left = useLeft();
   const input = { query: filter } as unknown as Input<E>;
-  const query = api.usePagesInfiniteQuery(filter && inView ? requestOf(endpoint, input) : skipToken);
+  const query = api.usePagesInfiniteQuery(filter && !left ? requestOf(endpoint, input) : skipToken);
   const status = statusOf(query);
   const answers = filter && (!status.error || query.data?.pages[0]?.path === pathOf(endpoint, input));
   const pages = answers ? query.data?.pages : undefined;

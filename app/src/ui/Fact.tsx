@@ -11,7 +11,7 @@ export function Fact({ label, figure, children }: Props): ReactNode {
   const written = typeof children === 'string' || typeof children === 'number';
   return (
     <Row wrap gap={4} align={written ? 'baseline' : 'center'}>
-      <Text variant="label" style={{ minWidth: 104 }}>
+      <Text variant="label" style={{ minWidth: 108 }}>
         {label}
       </Text>
       <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: 160 }}>

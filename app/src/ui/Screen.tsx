@@ -16,6 +16,7 @@ type Frame = { onBack?: () => void; headerEnd?: ReactNode; notice?: ReactNode; a
 export const FrameContext = createContext<Frame>({});
 const UNFRAMED: Frame = {};
 
+const LONG_TITLE = 18;
 const widths = { form: 600, page: 1120, full: undefined };
 
 type Props = {
@@ -69,9 +70,9 @@ export function Screen(props: Props): ReactNode {
         <Stack gap={0} grow>
           <Text
             variant="title"
-            size={onClose && 18}
+            size={onClose || (!desk && title.length > LONG_TITLE) ? 18 : undefined}
             role="heading"
-            numberOfLines={1}
+            numberOfLines={2}
             maxFontSizeMultiplier={1.4}
           >
             {title}

@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useId, useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
 import { IconButton } from './Button';
 import { Field, useFieldStyles, type FieldProps } from './Field';
 import { Icon } from './Icon';
@@ -20,20 +20,8 @@ export type TextFieldProps = FieldProps &
   };
 
 export function TextField(props: TextFieldProps): ReactNode {
-  const {
-    label,
-    hideLabel,
-    hint,
-    error,
-    style,
-    figure,
-    leading,
-    trailing,
-    below,
-    onFocus,
-    onBlur,
-    ...input
-  } = props;
+  const { label, hideLabel, hint, error, style, figure, leading, trailing, below, ...rest } = props;
+  const { selectTextOnFocus, onFocus, onBlur, ...input } = rest;
   const styles = useFieldStyles();
   const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
@@ -56,7 +44,11 @@ export function TextField(props: TextFieldProps): ReactNode {
               blurOnSubmit: false,
             })}
             {...input}
+            selectTextOnFocus={selectTextOnFocus && Platform.OS !== 'web'}
             onFocus={(event) => {
+              // react-native-web would select a moment later, and take a fast typist's first key with it.
+              if (selectTextOnFocus && Platform.OS === 'web')
+                (event.target as unknown as HTMLInputElement).select();
               setFocused(true);
               onFocus?.(event);
             }}

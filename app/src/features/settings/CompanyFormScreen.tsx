@@ -4,7 +4,7 @@ import { useForm } from '../../forms/form';
 import { FormScreen } from '../../forms/FormScreen';
 import { typedInteger } from '../../forms/numbers';
 import { useGo } from '../../navigation/go';
-import { useCompany } from '../../store/member';
+import { useCompany, useFormat } from '../../store/member';
 import { useOutcomeToast, useWrite } from '../../store/write';
 import { Segmented } from '../../ui/choices';
 import { Field } from '../../ui/Field';
@@ -22,12 +22,17 @@ function eachThreshold<T>(make: (name: Threshold) => T): Record<Threshold, T> {
 
 export function CompanyFormScreen(): ReactNode {
   const company = useCompany();
+  const format = useFormat();
   const go = useGo();
   const tell = useOutcomeToast();
   const [send] = useWrite(updateCompany);
   const form = useForm({
     schema: companySettings,
-    initial: { ...company, ...eachThreshold((name) => String(company[name])) },
+    initial: {
+      ...company,
+      phone: format.phone(company.phone),
+      ...eachThreshold((name) => String(company[name])),
+    },
     toInput: (values) => ({ ...values, ...eachThreshold((name) => typedInteger(values[name])) }),
     check: (values) => checkPhone(values),
     submit: (body, { clientId }) => send({ body }, { clientId }),
