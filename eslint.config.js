@@ -48,6 +48,19 @@ export default defineConfig(
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
+  {
+    files: tests,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
+          message: 'Await it, or the test passes whatever the property finds.',
+        },
+      ],
+    },
+  },
   // Playwright reads a fixture's needs from its first parameter, which must be a pattern even when empty.
   { files: tests, rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
 );

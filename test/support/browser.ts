@@ -75,7 +75,10 @@ export const test = base.extend<Fixtures, { site: Production }>({
       const page = await newDevice(options);
       const data = { email, code: await mailedCode(site, email), cookie: true };
       await expect(
-        await page.request.post('/api/v1/auth/session', { data, headers: { origin: site.url } }),
+        await page.request.post('/api/v1/auth/session', {
+          data,
+          headers: { origin: options?.baseURL ?? site.url },
+        }),
       ).toBeOK();
       return page;
     }),

@@ -26,12 +26,15 @@ export const id = z.guid('This is not a valid id.').toLowerCase();
 export const byId = z.object({ id });
 export const instant = z.iso
   .datetime({ offset: true, error: 'Enter a date and time.' })
+  .max(35, 'Enter a date and time.')
   .refine(inEra, ERA)
   .refine((value) => !/[+-](1[5-9]|2\d):\d\d$/.test(value), 'No time zone has this offset.');
 /** A calendar day in the company's time zone. */
 export const day = z.iso.date('Enter a date.').refine(inEra, ERA);
-export const latitude = z.number().min(-90).max(90);
-export const longitude = z.number().min(-180).max(180);
+// PostgreSQL raises an error where arithmetic on a vanishingly small number underflows.
+const degrees = z.number().overwrite((value) => (Math.abs(value) < 1e-9 ? 0 : value));
+export const latitude = degrees.min(-90).max(90);
+export const longitude = degrees.min(-180).max(180);
 /** A yes or no in a query string. */
 export const flag = z.union([z.boolean(), z.stringbool()]);
 

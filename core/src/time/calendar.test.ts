@@ -34,7 +34,7 @@ test('a week runs from Monday, and a month to its last day', () => {
   expect(periodOf('2032-02-10', 'month')).toEqual({ from: '2032-02-01', to: '2032-02-29' });
 });
 
-test('every instant lies within its own day, and is found again from its local time', () => {
+test('every instant lies within its own day, and is found again from its local time', async () => {
   const zones = fc.constantFrom(
     'Europe/London',
     'America/Havana',
@@ -43,7 +43,7 @@ test('every instant lies within its own day, and is found again from its local t
     'Australia/Lord_Howe',
   );
   const minutes = fc.integer({ min: Date.UTC(2020, 0) / MINUTE, max: Date.UTC(2040, 0) / MINUTE });
-  fc.assert(
+  await fc.assert(
     fc.property(minutes, zones, (minute, zone) => {
       const instant = toInstant(minute * MINUTE);
       const day = dayOf(instant, zone);

@@ -1,5 +1,4 @@
 import nodemailer from 'nodemailer';
-import { isLoopback } from '../settings/loopback.ts';
 import type { Settings } from '../settings/settings.ts';
 
 export interface Mail {
@@ -16,7 +15,7 @@ const IMPLICIT_TLS_PORT = 465;
 const PATIENCE_MS = 10_000;
 
 export function smtpMailer(settings: Settings): Mailer {
-  const tls = settings.SMTP_TLS ?? (isLoopback(settings.SMTP_HOST) ? 'off' : 'verify');
+  const tls = settings.SMTP_TLS;
   const transport = nodemailer.createTransport({
     host: settings.SMTP_HOST,
     port: settings.SMTP_PORT,

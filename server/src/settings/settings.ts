@@ -7,6 +7,21 @@ type Environment = Record<string, string | undefined>;
 
 const port = z.coerce.number('must be a port number').int().min(0).max(65535);
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http(s) address' });
+const PRIVATE_NETWORKS = ['loopback', 'uniquelocal'];
+const proxy = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(PRIVATE_NETWORKS)],
+  "must be the proxy's address or range, 'loopback', or 'true' for any on a private network",
+);
+const proxies = z
+  .string()
+  .transform((list) =>
+    ['true', '1'].includes(list)
+      ? PRIVATE_NETWORKS
+      : ['false', '0'].includes(list)
+        ? undefined
+        : list.split(/\s*,\s*/),
+  )
+  .pipe(z.array(proxy).optional());
 const SECRET = 'must be 32 characters or more; make one with `openssl rand -hex 32`';
 
 const databaseSettings = z.object({
@@ -28,7 +43,7 @@ const allSettings = databaseSettings.extend({
   MAIL_FROM: z.string('must be the sender of sign-in mail'),
   TLS_CERT: z.string().optional(),
   TLS_KEY: z.string().optional(),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: proxies.optional(),
   METRICS_PORT: port.optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   OFF_TRIP_RETENTION_DAYS: z.coerce.number().int().min(1).max(3650).default(30),
@@ -70,5 +85,5 @@ export function readDatabaseUrl(environment: Environment = process.env): string 
 export function readSettings(environment: Environment = process.env): Settings {
   const settings = read(allSettings, environment);
   requireEncryption(settings);
-  return settings;
+  return { SMTP_TLS: isLoopback(settings.SMTP_HOST) ? 'off' : 'verify', ...settings };
 }

@@ -1,0 +1,88 @@
+import { drivers } from '@cab/core/fleet/drivers';
+import { savedPlaces } from '@cab/core/places/schema';
+import { sync } from '@cab/core/sync/schema';
+import { createTrip } from '@cab/core/trips/endpoints';
+import { companyTables } from '@cab/server/db/wall';
+import { newPhone, registerFirm } from './firm.ts';
+import { rowsOf, type Site } from './site.ts';
+
+export type BusyFirm = Awaited<ReturnType<typeof busyFirm>>;
+
+/** A firm with a record of every kind. Each name and address in it contains `mark`. */
+export async function busyFirm(site: Site, mark: string) {
+  const firm = await registerFirm(site, { name: `${mark} Cabs` });
+  const { owner } = firm;
+  const [driver, otherDriver, removedDriver, dispatcher] = await Promise.all([
+    ...['A', 'B', 'C'].map((letter) => firm.addDriver({ name: `${mark} Driver ${letter}` })),
+    firm.addStaff('dispatcher', `${mark} Dispatcher`),
+  ]);
+  await owner.call(drivers.remove, { params: removedDriver });
+  const car = await firm.addCar({ plate: `${mark} 1`, defaultDriverId: driver.id });
+  const place = await owner.call(savedPlaces.create, {
+    body: { name: `${mark} Depot`, lat: 52.6, lng: -0.9 },
+  });
+
+  const book = (fields = {}) =>
+    owner.call(createTrip, {
+      body: {
+        customer: { name: `${mark} Passenger`, phone: newPhone() },
+        ...{ pickupText: `${mark} Depot`, pickupLat: 52.6, pickupLng: -0.9, dropText: `${mark} Airport` },
+        ...{
+          scheduledAt: new Date().toISOString(),
+          driverId: driver.id,
+          fare: 12.5,
+          payment: 'cash' as const,
+        },
+        ...fields,
+      },
+    });
+
+  /** Sends these items from the first driver's phone, a millisecond apart. */
+  const send = (...items: object[]) => {
+    const stamped = items.map((item, index) => ({
+      clientId: crypto.randomUUID(),
+      at: new Date(Date.now() + index).toISOString(),
+      ...item,
+    }));
+    return driver.call(sync, { body: { permission: 'always', items: stamped } });
+  };
+  const fix = (tripId: string | null) => ({
+    type: 'fix',
+    tripId,
+    lat: 52.612345,
+    lng: -0.912345,
+    speedKmh: 30,
+    headingDeg: 90,
+    accuracyM: 5,
+  });
+
+  const done = await book();
+  await send({ type: 'start', tripId: done.id }, fix(done.id), { type: 'end', tripId: done.id });
+  return {
+    ...firm,
+    driver,
+    otherDriver,
+    removedDriver,
+    dispatcher,
+    car,
+    place,
+    done,
+    trip: await book(),
+    book,
+    send,
+    fix,
+  };
+}
+
+/** Every row that belongs to a company, by table. */
+export async function rowsOfCompany(site: Site, companyId: string) {
+  const rows = { companies: await rowsOf(site, 'select t::text from companies t where id = $1', companyId) };
+  for (const { name } of await companyTables(site.database.acrossCompanies)) {
+    rows[name] = await rowsOf(
+      site,
+      `select t::text from ${name} t where company_id = $1 order by 1`,
+      companyId,
+    );
+  }
+  return rows;
+}
