@@ -1,6 +1,6 @@
 import type { PlaceKind } from '@cab/core/geo/schema';
 import type pg from 'pg';
-import { formsOf, isMinor } from '../language/abbreviations.ts';
+import { formsOf, isMinor, splitStreetType } from '../language/abbreviations.ts';
 import { kindNamedBy } from '../language/kind-words.ts';
 import { oneSlipFrom, slipsToBeginnings, splitsOf } from '../language/typos.ts';
 import { splitWords, type Word } from '../language/words.ts';
@@ -90,7 +90,9 @@ function commonest(entries: Entry[]): Entry[] {
 }
 
 async function withOneSlip(pool: pg.Pool, token: Token): Promise<Token> {
-  return { ...token, corrections: commonest(await lookUpWords(pool, oneSlipFrom(token.written))) };
+  // The wrong street type counts as a slip too: "Gerberweg" for Gerberstraße.
+  const meant = [...oneSlipFrom(token.written), ...splitStreetType(token.plain).slice(0, -1)];
+  return { ...token, corrections: commonest(await lookUpWords(pool, meant)) };
 }
 
 /** Two slips in a long word, or one in a word that is not finished yet. */
