@@ -1,11 +1,134 @@
-import type { ExpoConfig } from 'expo/config';
+/// <reference types="node" />
+import type { ConfigContext, ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest, withInfoPlist } from 'expo/config-plugins';
+import { existsSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { parseEnv } from 'node:util';
 
-const config: ExpoConfig = {
-  name: 'Cab Fleet Dispatch',
-  slug: 'cab-fleet-dispatch',
-  scheme: 'cabfleet',
-  userInterfaceStyle: 'automatic',
-  web: { bundler: 'metro', output: 'single' },
-};
+const INK = '#201C16';
+const WHY_LOCATION =
+  'While you are on duty, your company sees where your car is, to send you nearby trips and to record their routes.';
 
-export default config;
+/** The template and some libraries ask for these, for features that this app doesn't use. */
+const UNUSED_PERMISSIONS = [
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'com.google.android.c2dm.permission.RECEIVE',
+];
+
+const plugins: ExpoConfig['plugins'] = [
+  [
+    'expo-location',
+    {
+      isAndroidBackgroundLocationEnabled: true,
+      isAndroidForegroundServiceEnabled: true,
+      isIosBackgroundLocationEnabled: true,
+      androidForegroundServiceIcon: './assets/icon-notification.png',
+      locationWhenInUsePermission: WHY_LOCATION,
+      locationAlwaysAndWhenInUsePermission: `${WHY_LOCATION} This goes on when the app is closed, and stops when you go off duty.`,
+      locationAlwaysPermission: false,
+      locationFullAccuracyPermission: false,
+      motionUsagePermission: false,
+    },
+  ],
+  [
+    'expo-notifications',
+    {
+      icon: './assets/icon-notification.png',
+      color: INK,
+      sounds: ['./assets/alert.wav'],
+      enableRemoteNotifications: false,
+    },
+  ],
+  ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
+  ['expo-secure-store', { faceIDPermission: false }],
+  [
+    'expo-splash-screen',
+    {
+      image: './assets/splash.png',
+      imageWidth: 160,
+      backgroundColor: '#EFE6D2',
+      dark: { image: './assets/splash-dark.png', backgroundColor: '#12151D' },
+    },
+  ],
+];
+
+/** What Expo has no field for. It runs only when the native projects are written, so the web build needs no address. */
+function withNativeRules(config: ExpoConfig, development: boolean): ExpoConfig {
+  const requireServer = (): void => {
+    if (config.extra?.serverUrl) return;
+    throw new Error(
+      'A release speaks HTTPS only: set PUBLIC_URL to your server’s https:// address. See docs/phones.md.',
+    );
+  };
+  const forAndroid = withAndroidManifest(config, (manifest) => {
+    requireServer();
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest.modResults);
+    application.$['android:usesCleartextTraffic'] = development ? 'true' : 'false';
+    // Google Play requires this of an app with which an employer follows staff.
+    AndroidConfig.Manifest.addMetaDataItemToMainApplication(
+      application,
+      'isMonitoringTool',
+      'enterprise_management',
+    );
+    return manifest;
+  });
+  return withInfoPlist(forAndroid, (plist) => {
+    requireServer();
+    plist.modResults.NSAppTransportSecurity = {
+      NSAllowsArbitraryLoads: false,
+      NSAllowsLocalNetworking: development,
+    };
+    return plist;
+  });
+}
+
+export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
+  // The app is built with the server's own settings file.
+  const file = join(projectRoot, '../.env');
+  const settings = { ...(existsSync(file) && parseEnv(readFileSync(file, 'utf8'))), ...process.env };
+  const { PUBLIC_URL, MAPTILER_KEY, APP_ID, APP_VARIANT, APP_BUILD } = settings as Record<
+    string,
+    string | undefined
+  >;
+  const development = APP_VARIANT === 'development';
+  const server = new URL(PUBLIC_URL || 'http://localhost:3000');
+  const id = (APP_ID || 'com.example.cabfleet') + (development ? '.dev' : '');
+  const build = Number(APP_BUILD || 1);
+
+  const config: ExpoConfig = {
+    name: 'Cab Fleet Dispatch',
+    slug: 'cab-fleet-dispatch',
+    scheme: 'cabfleet',
+    userInterfaceStyle: 'automatic',
+    icon: './assets/icon.png',
+    plugins,
+    extra: {
+      serverUrl: development || server.protocol === 'https:' ? server.origin : undefined,
+      mapTilerKey: MAPTILER_KEY || undefined,
+    },
+    web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
+    ios: {
+      bundleIdentifier: id,
+      buildNumber: String(build),
+      supportsTablet: true,
+      config: { usesNonExemptEncryption: false },
+    },
+    android: {
+      package: id,
+      versionCode: build,
+      // A backup would copy customers and positions to Google.
+      allowBackup: false,
+      blockedPermissions: UNUSED_PERMISSIONS,
+      adaptiveIcon: {
+        foregroundImage: './assets/icon-adaptive.png',
+        monochromeImage: './assets/icon-adaptive.png',
+        backgroundColor: INK,
+      },
+    },
+  };
+  return withNativeRules(config, development);
+}

@@ -2,7 +2,8 @@ import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
-import { Linking, Share } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
+import { directionsLink } from './directions';
 import { locale } from './locale';
 import { openDatabase, slotIn } from './phone/database';
 import { createFiles } from './phone/files';
@@ -34,9 +35,10 @@ const storedToken: Slot = {
 
 export function createServices(): Services {
   const { serverUrl, mapTilerKey } = Constants.expoConfig?.extra as {
-    serverUrl: string;
+    serverUrl?: string;
     mapTilerKey?: string;
   };
+  if (!serverUrl) throw new Error('This app was built without an https:// PUBLIC_URL. See docs/phones.md.');
   const database = openDatabase();
   const notifications = createNotifications();
   return {
@@ -45,7 +47,7 @@ export function createServices(): Services {
     token: storedToken,
     lastData: slotIn(database, 'lastData'),
     outbox: sqliteOutbox(database),
-    openLink: (url) => Linking.openURL(url),
+    navigateTo: (destination) => Linking.openURL(directionsLink(Platform.OS, destination)),
     onNetwork: networkOf(serverUrl),
     playSound: createSound(),
     notifications,

@@ -5,6 +5,7 @@ import { files } from './browser/files';
 import { createGps } from './browser/gps';
 import { createNotifications } from './browser/notifications';
 import { indexedDbOutbox } from './browser/outbox-storage';
+import { directionsLink } from './directions';
 import { locale } from './locale';
 import type { Services } from './types';
 
@@ -33,7 +34,8 @@ export function createServices(): Services {
     copyText: (text) => navigator.clipboard.writeText(text),
     // Closing the share sheet rejects, and is no failure.
     shareText: 'share' in navigator ? (text) => navigator.share({ text }).catch(() => undefined) : null,
-    openLink: async (url) => void window.open(url, '_blank', 'noreferrer'),
+    navigateTo: async (destination) =>
+      void window.open(directionsLink(navigator.userAgent, destination), '_blank', 'noreferrer'),
     socketClass: () => WebSocket,
     onNetwork,
     // A browser keeps quiet until the page has been touched. The banner still shows.

@@ -64,8 +64,8 @@ export type Services = {
   shareText: ((text: string) => Promise<unknown>) | null;
   /** The class that opens the live socket as this session. */
   socketClass: (token: () => string | null) => unknown;
-  /** Rejects if no app can open it. */
-  openLink: (url: string) => Promise<unknown>;
+  /** Opens directions to `lat,lng` or to an address. Rejects if the device has no maps app. */
+  navigateTo: (destination: string) => Promise<unknown>;
   /** Tells of each change of network, until the function that it returns is called. */
   onNetwork: (listener: (online: boolean) => void) => () => void;
   playSound: () => void;

@@ -1,10 +1,11 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
+import { driverSlice } from '../features/driver/tracking/mirror';
 import { alertsSlice } from './alerts';
 import { api } from './api';
 import { positionsSlice } from './positions';
 import { forgotten, sessionSlice } from './session';
 
-const combined = combineSlices(api, sessionSlice, positionsSlice, alertsSlice);
+const combined = combineSlices(api, sessionSlice, positionsSlice, alertsSlice, driverSlice);
 
 export type RootState = ReturnType<typeof combined>;
 

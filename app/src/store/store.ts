@@ -1,6 +1,8 @@
 import { createCaller, Unreachable, type Call } from '@cab/client/api/caller';
 import { Refusal } from '@cab/core/api/problem';
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
+import { startDeviceTracker } from '../features/driver/tracking/device-tracker';
+import { followSession } from '../features/driver/tracking/follow-session';
 import type { Services } from '../platform/types';
 import { refreshSession } from './account';
 import { api } from './api';
@@ -36,7 +38,8 @@ export function createStore(services: Services): AppStore {
     }
   };
 
-  const extraArgument: Context = { services, call, lastData: createLastData(services.lastData) };
+  const tracker = startDeviceTracker(services);
+  const extraArgument: Context = { services, call, tracker, lastData: createLastData(services.lastData) };
   const store: AppStore = configureStore({
     reducer: rootReducer,
     // The development checks walk the whole state at each action, which a moving fleet makes too slow.
@@ -45,5 +48,6 @@ export function createStore(services: Services): AppStore {
         .prepend(createListenerMiddleware().middleware)
         .concat(api.middleware),
   });
+  followSession(store, tracker);
   return store;
 }

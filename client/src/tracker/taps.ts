@@ -52,7 +52,7 @@ export async function markPlaceOf(
   if (!takesFix(command)) return;
   const reading = paceOf((await queue.read()).state) ? await device.locate() : null;
   await queue.change(({ state }) => {
-    const fix = queueFixOfTap(command, reading, now());
+    const fix = queueFixOfTap(state, command, reading, now());
     // If the End has gone ahead, its fix follows at once: the trip's distance isn't final without it.
     const asked = state.asked + (fix.add && command.type === 'end' ? 1 : 0);
     return { ...fix, state: { ...fix.state, asked, heldSince: null } };

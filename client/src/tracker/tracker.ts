@@ -82,7 +82,7 @@ export function createTracker(world: World): Tracker {
   }
 
   async function syncNow(): Promise<void> {
-    await update(({ asked }) => ({ asked: asked + 1 }));
+    await update(({ asked }) => ({ asked: asked + 1, heldSince: null }));
     await (await signedIn())?.queue.drainNow();
     await steerGps();
   }

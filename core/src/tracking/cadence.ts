@@ -1,6 +1,7 @@
 import type { LatLng } from '../geo/schema.ts';
 import type { FixItem } from '../sync/schema.ts';
 import { MINUTE, SECOND } from '../time/calendar.ts';
+import { WORST_ACCURACY_M } from './fix-rules.ts';
 import { metresBetween } from './haversine.ts';
 
 export type Pace = 'trip' | 'idle';
@@ -12,10 +13,9 @@ export const cadence: Record<Pace, { everyMs: number; everyM: number; uploadMs: 
 };
 
 const LEAST_GAP_MS = 5 * SECOND;
-const WORST_ACCURACY_M = 100;
 const STANDING_KMH = 1;
 
-/** Where and when, in milliseconds by the device's clock. */
+/** Where and when, in milliseconds. */
 export type Sighting = LatLng & { time: number };
 
 /** A position as the device gives it. */

@@ -26,7 +26,7 @@ export function createFiles(serverUrl: string, token: Slot): Files {
       await receiveFile(fetch(serverUrl + path, { headers }), async ({ body }) =>
         body?.pipeTo(file.writableStream()),
       );
-      await shareAsync(file.uri, { mimeType: accept });
+      await shareAsync(file.uri, { mimeType: accept.split(';')[0] });
     },
 
     async save({ fileName, text, type }) {

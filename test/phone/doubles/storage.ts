@@ -1,0 +1,52 @@
+import { join } from 'node:path';
+import { DatabaseSync } from 'node:sqlite';
+import { running, step } from './runtime.ts';
+
+/** expo-sqlite's interface over real SQLite. */
+export const expoSqlite = {
+  openDatabaseSync(name: string, { useNewConnection = false } = {}) {
+    if (!useNewConnection) throw new Error('A cached connection may have been closed with the last runtime.');
+    const file = new DatabaseSync(join(step().folder, name));
+    running.getStore()!.databases.push(file);
+    const database = () => step() && file;
+    return {
+      execSync: (source: string) => database().exec(source),
+      runSync: (source: string, values = []) =>
+        database()
+          .prepare(source)
+          .run(...values),
+      getAllSync: (source: string, values = []) =>
+        database()
+          .prepare(source)
+          .all(...values),
+      getFirstSync: (source: string, values = []) =>
+        database()
+          .prepare(source)
+          .get(...values) ?? null,
+      isInTransactionSync: () => database().isTransaction,
+    };
+  },
+};
+
+const AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY = 1;
+
+export const expoSecureStore = {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  deleteItemAsync: async (key: string) => void step().keychain.delete(key),
+
+  async setItemAsync(key: string, value: string, options?: { keychainAccessible?: number }) {
+    step().keychain.set(key, {
+      value,
+      whileLocked: options?.keychainAccessible === AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    });
+  },
+
+  /** An iPhone counts as locked whenever the app is not on screen. */
+  async getItemAsync(key: string) {
+    const { keychain, keychainBroken, system, appState } = step();
+    const item = keychain.get(key);
+    const locked = system === 'ios' && appState !== 'active' && item?.whileLocked === false;
+    if (keychainBroken || locked) throw new Error('User interaction is not allowed.');
+    return item?.value ?? null;
+  },
+};
