@@ -9,6 +9,8 @@ export function followSession(store: Store<RootState>, tracker: Tracker): void {
     const { me } = store.getState().session;
     if (me === undefined || me === last) return;
     last = me;
-    void tracker.view().then((view) => view && view.memberId !== last?.member?.id && tracker.signOut());
+    void tracker.view().then(async (view) => {
+      if (view && view.memberId !== last?.member?.id) await tracker.signOut();
+    });
   });
 }

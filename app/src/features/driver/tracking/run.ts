@@ -4,7 +4,7 @@ import { SECOND } from '@cab/core/time/calendar';
 import { useEffect } from 'react';
 import { refreshSession } from '../../../store/account';
 import { alertArrived } from '../../../store/alerts';
-import { useAwake } from '../../../store/connection';
+import { useAwake } from '../../../platform/awake';
 import type { Thunk } from '../../../store/context';
 import { useAppDispatch, useOnAction } from '../../../store/hooks';
 import { heard } from '../../../store/live';
