@@ -4,7 +4,7 @@ import type { Page } from '@cab/core/api/fields';
 import type { Problem } from '@cab/core/api/problem';
 import type { SerializedError } from '@reduxjs/toolkit';
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { createContext, use, useMemo } from 'react';
+import { createContext, use, useMemo, useState } from 'react';
 import type { z } from 'zod';
 import { api, isGone, requestOf } from './api';
 
