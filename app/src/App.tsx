@@ -9,6 +9,7 @@ import { Navigator } from './navigation/Navigator';
 import { useConnection } from './store/connection';
 import { useAppSelector } from './store/hooks';
 import { MeContext } from './store/member';
+import { identityOf } from './store/session';
 import type { AppStore } from './store/store';
 import { Boundary } from './ui/Boundary';
 import { ConfirmProvider } from './ui/confirm';
@@ -42,7 +43,7 @@ function Session(): ReactNode {
   const link = useLink();
   useConnection();
 
-  const who = me?.member?.id ?? me?.user.id;
+  const who = identityOf(me);
   const last = useRef(who);
   const forgetLink = useEffectEvent(link.forget);
   useEffect(() => {

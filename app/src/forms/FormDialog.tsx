@@ -9,6 +9,7 @@ type Props<V> = {
   title: string;
   action?: string;
   danger?: boolean;
+  size?: 'large';
   onClose: () => void;
   children: ReactNode;
 };
@@ -18,6 +19,7 @@ export function FormDialog<V>({
   title,
   action = 'Save',
   danger,
+  size,
   onClose,
   children,
 }: Props<V>): ReactNode {
@@ -26,7 +28,13 @@ export function FormDialog<V>({
       title={title}
       onClose={() => void form.mayLeave().then((may) => may && onClose())}
       actions={
-        <Button label={action} tone={danger ? 'red' : 'ink'} onPress={form.submit} busy={form.submitting} />
+        <Button
+          label={action}
+          size={size}
+          tone={danger ? 'red' : 'ink'}
+          onPress={form.submit}
+          busy={form.submitting}
+        />
       }
     >
       {children}

@@ -3,6 +3,7 @@ import { Suspense, useMemo, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { AlertsButton } from '../features/alerts/AlertsButton';
 import { ConnectionNotice } from '../features/unsent/ConnectionNotice';
+import { Resumed } from '../features/unsent/Resumed';
 import { useMe } from '../store/member';
 import { InViewContext } from '../store/read';
 import { Boundary } from '../ui/Boundary';
@@ -46,7 +47,9 @@ export function Frame({ name, children }: { name: string; children: ReactNode })
         <InViewContext value={focused}>
           <FrameContext value={frame}>
             <Boundary>
-              <Suspense fallback={<Loading />}>{children}</Suspense>
+              <Suspense fallback={<Loading />}>
+                {isForm(name) ? <Resumed>{children}</Resumed> : children}
+              </Suspense>
             </Boundary>
           </FrameContext>
         </InViewContext>

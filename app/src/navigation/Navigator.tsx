@@ -11,6 +11,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AlertBanners } from '../features/alerts/AlertBanners';
+import { AttentionWatch } from '../features/attention/AttentionWatch';
 import { DriverGate } from '../features/driver/DriverGate';
 import { useMe } from '../store/member';
 import { useTheme } from '../ui/theme';
@@ -77,6 +78,7 @@ export function Navigator({ url }: { url: string | null }): ReactNode {
   const joined = audience.tabs.length > 0;
   const container = useNavigationContainerRef<Root>();
   const [linking] = useState(() => linkingOf(audience, url));
+  const [ready, setReady] = useState(false);
   const [section, setSection] = useState<string>();
   const theme = useMemo(
     () => ({
@@ -100,7 +102,10 @@ export function Navigator({ url }: { url: string | null }): ReactNode {
       documentTitle={{
         formatter: (options) => [options?.title, 'Cab Fleet Dispatch'].filter(Boolean).join(' · '),
       }}
-      onReady={followRoute}
+      onReady={() => {
+        setReady(true);
+        followRoute();
+      }}
       onStateChange={followRoute}
     >
       <View style={{ flex: 1, flexDirection: 'row' }}>
@@ -120,7 +125,9 @@ export function Navigator({ url }: { url: string | null }): ReactNode {
           ))}
         </Stack.Navigator>
       </View>
-      {joined && <AlertBanners />}
+      {/* Only once the screens are up, because a tapped notification opens one. */}
+      {joined && ready && <AlertBanners />}
+      {audience === audiences.office && <AttentionWatch />}
     </NavigationContainer>
   );
 }

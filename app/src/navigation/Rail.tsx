@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCompany, useMember } from '../store/member';
-import type { Glyph } from '../ui/Icon';
 import { Press } from '../ui/Press';
 import { Text } from '../ui/Text';
 import { CORNER, makeStyles, palettes } from '../ui/theme';
+import { AttentionCount } from './AttentionCount';
 import { useGo } from './go';
 import type { TabName } from './routes';
 import { tabLooks } from './tabs';
@@ -41,13 +41,7 @@ export function Rail({
       <ScrollView contentContainerStyle={styles.grow}>
         <View role="tablist" style={styles.items}>
           {names.map((name) => (
-            <Item
-              key={name}
-              {...looks[name]}
-              last={name === 'Settings'}
-              current={name === current}
-              onPress={() => go.to(name)}
-            />
+            <Item key={name} name={name} current={name === current} onPress={() => go.to(name)} />
           ))}
         </View>
       </ScrollView>
@@ -55,9 +49,10 @@ export function Rail({
   );
 }
 
-type ItemProps = { label: string; icon: Glyph; current: boolean; last: boolean; onPress: () => void };
+type ItemProps = { name: keyof typeof looks; current: boolean; onPress: () => void };
 
-function Item({ label, icon: Shape, current, last, onPress }: ItemProps): ReactNode {
+function Item({ name, current, onPress }: ItemProps): ReactNode {
+  const { label, icon: Shape } = looks[name];
   const styles = useStyles();
   const color = current ? palettes.light.ink : chalk.ink;
   return (
@@ -66,12 +61,13 @@ function Item({ label, icon: Shape, current, last, onPress }: ItemProps): ReactN
       aria-selected={current}
       filled
       onPress={onPress}
-      style={[styles.item, current && styles.current, last && styles.last]}
+      style={[styles.item, current && styles.current, name === 'Settings' && styles.last]}
     >
       <Shape size={18} color={color} />
       <Text variant={current ? 'strong' : 'body'} style={{ color }}>
         {label}
       </Text>
+      {name === 'Board' && <AttentionCount style={{ marginLeft: 'auto' }} />}
     </Press>
   );
 }

@@ -5,6 +5,7 @@ import { Icon } from '../ui/Icon';
 import { Press } from '../ui/Press';
 import { Text } from '../ui/Text';
 import { CORNER, makeStyles, useTheme } from '../ui/theme';
+import { AttentionCount } from './AttentionCount';
 import { isTab } from './routes';
 import { tabLooks } from './tabs';
 
@@ -30,6 +31,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           >
             <View style={[styles.mark, current && styles.currentMark]}>
               <Icon icon={icon} tone={current ? 'onInk' : 'faint'} />
+              {name === 'Dashboard' && <AttentionCount style={styles.badge} />}
             </View>
             <Text
               variant={current ? 'strong' : 'body'}
@@ -56,5 +58,6 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 8, paddingBottom: 6 },
   mark: { paddingHorizontal: 12, paddingVertical: 4, borderRadius: CORNER },
+  badge: { position: 'absolute', top: -5, right: -8 },
   currentMark: { backgroundColor: colors.ink },
 }));

@@ -46,7 +46,8 @@ export type Routes = {
   DriverForm: { id?: string; unsentId?: string };
   CarForm: { id?: string; unsentId?: string };
   CustomerForm: { id?: string; unsentId?: string };
-  Places: { unsentId?: string };
+  Places: None;
+  PlaceForm: { id?: string; unsentId?: string };
   Staff: None;
   Settings: None;
   CompanyForm: None;
@@ -86,6 +87,7 @@ export const paths: Record<RouteName, string> = {
   CarForm: 'cars/form',
   CustomerForm: 'customers/form',
   Places: 'places',
+  PlaceForm: 'places/form',
   Staff: 'staff',
   Settings: 'settings',
   CompanyForm: 'settings/company',

@@ -19,6 +19,7 @@ import { DriverFormScreen } from '../features/manage/DriverFormScreen';
 import { DriverScreen } from '../features/manage/DriverScreen';
 import { ManageScreen } from '../features/manage/ManageScreen';
 import { MapScreen } from '../features/map/MapScreen';
+import { PlaceFormScreen } from '../features/places/PlaceFormScreen';
 import { PlacesScreen } from '../features/places/PlacesScreen';
 import { ReplayScreen } from '../features/replay/ReplayScreen';
 import { ReportsScreen } from '../features/reports/ReportsScreen';
@@ -54,6 +55,7 @@ export const screens: Record<RouteName, { title: string; component: ComponentTyp
   CarForm: { title: 'Car form', component: CarFormScreen },
   CustomerForm: { title: 'Customer form', component: CustomerFormScreen },
   Places: { title: 'Saved places', component: PlacesScreen },
+  PlaceForm: { title: 'Place form', component: PlaceFormScreen },
   Staff: { title: 'Staff', component: StaffScreen },
   Settings: { title: 'Settings', component: SettingsScreen },
   CompanyForm: { title: 'Company settings', component: CompanyFormScreen },
@@ -86,6 +88,7 @@ export const audiences = {
       'CarForm',
       'CustomerForm',
       'Places',
+      'PlaceForm',
       'Staff',
       'Settings',
       'CompanyForm',
@@ -93,5 +96,5 @@ export const audiences = {
       'Unsent',
     ],
   },
-  driver: { tabs: driverTabs, above: ['DriverTrip', 'Alerts', 'Unsent'] },
+  driver: { tabs: driverTabs, above: ['DriverTrip', 'Alerts'] },
 } as const satisfies Record<string, Audience>;

@@ -11,21 +11,23 @@ import { api, EVERYTHING } from './api';
 import type { Thunk } from './context';
 import { ME } from './last-data';
 import { problemFrom } from './problems';
-import { forgotten, identified } from './session';
+import { forgotten, identified, identityOf } from './session';
 
 /** Every change of user or membership passes here, and takes the last one's data with it. */
 function become(me: Me | null): Thunk<Promise<void>> {
-  return (dispatch, getState, { lastData }) => {
+  return async (dispatch, getState, { lastData, services }) => {
     const before = getState().session.me;
-    if (before && (before.user.id !== me?.user.id || before.member?.id !== me.member?.id)) {
+    if (before && identityOf(before) !== identityOf(me)) {
       for (const running of dispatch(api.util.getRunningQueriesThunk())) running.abort();
       dispatch(forgotten());
       dispatch(api.util.resetApiState());
       void lastData.clear();
+      services.notifications.dismissAll().catch(() => undefined);
     }
     dispatch(identified(copyWithStructuralSharing(before, me)));
+    if (getState().session.me === before) return;
     if (me) lastData.put(ME, me);
-    return lastData.save();
+    await lastData.save();
   };
 }
 
@@ -42,12 +44,12 @@ export function openSession(): Thunk<Promise<void>> {
 
 export function refreshSession(): Thunk<Promise<void>> {
   return async (dispatch, getState, { call }) => {
-    const asked = getState().session.me?.user.id;
+    const asked = identityOf(getState().session.me);
     const answer = await call(getMe, {}).catch((error: unknown) =>
       problemFrom(error).status === 401 ? null : (getState().session.me ?? null),
     );
     // An answer that was overtaken by a sign-in or sign-out is about somebody else.
-    if (asked === getState().session.me?.user.id) await dispatch(become(answer));
+    if (asked === identityOf(getState().session.me)) await dispatch(become(answer));
   };
 }
 

@@ -35,8 +35,9 @@ const baseQuery: BaseQueryFn<Request, Reply, Problem> = async ({ route, input },
   } catch (error) {
     const problem = problemFrom(error);
     if (isGone(problem)) lastData.drop(path);
-    const kept = lastData.get(path) !== undefined && endpoint.response?.safeParse(lastData.get(path));
-    return kept && kept.success ? { data: { path, value: kept.data } } : { error: problem };
+    // An earlier release may have kept it in another shape.
+    const kept = isGone(problem) ? undefined : endpoint.response?.safeParse(lastData.get(path));
+    return kept?.success ? { data: { path, value: kept.data } } : { error: problem };
   }
 };
 

@@ -13,6 +13,16 @@ export type LastData = {
   clear: () => Promise<void>;
 };
 
+/** A record that was seen only in its list: `/cars/ID` among the items of `/cars?…`. */
+function listedIn(replies: Map<string, unknown>, path: string): unknown {
+  const items = [...replies].flatMap(([listPath, reply]) =>
+    ((reply as { items?: { id: string }[] } | null)?.items ?? []).filter(
+      ({ id }) => path.endsWith(id) && path === `${listPath.split('?')[0]}/${id}`,
+    ),
+  );
+  return items.at(-1);
+}
+
 export function createLastData(slot: Slot): LastData {
   let replies = new Map<string, unknown>();
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -31,7 +41,7 @@ export function createLastData(slot: Slot): LastData {
   return {
     save,
     drop,
-    get: (path) => replies.get(path),
+    get: (path) => replies.get(path) ?? listedIn(replies, path),
     put(path, reply) {
       drop(path);
       replies.set(path, reply);

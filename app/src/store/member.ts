@@ -3,7 +3,7 @@ import type { Company } from '@cab/core/companies/schema';
 import type { Member } from '@cab/core/staff/schema';
 import { lruMemoize } from '@reduxjs/toolkit';
 import { createContext, use } from 'react';
-import { formatFor, type Format } from './format';
+import { formatFor, type Format } from '@cab/core/text/format';
 
 /** Not a selector, so that a screen on its way out at sign-out never renders with nobody. */
 export const MeContext = createContext<Me | null>(null);

@@ -10,6 +10,11 @@ type Session = {
 
 const initialState: Session = { offline: false };
 
+/** Differs whenever the user does, or their membership. */
+export function identityOf(me: Session['me']): string | undefined {
+  return me ? `${me.user.id} ${me.member?.id}` : undefined;
+}
+
 export const forgotten = createAction('session/forgotten');
 
 export const sessionSlice = createSlice({

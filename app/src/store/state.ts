@@ -4,8 +4,9 @@ import { alertsSlice } from './alerts';
 import { api } from './api';
 import { positionsSlice } from './positions';
 import { forgotten, sessionSlice } from './session';
+import { unsentSlice } from './unsent';
 
-const combined = combineSlices(api, sessionSlice, positionsSlice, alertsSlice, driverSlice);
+const combined = combineSlices(api, sessionSlice, positionsSlice, alertsSlice, unsentSlice, driverSlice);
 
 export type RootState = ReturnType<typeof combined>;
 

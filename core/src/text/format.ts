@@ -1,8 +1,8 @@
-import type { Company } from '@cab/core/companies/schema';
-import { formatPhone } from '@cab/core/text/phone';
-import { DAY, dayOf, HOUR, MINUTE, type Moment } from '@cab/core/time/calendar';
+import type { Company } from '../companies/schema.ts';
+import { inUnit } from '../reports/figures.ts';
+import { formatPhone } from './phone.ts';
+import { DAY, dayOf, HOUR, MINUTE, type Moment } from '../time/calendar.ts';
 
-const KM_PER_MILE = 1.609344;
 const COMPASS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
@@ -45,7 +45,6 @@ export function formatFor({ country, timezone, distanceUnit, currency }: Habits)
   const whole = new Intl.NumberFormat('en', { maximumFractionDigits: 0 });
   const tenths = new Intl.NumberFormat('en', { minimumFractionDigits: 1, maximumFractionDigits: 1 });
   const money = new Intl.NumberFormat('en', { style: 'currency', currency });
-  const inUnit = (km: number): number => (distanceUnit === 'mi' ? km / KM_PER_MILE : km);
 
   const today = (): string => dayOf(Date.now(), timezone);
   const asDay = (moment: Moment): string =>
@@ -78,8 +77,8 @@ export function formatFor({ country, timezone, distanceUnit, currency }: Habits)
       if (minutes < 60) return `${minutes} min`;
       return `${whole.format(Math.floor(minutes / 60))} h ${String(minutes % 60).padStart(2, '0')} min`;
     },
-    distance: (km) => `${tenths.format(inUnit(km))} ${distanceUnit}`,
-    speed: (kmh) => `${whole.format(inUnit(kmh))} ${distanceUnit === 'mi' ? 'mph' : 'km/h'}`,
+    distance: (km) => `${tenths.format(inUnit(km, distanceUnit))} ${distanceUnit}`,
+    speed: (kmh) => `${whole.format(inUnit(kmh, distanceUnit))} ${distanceUnit === 'mi' ? 'mph' : 'km/h'}`,
     heading: (degrees) => (degrees !== null && degrees >= 0 && COMPASS[Math.round(degrees / 45) % 8]) || '—',
     money: (amount) => money.format(amount),
     number: (value) => whole.format(value),

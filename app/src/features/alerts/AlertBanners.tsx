@@ -4,33 +4,23 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { alertArrived, alertShown, bannerClosed } from '../../store/alerts';
-import type { Thunk } from '../../store/context';
-import { useAppDispatch, useAppSelector, useOnAction } from '../../store/hooks';
+import { bannerClosed } from '../../store/alerts';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { Icon } from '../../ui/Icon';
 import { Row, Stack } from '../../ui/layout';
 import { Press } from '../../ui/Press';
 import { Text } from '../../ui/Text';
 import { CORNER, makeStyles, useTheme } from '../../ui/theme';
+import { useAnnouncements } from './announce';
 import { useOpenAlert } from './open';
-
-function announce(alert: Alert): Thunk {
-  return (dispatch, getState) => {
-    const { alerts, session } = getState();
-    if (alerts.shownIds.includes(alert.id) || (session.me?.member?.muteRoutineAlerts && isRoutine(alert)))
-      return;
-    dispatch(alertShown(alert));
-  };
-}
 
 /** Floats over every screen, so that an alert moves nothing and takes no focus. */
 export function AlertBanners(): ReactNode {
   const styles = useStyles();
   const { desk } = useTheme();
   const { top } = useSafeAreaInsets();
-  const dispatch = useAppDispatch();
   const banners = useAppSelector(({ alerts }) => alerts.banners);
-  useOnAction(alertArrived, (alert) => dispatch(announce(alert)));
+  useAnnouncements();
   return (
     <View role="log" aria-label="New alerts" style={[styles.place, { marginTop: top }]}>
       {banners.slice(0, desk ? undefined : 1).map((alert) => (

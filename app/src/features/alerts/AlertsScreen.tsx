@@ -1,5 +1,6 @@
 import { listAlerts, markAlertsRead } from '@cab/core/alerts/schema';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { useServices } from '../../store/hooks';
 import { useFormat } from '../../store/member';
 import { usePages } from '../../store/read';
 import { useAction } from '../../store/write';
@@ -11,6 +12,7 @@ import { Slip } from '../../ui/Slip';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { useNow } from '../../ui/timing';
+import { AllowNotifications } from './AllowNotifications';
 import { useOpenAlert } from './open';
 
 export function AlertsScreen(): ReactNode {
@@ -19,6 +21,10 @@ export function AlertsScreen(): ReactNode {
   const open = useOpenAlert();
   const pages = usePages(listAlerts, {});
   const [markRead, marking] = useAction(markAlertsRead);
+  const { notifications } = useServices();
+  // This list now says all that the system's tray did.
+  useEffect(() => void notifications.dismissAll().catch(() => undefined), [notifications]);
+
   return (
     <Screen
       title="Alerts"
@@ -49,7 +55,9 @@ export function AlertsScreen(): ReactNode {
             drawing="bell"
             title="No unread alerts"
             body="News of your trips waits here until you have read it."
-          />
+          >
+            <AllowNotifications />
+          </EmptyState>
         }
       />
     </Screen>

@@ -5,8 +5,7 @@ import { View } from 'react-native';
 import { useForm, type Form } from '../../forms/form';
 import { signIn } from '../../store/account';
 import { useAppDispatch } from '../../store/hooks';
-import { problemFrom } from '../../store/problems';
-import { useAction, useWrite } from '../../store/write';
+import { outcomeOf, useAction, useWrite } from '../../store/write';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/layout';
@@ -81,11 +80,7 @@ function CodeStep({ email, onBack }: { email: string; onBack: () => void }): Rea
   const form = useForm({
     schema: signInCall.body,
     initial: { email, code: '' },
-    submit: (body) =>
-      dispatch(signIn(body.email, body.code)).then(
-        () => ({ status: 'saved', data: undefined }) as const,
-        (error: unknown) => ({ status: 'refused', problem: problemFrom(error) }) as const,
-      ),
+    submit: (body) => outcomeOf(dispatch(signIn(body.email, body.code))),
   });
   return (
     <AuthPage title="Check your email" lead={`We sent an 8-digit code to ${email}. It works for 10 minutes.`}>

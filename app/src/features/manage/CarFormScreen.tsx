@@ -18,18 +18,21 @@ export function CarFormScreen(): ReactNode {
 
 function CarForm({ car }: { car: Car | undefined }): ReactNode {
   const go = useGo();
-  const initial = {
+  const before = {
     plate: car?.plate ?? '',
     model: car?.model ?? '',
     seats: String(car?.seats ?? 4),
     defaultDriverId: picked(car?.defaultDriverId, car?.defaultDriverName),
   };
-  const toInput = (values: typeof initial): Record<string, unknown> => ({
-    ...values,
-    seats: typedInteger(values.seats),
-    defaultDriverId: values.defaultDriverId?.id ?? null,
+
+  const form = useForm({
+    schema: carFields,
+    ...useSaving('Car', cars, before, (values) => ({
+      ...values,
+      seats: typedInteger(values.seats),
+      defaultDriverId: values.defaultDriverId?.id ?? null,
+    })),
   });
-  const form = useForm({ schema: carFields, initial, toInput, ...useSaving('Car', cars, toInput(initial)) });
   const leave = (): void => {
     form.release();
     go.back();

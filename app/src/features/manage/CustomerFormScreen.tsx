@@ -14,11 +14,10 @@ export function CustomerFormScreen(): ReactNode {
 function CustomerForm({ customer }: { customer: Customer | undefined }): ReactNode {
   const { country } = useCompany();
   const format = useFormat();
-  const initial = { name: customer?.name ?? '', phone: customer ? format.phone(customer.phone) : '' };
+  const before = { name: customer?.name ?? '', phone: customer ? format.phone(customer.phone) : '' };
   const form = useForm({
     schema: customerFields.extend({ phone: phoneIn(country) }),
-    initial,
-    ...useSaving('Customer', customers, initial),
+    ...useSaving('Customer', customers, before),
   });
   return (
     <FormScreen form={form} title={customer ? 'Edit customer' : 'New customer'}>

@@ -16,6 +16,7 @@ import { EmptyState } from '../../ui/states';
 import { SearchField } from '../../ui/TextField';
 import { useTheme } from '../../ui/theme';
 import { useDebounced } from '../../ui/timing';
+import { UnsentRows } from '../unsent/UnsentRows';
 import { directories } from './directories';
 import { DriverStamp } from './DriverScreen';
 
@@ -31,7 +32,16 @@ export function Directory({ list, openId, onOpen }: Props): ReactNode {
   const query = { q: useDebounced(search.trim(), 120) || undefined, archived };
   const pages = usePages(endpoint, query);
 
-  let empty = <EmptyState drawing={drawing} title={`No ${list} yet`} body={advice} />;
+  let empty = (
+    <EmptyState drawing={drawing} title={`No ${list} yet`} body={advice}>
+      <Button
+        label="Import a sheet"
+        kind="outline"
+        icon={FileUp}
+        onPress={() => go.to('Import', { kind: list })}
+      />
+    </EmptyState>
+  );
   if (archived)
     empty = (
       <EmptyState
@@ -67,17 +77,8 @@ export function Directory({ list, openId, onOpen }: Props): ReactNode {
         renderItem={(entry) => (
           <EntryRow entry={entry} selected={entry.id === openId} onPress={() => onOpen(entry.id)} />
         )}
+        header={<UnsentRows path={endpoint.path} />}
         empty={empty}
-        footer={
-          <Row wrap justify="center" style={{ padding: 12 }}>
-            <Button
-              label="Import a sheet"
-              kind="quiet"
-              icon={FileUp}
-              onPress={() => go.to('Import', { kind: list })}
-            />
-          </Row>
-        }
       />
     </>
   );

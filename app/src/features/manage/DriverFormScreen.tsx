@@ -16,21 +16,16 @@ export function DriverFormScreen(): ReactNode {
 function DriverForm({ driver }: { driver: Driver | undefined }): ReactNode {
   const { country } = useCompany();
   const format = useFormat();
-  const initial = {
+  const before = {
     name: driver?.name ?? '',
     phone: driver ? format.phone(driver.phone) : '',
     licenceNo: driver?.licenceNo ?? '',
     carId: picked(driver?.carId, driver?.carPlate),
   };
-  const toInput = (values: typeof initial): Record<string, unknown> => ({
-    ...values,
-    carId: values.carId?.id ?? null,
-  });
+
   const form = useForm({
     schema: driverFields.extend({ phone: phoneIn(country) }),
-    initial,
-    toInput,
-    ...useSaving('Driver', drivers, toInput(initial)),
+    ...useSaving('Driver', drivers, before, (values) => ({ ...values, carId: values.carId?.id ?? null })),
   });
   return (
     <FormScreen form={form} title={driver ? 'Edit driver' : 'New driver'}>

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useGo, useParams } from '../../navigation/go';
 import { useMember } from '../../store/member';
-import { Button } from '../../ui/Button';
+import { Button, IconButton } from '../../ui/Button';
 import { Segmented } from '../../ui/choices';
 import { Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
@@ -16,6 +16,7 @@ import { Slip } from '../../ui/Slip';
 import { Split } from '../../ui/Split';
 import { EmptyState } from '../../ui/states';
 import { useTheme } from '../../ui/theme';
+import { ExportButton } from '../exports/ExportButton';
 import { directories } from './directories';
 import { Directory } from './Directory';
 
@@ -33,6 +34,7 @@ export function ManageScreen(): ReactNode {
   const list = choices.find(({ value }) => value === params.list)?.value ?? 'drivers';
   const directory = list === 'more' ? undefined : directories[list];
   const { id } = params;
+  const Import = desk ? Button : IconButton;
 
   const add = directory && (
     <Button label={`Add ${directory.noun}`} icon={Plus} onPress={() => go.to(`${directory.screen}Form`)} />
@@ -52,7 +54,25 @@ export function ManageScreen(): ReactNode {
     ));
 
   return (
-    <Screen title="Manage" scroll={false} actions={desk && add} footer={!desk && add}>
+    <Screen
+      title="Manage"
+      scroll={false}
+      actions={
+        directory && (
+          <>
+            <Import
+              label="Import"
+              kind={desk ? 'outline' : 'quiet'}
+              icon={FileUp}
+              onPress={() => go.to('Import', { kind: list === 'more' ? undefined : list })}
+            />
+            <ExportButton list={directory.endpoint} input={{}} name={list} />
+            {desk && add}
+          </>
+        )
+      }
+      footer={!desk && add}
+    >
       <Split
         detail={detail}
         list={

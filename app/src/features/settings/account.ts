@@ -1,23 +1,35 @@
 import { deleteAccount } from '@cab/core/auth/schema';
 import { signOut } from '../../store/account';
 import { useAppDispatch } from '../../store/hooks';
+import { useUnsent } from '../../store/outbox';
 import { useAction } from '../../store/write';
 import { useConfirm } from '../../ui/confirm';
 import { useToast } from '../../ui/toast';
 
+/** Says first if the office's outbox is not empty. */
 export function useSignOut(): () => Promise<void> {
   const dispatch = useAppDispatch();
+  const confirm = useConfirm();
   const toast = useToast();
-  return () =>
-    dispatch(signOut()).catch(() =>
+  const unsent = useUnsent().length;
+  return async () => {
+    const question = {
+      title: 'Sign out?',
+      body: `${unsent} of your changes ${unsent === 1 ? 'is' : 'are'} not sent yet, and will wait on this device until you sign in here again.`,
+      action: 'Sign out',
+      cancel: 'Stay signed in',
+    };
+    if (unsent > 0 && !(await confirm(question))) return;
+    await dispatch(signOut()).catch(() =>
       toast('You are still signed in: a browser can sign out only while it is online.', { tone: 'red' }),
     );
+  };
 }
 
 /** Asks first. */
 export function useDeleteAccount(): () => Promise<void> {
+  const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const leave = useSignOut();
   const [send] = useAction(deleteAccount);
   return async () => {
     const agreed = await confirm({
@@ -26,6 +38,6 @@ export function useDeleteAccount(): () => Promise<void> {
       action: 'Delete account',
       danger: true,
     });
-    if (agreed && (await send({})).status === 'saved') await leave();
+    if (agreed && (await send({})).status === 'saved') await dispatch(signOut());
   };
 }

@@ -1,5 +1,5 @@
 import { paymentNames, type Trip } from '@cab/core/trips/schema';
-import type { Format } from '../../../store/format';
+import type { Format } from '@cab/core/text/format';
 
 /** `£24.00 · Cash`, or as much of it as is known. */
 export function fareOf({ fare, payment }: Trip, format: Format): string {
