@@ -78,6 +78,8 @@ function withNativeRules(config: ExpoConfig, development: boolean): ExpoConfig {
   });
   return withInfoPlist(forAndroid, (plist) => {
     requireServer();
+    // expo-task-manager adds "fetch", which a location task doesn't use.
+    plist.modResults.UIBackgroundModes = ['location'];
     plist.modResults.NSAppTransportSecurity = {
       NSAllowsArbitraryLoads: false,
       NSAllowsLocalNetworking: development,

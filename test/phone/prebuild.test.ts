@@ -1,0 +1,89 @@
+import { execFile } from 'node:child_process';
+import { cp, glob, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { parse as parsePlist } from 'plist';
+import { afterAll, expect, test } from 'vitest';
+import { parseStringPromise } from 'xml2js';
+
+const root = join(import.meta.dirname, '../..');
+const copy = await mkdtemp(join(tmpdir(), 'cab-prebuild-'));
+const app = join(copy, 'app');
+afterAll(() => rm(copy, { recursive: true }));
+
+await symlink(join(root, 'node_modules'), join(copy, 'node_modules'), 'junction');
+for (const name of ['app.config.ts', 'package.json', 'assets'])
+  await cp(join(root, 'app', name), join(app, name), { recursive: true });
+
+function prebuild(PUBLIC_URL: string) {
+  const settings = { PUBLIC_URL, APP_ID: 'com.example.testcabs', APP_VARIANT: '' };
+  const env = { ...process.env, ...settings, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+  return promisify(execFile)(join(root, 'node_modules/.bin/expo'), ['prebuild', '--no-install'], {
+    cwd: app,
+    env,
+  });
+}
+
+async function written(pattern: string) {
+  const [file] = await Array.fromAsync(glob(join(app, pattern)));
+  return readFile(file!, 'utf8');
+}
+
+await prebuild('https://cabs.example.com');
+const { manifest } = await parseStringPromise(await written('android/app/src/main/AndroidManifest.xml'));
+const [application] = manifest.application;
+const info = parsePlist(await written('ios/*/Info.plist'));
+
+test('Android asks for background location and its foreground service, and for nothing that is unused', () => {
+  const asked = manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove');
+  expect(asked.map(({ $ }) => $['android:name'].replace('android.permission.', '')).sort()).toEqual([
+    'ACCESS_BACKGROUND_LOCATION',
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_LOCATION',
+    'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
+    'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED',
+    'VIBRATE',
+  ]);
+});
+
+test('Android declares the app an employer’s monitoring tool, with no cloud backup and no remote updates', () => {
+  const declared = Object.fromEntries(
+    application['meta-data'].map(({ $ }) => [$['android:name'], $['android:value']]),
+  );
+  expect(declared).toMatchObject({
+    isMonitoringTool: 'enterprise_management',
+    'expo.modules.updates.ENABLED': 'false',
+  });
+  expect(application.$['android:allowBackup']).toBe('false');
+});
+
+test('iOS runs in the background for location alone, says why, and has no remote notifications', async () => {
+  expect(info.UIBackgroundModes).toEqual(['location']);
+  expect(
+    Object.fromEntries(Object.entries(info).filter(([key]) => key.includes('UsageDescription'))),
+  ).toEqual({
+    NSLocationWhenInUseUsageDescription: expect.stringContaining('While you are on duty'),
+    NSLocationAlwaysAndWhenInUseUsageDescription: expect.stringContaining('when the app is closed'),
+  });
+  expect(await written('ios/*/*.entitlements')).not.toContain('aps-environment');
+});
+
+test('an invite link opens the app on both systems', () => {
+  const filters = application.activity.flatMap((activity) => activity['intent-filter']);
+  expect(filters.flatMap(({ data = [] }) => data.map(({ $ }) => $['android:scheme']))).toContain('cabfleet');
+  expect(info.CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes)).toContain('cabfleet');
+});
+
+test('a release speaks HTTPS only', async () => {
+  expect(application.$['android:usesCleartextTraffic']).toBe('false');
+  expect(info.NSAppTransportSecurity).toEqual({
+    NSAllowsArbitraryLoads: false,
+    NSAllowsLocalNetworking: false,
+  });
+  await expect(prebuild('http://cabs.example.com')).rejects.toThrow('A release speaks HTTPS only');
+});
