@@ -8,7 +8,7 @@ interface Shore {
   to: number;
 }
 
-const OFFING_DEGREES = 0.1;
+const OFFING_DEGREES = 0.05;
 
 function joinEndToEnd(ways: Position[][]): Position[][] {
   const byStart = new Map(ways.map((way) => [String(way[0]), way]));

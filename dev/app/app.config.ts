@@ -1,0 +1,10 @@
+import type { ExpoConfig } from 'expo/config';
+
+const config: ExpoConfig = {
+  name: 'Cab Fleet Dispatch',
+  slug: 'cab-fleet-dispatch-demo',
+  platforms: ['web'],
+  web: { bundler: 'metro', output: 'single' },
+};
+
+export default config;
