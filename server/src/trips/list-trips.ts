@@ -2,18 +2,20 @@ import { id, type Page } from '@cab/core/api/fields';
 import { notBefore } from '@cab/core/duty/duty';
 import { dayOf, endOfDay, startOfDay } from '@cab/core/time/calendar';
 import type { TripFilters } from '@cab/core/trips/endpoints';
-import type { Trip } from '@cab/core/trips/schema';
+import { OPEN_STATES, type Trip } from '@cab/core/trips/schema';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import { readCursor, toPage } from '../db/pages.ts';
 import type { Work } from '../live/work.ts';
 import { selectTrips } from './trip-queries.ts';
-import { hasTerm, rarestTerm, termsOf } from './trip-search.ts';
+import { hasTerm, termsOf, weighTerms } from './trip-search.ts';
 
 type Reader = Omit<Work, 'publish'>;
 type Condition = Expression<SqlBool>;
 type ListQuery = TripFilters & { cursor?: string; limit: number };
+type Source = RawBuilder<unknown>;
 
+const FEW_TRIPS = 500;
 const timeAndId = z.tuple([z.iso.datetime().regex(/^[12]/), id]);
 
 function all(conditions: (Condition | false | '' | null | undefined)[]): Condition {
@@ -70,45 +72,57 @@ function matches(reader: Reader, filters: TripFilters): Condition {
   ]);
 }
 
-/**
- * Queries for ids, among which is the whole page. Each reads one stretch of one index in order and stops at a
- * pageful, which PostgreSQL 15 won't do by itself for several states or several words.
- */
-async function pageSources(reader: Reader, query: ListQuery): Promise<RawBuilder<unknown>[]> {
-  const { actor } = reader;
-  const limit = query.limit + 1;
-  const scan = (filters: TripFilters): RawBuilder<unknown> => sql`(
-    select id from trips where ${inRange(reader, query)} and ${matches(reader, filters)}
-    order by ${inOrder(query)} limit ${limit}
+function scanTrips(reader: Reader, query: ListQuery): Source {
+  return sql`(
+    select id, ${timeColumn(query)} from trips where ${inRange(reader, query)} and ${matches(reader, query)}
+    order by ${inOrder(query)} limit ${query.limit + 1}
   )`;
-  const narrow = actor.driverId ?? query.driverId ?? query.customerId ?? query.payerId ?? query.seriesId;
-  if (narrow || query.by === 'finished') return [scan(query)];
+}
 
-  const terms = termsOf(query.q);
-  const words = terms.length > 0 && (await rarestTerm(reader, terms));
-  if (!words) return query.state?.map((state) => scan({ ...query, state: [state] })) ?? [scan(query)];
-
+/** "offset 0" keeps the planner from turning this round and starting from the trips. */
+function scanWords(reader: Reader, query: ListQuery, stretch: Condition): Source {
   const tripId = sql`trip_id`;
-  // "offset 0" keeps the planner from turning these round and starting from the trips.
-  return words.map(
-    (word) => sql`(
-      select trip_id from (
-        select trip_id, scheduled_at from trip_words where ${inRange(reader, query, tripId)} and ${word}
-        group by scheduled_at, trip_id order by ${inOrder(query, tripId)} offset 0
-      ) found
-      where exists (
-        select from trips where company_id = ${reader.companyId} and id = trip_id and ${matches(reader, query)} offset 0
-      )
-      order by ${inOrder(query, tripId)} limit ${limit}
-    )`,
+  const order = inOrder(query, tripId);
+  return sql`(
+    select trip_id as id, scheduled_at from (
+      select trip_id, scheduled_at from trip_words
+      where ${inRange(reader, query, tripId)} and ${stretch} and ${mayHaveTerms(termsOf(query.q))}
+      group by scheduled_at, trip_id order by ${order} offset 0
+    ) found
+    where exists (
+      select from trips where company_id = ${reader.companyId} and id = trip_id and ${matches(reader, query)} offset 0
+    )
+    order by ${order} limit ${query.limit + 1}
+  )`;
+}
+
+/**
+ * Queries among whose trips is the whole page. Each reads one stretch of one index in order and stops at a pageful,
+ * which PostgreSQL 15 won't do by itself for several states or several words.
+ */
+async function pageSources(reader: Reader, query: ListQuery): Promise<Source[]> {
+  const narrow =
+    reader.actor.driverId ?? query.driverId ?? query.customerId ?? query.payerId ?? query.seriesId;
+  if (narrow || query.by === 'finished') return [scanTrips(reader, query)];
+
+  const rarest = await rarestTerm(reader, termsOf(query.q));
+  // Nearly all of a common word's trips are in the past, so the open ones are quicker to read through.
+  const onlyOpen = query.state?.every((state) => OPEN_STATES.includes(state));
+  if (rarest && (rarest.trips < FEW_TRIPS || !onlyOpen)) {
+    return rarest.stretches.map((stretch) => scanWords(reader, query, stretch));
+  }
+  return (
+    query.state?.map((state) => scanTrips(reader, { ...query, state: [state] })) ?? [scanTrips(reader, query)]
   );
 }
 
 export async function listTripsPage(reader: Reader, query: ListQuery): Promise<Page<Trip>> {
   const sources = await pageSources(reader, query);
   if (sources.length === 0) return { items: [], nextCursor: null };
+  const page = sql`
+    select id from (${sql.join(sources, sql` union `)}) sources order by ${inOrder(query)} limit ${query.limit + 1}`;
   const trips = await selectTrips(reader)
-    .where('id', '=', sql<string>`any(array(${sql.join(sources, sql` union all `)}))`)
+    .where('id', '=', sql<string>`any(array(${page}))`)
     .orderBy(inOrder(query))
     .execute();
   return toPage(trips, query.limit, (trip) => [

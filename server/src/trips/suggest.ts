@@ -23,27 +23,26 @@ async function candidatesFor({ tx, companyId, company, now }: Work, wanted: Want
   const eastScale = Math.cos(((pickupLat ?? 0) * Math.PI) / 180);
   const named = searchWords(q).map((word) => sql`and ${hasWord('d.words', word)}`);
   const { rows } = await sql<Candidate>`
-    select near.*, (
-      select max(ended_at) from (
-        select ended_at from trips
-        where company_id = ${companyId} and driver_id = near.driver_id
-          and scheduled_at < ${toInstant(Date.parse(now) + DAY)}
-        order by scheduled_at desc limit 40
-      ) recent
+    select near.*, car.*, (
+      select ended_at from trips
+      where company_id = ${companyId} and driver_id = near.driver_id and finished_at is not null and ended_at is not null
+      order by finished_at desc limit 1
     ) as last_trip_at
     from (
-      select d.id as driver_id, d.name, d.status, d.car_id, c.plate as car_plate, c.seats,
-        p.last_lat as lat, p.last_lng as lng
+      select d.id as driver_id, d.name, d.status, d.car_id, p.last_lat as lat, p.last_lng as lng
       from drivers d
       left join driver_positions p
         on p.company_id = ${companyId} and p.driver_id = d.id and p.last_fix_at > ${freshSince}
-      left join cars c on c.company_id = ${companyId} and c.id = d.car_id
       where d.company_id = ${companyId} and not d.archived ${sql.join(named, sql` `)}
-      order by array_position(${BEST_FIRST}::text[], d.status), coalesce(c.seats < ${passengers}, false),
+      order by array_position(${BEST_FIRST}::text[], d.status),
+        (d.car_id in (select id from cars where company_id = ${companyId} and seats < ${passengers})) is true,
         point(p.last_lat, p.last_lng * ${eastScale}) <-> point(${pickupLat}, ${pickupLng}::float8 * ${eastScale}),
         d.status_at, d.sort_key
       limit ${wanted.limit + SPARE_CANDIDATES}
-    ) near`.execute(tx);
+    ) near
+    left join lateral (
+      select plate as car_plate, seats from cars where company_id = ${companyId} and id = near.car_id limit 1
+    ) car on true`.execute(tx);
   return rows;
 }
 
@@ -56,7 +55,7 @@ function reasonFor({ company, now }: Work, { lastTripAt, seats }: Candidate, km:
   const format = formatOf(company);
   const reason = [
     ...(km === null ? [] : [`${format.distance(km)} away`]),
-    lastTripAt ? `last trip ${format.ago(lastTripAt, Date.parse(now))}` : 'no recent trip',
+    lastTripAt ? `last trip ${format.ago(lastTripAt, Date.parse(now))}` : 'no trip yet',
     seats ? format.count(seats, 'seat') : 'no car',
   ].join(' · ');
   return reason.charAt(0).toUpperCase() + reason.slice(1);

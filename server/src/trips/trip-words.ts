@@ -27,21 +27,23 @@ export function wordsOfTrip(trip: Searched): string {
 }
 
 function storedWords(companyId: string, ids: string[]): RawBuilder<unknown> {
-  return sql`
-    select company_id, word collate "C", scheduled_at, id from trips, string_to_table(ltrim(words), ' ') word
-    where company_id = ${companyId} and id = any(${ids})`;
+  return sql`trips, string_to_table(ltrim(words), ' ') word where company_id = ${companyId} and id = any(${ids})`;
 }
 
 /** Makes stored trips searchable. */
 export async function indexTrips({ tx, companyId }: Scope, ids: string[]): Promise<void> {
   if (ids.length === 0) return;
-  const words = storedWords(companyId, ids);
-  await sql`insert into trip_words (company_id, word, scheduled_at, trip_id) ${words}`.execute(tx);
+  await sql`
+    insert into trip_words (company_id, word, scheduled_at, trip_id, marks)
+    select company_id, word, scheduled_at, id, bit_or(word_mark(word)) over (partition by id)
+    from ${storedWords(companyId, ids)}`.execute(tx);
 }
 
 /** The reverse, before their words or time change. */
 export async function unindexTrips({ tx, companyId }: Scope, ids: string[]): Promise<void> {
   if (ids.length === 0) return;
-  const words = storedWords(companyId, ids);
-  await sql`delete from trip_words where (company_id, word, scheduled_at, trip_id) in (${words})`.execute(tx);
+  await sql`
+    delete from trip_words where (company_id, word, scheduled_at, trip_id) in (
+      select company_id, word collate "C", scheduled_at, id from ${storedWords(companyId, ids)}
+    )`.execute(tx);
 }

@@ -56,15 +56,25 @@ export const trips: string = `
   create index trips_by_state on trips (company_id, state, scheduled_at, id);
   create index trips_by_finish on trips (company_id, finished_at, id) where finished_at is not null;
   create index trips_by_driver on trips (company_id, driver_id, scheduled_at, id);
+  create index final_trips_by_driver on trips (company_id, driver_id, finished_at, id)
+    where finished_at is not null;
   create index open_trips_by_driver on trips (company_id, driver_id, scheduled_at, id)
     where state in ('assigned', 'started');
   create index trips_by_customer on trips (company_id, customer_id, scheduled_at, id);
-  create index trips_by_car on trips (company_id, car_id, scheduled_at);
+  create index trips_by_car on trips (company_id, car_id, state);
   create index trips_by_bill_to on trips (company_id, bill_to_id) where bill_to_id is not null;
   create index trips_by_series on trips (company_id, series_id, scheduled_at) where series_id is not null;
   create index flagged_trips on trips (company_id, scheduled_at)
     where state = 'assigned' and coalesce(declined_at, no_show_at) is not null;
   ${wall('trips')}
+
+  -- Three bits of a Bloom filter, by a word's first three letters. A phone number's many tails would fill it.
+  create function word_mark(word text) returns bit(128) immutable parallel safe return case
+    when word ~ '^[0-9]{4}' then B'0'::bit(128)
+    else (B'1'::bit(128) >> (hashtext(left(word, 3)) & 127))
+      | (B'1'::bit(128) >> ((hashtext(left(word, 3)) >> 7) & 127))
+      | (B'1'::bit(128) >> ((hashtext(left(word, 3)) >> 14) & 127))
+  end;
 
   -- Under row-level security only plain comparisons use an index, so search goes by ranges of words.
   create table trip_words (
@@ -72,7 +82,9 @@ export const trips: string = `
     trip_id uuid not null,
     scheduled_at timestamptz not null,
     word text collate "C" not null,
-    primary key (company_id, word, scheduled_at, trip_id)
+    -- The marks of all the trip's words, so that a search for several passes over most trips without fetching them.
+    marks bit(128) not null,
+    primary key (company_id, word, scheduled_at, trip_id) include (marks)
   );
   ${wall('trip_words')}
 
