@@ -118,8 +118,7 @@ export async function applyCommand(work: Work, command: DriverCommand): Promise<
  * The driver's phone has confirmed alerts. Each assignment whose own alert is no longer pending has been delivered:
  * one alert stands for all the trips that were sent at its instant.
  */
-export async function markDelivered(work: Work, tripIds: string[]): Promise<void> {
-  if (tripIds.length === 0) return;
+export async function markDelivered(work: Work): Promise<void> {
   const { id: driverId } = await lockDriver(work, driverIdOf(work));
   const sent = await selectTrips(work)
     .where((is) => is.and({ driverId, state: 'assigned', deliveredAt: null }))

@@ -2,15 +2,14 @@ import { id, type Page } from '@cab/core/api/fields';
 import { notBefore } from '@cab/core/duty/duty';
 import { dayOf, endOfDay, startOfDay } from '@cab/core/time/calendar';
 import type { TripFilters } from '@cab/core/trips/endpoints';
-import { OPEN_STATES, type Trip } from '@cab/core/trips/schema';
+import { OPEN_STATES, type Trip, tripState } from '@cab/core/trips/schema';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import { readCursor, toPage } from '../db/pages.ts';
 import type { Work } from '../live/work.ts';
 import { selectTrips } from './trip-queries.ts';
-import { hasTerm, termsOf, weighTerms } from './trip-search.ts';
+import { hasTerm, mayHaveTerms, rarestTerm, termsOf } from './trip-search.ts';
 
-type Reader = Omit<Work, 'publish'>;
 type Condition = Expression<SqlBool>;
 type ListQuery = TripFilters & { cursor?: string; limit: number };
 type Source = RawBuilder<unknown>;
@@ -27,7 +26,7 @@ function timeColumn({ by }: TripFilters): RawBuilder<string> {
 }
 
 /** The dates and the cursor. These hold for `trips` and for `trip_words`, where the trip's id has another name. */
-function inRange({ company }: Reader, query: TripFilters & { cursor?: string }, tripId = sql`id`): Condition {
+function inRange({ company }: Work, query: TripFilters & { cursor?: string }, tripId = sql`id`): Condition {
   const { from, to, by, order } = query;
   const time = timeColumn(query);
   const after = readCursor(query.cursor, timeAndId);
@@ -45,21 +44,26 @@ function inOrder(filters: TripFilters, tripId = sql`id`): RawBuilder<unknown> {
   return sql`${timeColumn(filters)} ${direction}, ${tripId} ${direction}`;
 }
 
-/** Of a series' trips in the list's days after today, keeps the first in each state. */
-function nextOfSeries({ company, now }: Reader, { from }: TripFilters): Condition {
+/** Of a series' trips in the list's days after today, keeps the first in each state. It hops from series to series. */
+function nextOfSeries({ company, now }: Work, { from, state = tripState.options }: TripFilters): Condition {
   const tomorrow = endOfDay(dayOf(now, company.timezone), company.timezone);
   const since = notBefore(tomorrow, from && startOfDay(from, company.timezone));
-  return sql`(series_id is null or scheduled_at < ${tomorrow} or id = (
-    select id from trips next
-    where next.company_id = trips.company_id and next.series_id = trips.series_id
-      and next.scheduled_at >= ${since} and next.state is not distinct from trips.state
-    order by next.scheduled_at limit 1
+  const alike = sql`trips where company_id = ${company.id} and state = wanted and series_id is not null`;
+  return sql`(series_id is null or scheduled_at < ${tomorrow} or id in (
+    with recursive hops (wanted, series) as (
+      select wanted, (select series_id from ${alike} order by 1 limit 1) from unnest(${state}::text[]) wanted
+      union all
+      select wanted, (select series_id from ${alike} and series_id > series order by 1 limit 1)
+      from hops where series is not null
+    )
+    select (select id from ${alike} and series_id = series and scheduled_at >= ${since} order by scheduled_at limit 1)
+    from hops where series is not null
   ))`;
 }
 
-function matches(reader: Reader, filters: TripFilters): Condition {
+function matches(work: Work, filters: TripFilters): Condition {
   const { state, driverId, customerId, payerId, seriesId } = filters;
-  const ownId = reader.actor.driverId;
+  const ownId = work.actor.driverId;
   return all([
     ownId && sql`driver_id = ${ownId}`,
     state && sql`state in (${sql.join(state)})`,
@@ -67,30 +71,30 @@ function matches(reader: Reader, filters: TripFilters): Condition {
     customerId && sql`customer_id = ${customerId}`,
     payerId && sql`(bill_to_id = ${payerId} or customer_id = ${payerId} and bill_to_id is null)`,
     seriesId && sql`series_id = ${seriesId}`,
-    filters.foldSeries && nextOfSeries(reader, filters),
+    filters.foldSeries && nextOfSeries(work, filters),
     ...termsOf(filters.q).map(hasTerm),
   ]);
 }
 
-function scanTrips(reader: Reader, query: ListQuery): Source {
+function scanTrips(work: Work, query: ListQuery): Source {
   return sql`(
-    select id, ${timeColumn(query)} from trips where ${inRange(reader, query)} and ${matches(reader, query)}
+    select id, ${timeColumn(query)} from trips where ${inRange(work, query)} and ${matches(work, query)}
     order by ${inOrder(query)} limit ${query.limit + 1}
   )`;
 }
 
 /** "offset 0" keeps the planner from turning this round and starting from the trips. */
-function scanWords(reader: Reader, query: ListQuery, stretch: Condition): Source {
+function scanWords(work: Work, query: ListQuery, stretch: Condition): Source {
   const tripId = sql`trip_id`;
   const order = inOrder(query, tripId);
   return sql`(
     select trip_id as id, scheduled_at from (
       select trip_id, scheduled_at from trip_words
-      where ${inRange(reader, query, tripId)} and ${stretch} and ${mayHaveTerms(termsOf(query.q))}
+      where ${inRange(work, query, tripId)} and ${stretch} and ${mayHaveTerms(termsOf(query.q))}
       group by scheduled_at, trip_id order by ${order} offset 0
     ) found
     where exists (
-      select from trips where company_id = ${reader.companyId} and id = trip_id and ${matches(reader, query)} offset 0
+      select from trips where company_id = ${work.companyId} and id = trip_id and ${matches(work, query)} offset 0
     )
     order by ${order} limit ${query.limit + 1}
   )`;
@@ -100,28 +104,27 @@ function scanWords(reader: Reader, query: ListQuery, stretch: Condition): Source
  * Queries among whose trips is the whole page. Each reads one stretch of one index in order and stops at a pageful,
  * which PostgreSQL 15 won't do by itself for several states or several words.
  */
-async function pageSources(reader: Reader, query: ListQuery): Promise<Source[]> {
-  const narrow =
-    reader.actor.driverId ?? query.driverId ?? query.customerId ?? query.payerId ?? query.seriesId;
-  if (narrow || query.by === 'finished') return [scanTrips(reader, query)];
+async function pageSources(work: Work, query: ListQuery): Promise<Source[]> {
+  const narrow = work.actor.driverId ?? query.driverId ?? query.customerId ?? query.payerId ?? query.seriesId;
+  if (narrow || query.by === 'finished') return [scanTrips(work, query)];
 
-  const rarest = await rarestTerm(reader, termsOf(query.q));
+  const rarest = await rarestTerm(work, termsOf(query.q));
   // Nearly all of a common word's trips are in the past, so the open ones are quicker to read through.
   const onlyOpen = query.state?.every((state) => OPEN_STATES.includes(state));
   if (rarest && (rarest.trips < FEW_TRIPS || !onlyOpen)) {
-    return rarest.stretches.map((stretch) => scanWords(reader, query, stretch));
+    return rarest.stretches.map((stretch) => scanWords(work, query, stretch));
   }
   return (
-    query.state?.map((state) => scanTrips(reader, { ...query, state: [state] })) ?? [scanTrips(reader, query)]
+    query.state?.map((state) => scanTrips(work, { ...query, state: [state] })) ?? [scanTrips(work, query)]
   );
 }
 
-export async function listTripsPage(reader: Reader, query: ListQuery): Promise<Page<Trip>> {
-  const sources = await pageSources(reader, query);
+export async function listTripsPage(work: Work, query: ListQuery): Promise<Page<Trip>> {
+  const sources = await pageSources(work, query);
   if (sources.length === 0) return { items: [], nextCursor: null };
   const page = sql`
     select id from (${sql.join(sources, sql` union `)}) sources order by ${inOrder(query)} limit ${query.limit + 1}`;
-  const trips = await selectTrips(reader)
+  const trips = await selectTrips(work)
     .where('id', '=', sql<string>`any(array(${page}))`)
     .orderBy(inOrder(query))
     .execute();

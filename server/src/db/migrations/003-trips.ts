@@ -53,7 +53,7 @@ export const trips: string = `
   create unique index one_started_trip on trips (company_id, driver_id) where state = 'started';
   create unique index trips_by_reference on trips (company_id, reference);
   create index trips_by_time on trips (company_id, scheduled_at, id);
-  create index trips_by_state on trips (company_id, state, scheduled_at, id);
+  create index trips_by_state on trips (company_id, state, scheduled_at, id) include (series_id);
   create index trips_by_finish on trips (company_id, finished_at, id) where finished_at is not null;
   create index trips_by_driver on trips (company_id, driver_id, scheduled_at, id);
   create index final_trips_by_driver on trips (company_id, driver_id, finished_at, id)
@@ -64,6 +64,8 @@ export const trips: string = `
   create index trips_by_car on trips (company_id, car_id, state);
   create index trips_by_bill_to on trips (company_id, bill_to_id) where bill_to_id is not null;
   create index trips_by_series on trips (company_id, series_id, scheduled_at) where series_id is not null;
+  create index series_by_state on trips (company_id, state, series_id, scheduled_at) include (id)
+    where series_id is not null;
   create index flagged_trips on trips (company_id, scheduled_at)
     where state = 'assigned' and coalesce(declined_at, no_show_at) is not null;
   ${wall('trips')}
