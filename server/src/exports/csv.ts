@@ -19,9 +19,10 @@ export function csvLines(rows: Cell[][], { delimiter, decimalMark }: Dialect): s
   return stringify(rows, {
     delimiter,
     record_delimiter: 'windows',
+    // Quoted at any separator, since a spreadsheet that splits on another one would start a new cell there.
+    quoted_match: /[,;\t\r\n](?!\d+$)/,
     cast: {
-      // Quoted at any separator, since a spreadsheet that splits on another one would start a new cell there.
-      string: (text) => ({ value: markAsText(text), quoted: /[,;\t\r\n]/.test(text) }),
+      string: markAsText,
       number: (number) => String(number).replace('.', decimalMark),
       boolean: (yes) => (yes ? 'Yes' : 'No'),
       object: ({ value }) => String(value),

@@ -10,7 +10,9 @@ import { registerFirm } from '@cab/test/support/firm';
 import { startServer } from '@cab/test/support/server';
 import { confirm, importSheet, preview } from '@cab/test/support/sheets';
 import { refusalOf } from '@cab/test/support/site';
-import { afterAll, expect, test } from 'vitest';
+import { unzipSync, zipSync } from 'fflate';
+import { afterAll, expect, test, vi } from 'vitest';
+import writeWorkbook from 'write-excel-file/node';
 
 const place = (label: string, lat: number, exact = false): Place => ({
   label,
@@ -167,4 +169,23 @@ test('2,000 bookings import, and one more is refused clearly', async () => {
     detail: expect.stringContaining('more than 2,000 rows'),
   });
   expect(await importSheet(owner, 'trips', sheet(2000))).toBe(2000);
+});
+
+test('a small workbook that would fill the memory is refused, and the server goes on', async () => {
+  const { owner } = await registerFirm(server);
+  const workbook = await writeWorkbook([
+    ['Name', 'Phone'],
+    ['Test A', '020 7946 0123'],
+  ]).toBuffer();
+  const farOff =
+    '<worksheet><sheetData><row r="1"><c r="ZZZZZZZ1"><v>1</v></c></row></sheetData></worksheet>';
+  const vast = zipSync({ ...unzipSync(workbook), 'xl/worksheets/sheet1.xml': Buffer.from(farOff) });
+  // The reader's dying words would look like a failure of the tests.
+  const errorOutput = vi.spyOn(process.stderr, 'write').mockReturnValue(true);
+  expect(await refusalOf(preview(owner, 'customers', vast))).toMatchObject({
+    status: 422,
+    code: 'too_large',
+  });
+  expect(await importSheet(owner, 'customers', workbook)).toBe(1);
+  errorOutput.mockRestore();
 });

@@ -2,12 +2,14 @@ import { plateKey } from '@cab/core/fleet/cars';
 import type { ImportKind } from '@cab/core/imports/columns';
 import type { ImportRecord, ImportRecords } from '@cab/core/imports/schema';
 import { sortKeyOf } from '@cab/core/text/words';
+import { MINUTE, toInstant } from '@cab/core/time/calendar';
+import type { Trip } from '@cab/core/trips/schema';
 import { sql } from 'kysely';
 import type { Scope } from '../db/database.ts';
-import { tripIdentity } from './drafts/trip-identity.ts';
+import { type Journey, tripIdentity } from './drafts/trip-identity.ts';
 
 /** What the company has already that bears on a record. */
-export interface Known {
+interface Known {
   /** The record itself is there. */
   same: boolean;
   message: string;
@@ -84,26 +86,14 @@ async function knownTrips(
   claimed: Set<string>,
 ): Promise<Findings> {
   const minutes = [...new Set(trips.map(({ scheduledAt }) => scheduledAt))];
-  const rows = await tx
-    .selectFrom(sql<{ minute: string }>`unnest(${minutes}::timestamptz[])`.as<'sought'>(sql`sought (minute)`))
-    .innerJoin('trips', (on) =>
-      on
-        .onRef('scheduledAt', '>=', 'minute')
-        .on('scheduledAt', '<', sql<string>`minute + interval '1 minute'`),
-    )
-    .select([
-      'id',
-      'reference',
-      'state',
-      'customerName',
-      'customerPhone',
-      'scheduledAt',
-      'pickupText',
-      'dropText',
-    ])
-    .where('companyId', '=', companyId)
-    .where('customerPhone', '=', anyOf(trips.map(({ customer }) => customer.phone)))
-    .execute();
+  const ends = minutes.map((minute) => toInstant(Date.parse(minute) + MINUTE));
+  // "offset 0" keeps the planner from starting with all of the company's trips.
+  const { rows } = await sql<Journey & Pick<Trip, 'id' | 'reference' | 'state'>>`
+    select due.* from unnest(${minutes}::timestamptz[], ${ends}::timestamptz[]) minutes (since, until), lateral (
+      select id, reference, state, customer_name, customer_phone, scheduled_at, pickup_text, drop_text from trips
+      where company_id = ${companyId} and scheduled_at >= since and scheduled_at < until offset 0
+    ) due
+    where customer_phone = ${anyOf(trips.map(({ customer }) => customer.phone))}`.execute(tx);
   const booked = Map.groupBy(
     rows.filter(({ id }) => !claimed.has(id)),
     (row) => String(tripIdentity(row)),

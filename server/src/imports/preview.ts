@@ -4,7 +4,7 @@ import type { Database, Scope } from '../db/database.ts';
 import { BYTE_ORDER_MARK, COMMAS, csvLines, SEMICOLONS } from '../exports/csv.ts';
 import type { AddressFinder } from './addresses.ts';
 import type { DraftRow, SheetJob } from './drafts/draft-sheet.ts';
-import type { SheetThreads } from './drafts/threads.ts';
+import type { SheetReaders } from './drafts/readers.ts';
 import { findKnown } from './known.ts';
 import { linkRows } from './links.ts';
 
@@ -45,12 +45,12 @@ function unplacedAddresses({ outcome, record }: PreviewRow): string[] {
 export async function previewSheet(
   {
     database,
-    threads,
+    readers,
     findAddresses,
-  }: { database: Database; threads: SheetThreads; findAddresses: AddressFinder },
+  }: { database: Database; readers: SheetReaders; findAddresses: AddressFinder },
   job: SheetJob,
 ): Promise<Preview> {
-  const { batches, delimiter, ...sheet } = await threads.draft(job);
+  const { batches, delimiter, ...sheet } = await readers.draft(job);
   const companyId = job.company.id;
   const dialect = delimiter === ';' ? SEMICOLONS : COMMAS;
   const counts = { new: 0, duplicate: 0, skipped: 0, rejected: 0 };

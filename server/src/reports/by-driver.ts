@@ -1,29 +1,42 @@
 import type { Output } from '@cab/core/api/endpoint';
-import type { DriverFigures, Period, reportDrivers } from '@cab/core/reports/schema';
+import type { DriverFigures, Period, reportDrivers, TripFigures } from '@cab/core/reports/schema';
 import { sql } from 'kysely';
-import type { Work } from '../live/work.ts';
+import type { Database } from '../db/database.ts';
 import { dutyMinutes } from './duty-minutes.ts';
-import { figuresOf, finishedTrips, NO_TRIPS } from './trip-figures.ts';
+import { figuresOf, finishedTrips, NO_TRIPS, type Reading } from './trip-figures.ts';
 
-/** Each driver who had a trip or was on duty, by name, archived or not; then the trips that had no driver. */
-export async function figuresByDriver(work: Work, period: Period): Promise<Output<typeof reportDrivers>> {
+type Duty = Omit<DriverFigures, keyof TripFigures>;
+
+/** By driver id, with null for the trips that had none and `all` for the total. */
+async function tripsByDriver(work: Reading, period: Period): Promise<Map<string | null, TripFigures>> {
   const groups = await figuresOf(work, finishedTrips(work, period))
     .select(sql<string | null>`case grouping(driver_id) when 1 then 'all' else driver_id::text end`.as('of'))
     .groupBy(sql`rollup (driver_id)`)
     .execute();
-  const trips = new Map(groups.map(({ of, ...figures }) => [of, figures]));
-  const drivers = await work.tx
+  return new Map(groups.map(({ of, ...figures }) => [of, figures]));
+}
+
+function dutyByDriver(work: Reading, period: Period): Promise<Duty[]> {
+  return work.tx
     .selectFrom('drivers')
-    .select([
-      'id as driverId',
-      'name as driverName',
-      'archived',
-      dutyMinutes(work, period).as('onDutyMinutes'),
-    ])
+    .select(['id as driverId', 'name as driverName', 'archived'])
+    .select(dutyMinutes(work, period).as('onDutyMinutes'))
     .where('companyId', '=', work.companyId)
     .orderBy('sortKey')
     .orderBy('id')
     .execute();
+}
+
+/** Each driver who had a trip or was on duty, by name, archived or not; then the trips that had no driver. */
+export async function figuresByDriver(
+  database: Database,
+  { company, now }: Pick<Reading, 'company' | 'now'>,
+  period: Period,
+): Promise<Output<typeof reportDrivers>> {
+  // In a large firm the two halves take about as long, so each gets a connection.
+  const read = <T>(half: (work: Reading, days: Period) => Promise<T>): Promise<T> =>
+    database.inCompany(company.id, (tx) => half({ tx, companyId: company.id, company, now }, period));
+  const [trips, drivers] = await Promise.all([read(tripsByDriver), read(dutyByDriver)]);
 
   const items: DriverFigures[] = [
     ...drivers,

@@ -12,7 +12,9 @@ import { figuresByDriver } from './by-driver.ts';
 import { customerStatement, driverStatement } from './statements.ts';
 
 export function reportRoutes(api: Api): void {
-  api.route(reportDrivers, (work, { query }) => figuresByDriver(work, query));
+  api.bareRoute(reportDrivers, ({ caller: { company }, now, query }) =>
+    figuresByDriver(api.services.database, { company, now }, query),
+  );
   api.route(reportDays, (work, { query }) => figuresByDay(work, query));
   api.route(reportCustomers, (work, { query }) => figuresByCustomer(work, query));
   api.route(getDriverStatement, (work, { params, query }) => driverStatement(work, params.id, query));

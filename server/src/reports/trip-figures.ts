@@ -1,10 +1,12 @@
 // The SQL that every report shares, so that their totals agree. Money is summed as `numeric`, exactly.
-import type { Period, TripFigures } from '@cab/core/reports/schema';
+import type { Period, Takings, TripFigures } from '@cab/core/reports/schema';
 import { endOfDay, startOfDay } from '@cab/core/time/calendar';
-import { type AliasedRawBuilder, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { DB } from '../db/schema.ts';
 import type { Work } from '../live/work.ts';
 
+export type Reading = Pick<Work, 'tx' | 'companyId' | 'company' | 'now'>;
 type Trips<Row> = SelectQueryBuilder<DB, 'trips', Row>;
 
 export const NO_TRIPS: TripFigures = {
@@ -23,20 +25,20 @@ const COMPLETED = sql`state = 'completed'`;
 /** A trip that belongs on a statement. */
 export const CHARGED = sql<boolean>`(${COMPLETED} or fare > 0)`;
 
-export function takingsWhere(condition: RawBuilder<unknown>): RawBuilder<number> {
+function faresWhere(condition: RawBuilder<unknown>): RawBuilder<number> {
   return sql`coalesce(sum(fare) filter (where ${condition}), 0)`;
 }
 
-export const TAKINGS: AliasedRawBuilder<TripFigures['takings'], 'takings'> = sql<TripFigures['takings']>`
-  json_build_object(
-    'cash', ${takingsWhere(sql`payment = 'cash'`)},
-    'card', ${takingsWhere(sql`payment = 'card'`)},
-    'account', ${takingsWhere(sql`payment = 'account'`)},
-    'unspecified', ${takingsWhere(sql`payment is null`)},
-    'total', coalesce(sum(fare), 0))`.as('takings');
+export const TAKINGS: Record<keyof Takings, RawBuilder<number>> = {
+  cash: faresWhere(sql`payment = 'cash'`),
+  card: faresWhere(sql`payment = 'card'`),
+  account: faresWhere(sql`payment = 'account'`),
+  unspecified: faresWhere(sql`payment is null`),
+  total: faresWhere(sql`true`),
+};
 
 /** The trips that ended or were cancelled on these days of the company's calendar. */
-export function finishedTrips({ tx, companyId, company }: Work, { from, to }: Period): Trips<object> {
+export function finishedTrips({ tx, companyId, company }: Reading, { from, to }: Period): Trips<object> {
   return tx
     .selectFrom('trips')
     .where('companyId', '=', companyId)
@@ -45,7 +47,7 @@ export function finishedTrips({ tx, companyId, company }: Work, { from, to }: Pe
 }
 
 /** The figures of these trips, to be grouped or not. */
-export function figuresOf({ company }: Work, trips: Trips<object>): Trips<TripFigures> {
+export function figuresOf({ company }: Reading, trips: Trips<object>): Trips<TripFigures> {
   const completed = sql<number>`count(*) filter (where ${COMPLETED})`;
   const minutes = sql`extract(epoch from sum(finished_at - started_at) filter (where ${COMPLETED})) / 60`;
   const punctual = sql`least(arrived_at, started_at) - scheduled_at <= make_interval(mins => ${company.lateAfterMinutes})`;
@@ -59,6 +61,6 @@ export function figuresOf({ company }: Work, trips: Trips<object>): Trips<TripFi
     sql<number>`coalesce(round(${minutes} / nullif(${completed}, 0), 2), 0)`.as('averageTripMinutes'),
     sql<number>`count(*) filter (where ${COMPLETED} and ${punctual})`.as('punctualTrips'),
     sql<number>`count(*) filter (where fare is null and ${COMPLETED})`.as('unpricedTrips'),
-    TAKINGS,
+    jsonBuildObject(TAKINGS).as('takings'),
   ]);
 }

@@ -1,7 +1,10 @@
 import { sortKeyOf } from '@cab/core/text/words';
 import type { Trip } from '@cab/core/trips/schema';
 
-type Journey = Pick<Trip, 'customerName' | 'customerPhone' | 'scheduledAt' | 'pickupText' | 'dropText'>;
+export type Journey = Pick<
+  Trip,
+  'customerName' | 'customerPhone' | 'scheduledAt' | 'pickupText' | 'dropText'
+>;
 
 export function bareAddress(text: string): string {
   return text.replace(/^[ ,;]+|(?<![ ,;])[ ,;]+$/g, '');

@@ -2,10 +2,11 @@ import { limits } from '@cab/core/api/limits';
 import { type Problem, Refusal } from '@cab/core/api/problem';
 import { draftSheet, type DraftSheet, type SheetJob } from './draft-sheet.ts';
 
-/** The rows travel as JSON, a batch in each string, so that the server's own thread unpacks a little at a time. */
+/** The rows travel as JSON, a batch in each string, so that the server unpacks a little at a time. */
 export type PackedSheet = Omit<DraftSheet, 'rows'> & { batches: string[] };
+export type Verdict = PackedSheet | { problem: Problem };
 
-export default async function draftAndPack(job: SheetJob): Promise<PackedSheet | { problem: Problem }> {
+export default async function draftAndPack(job: SheetJob): Promise<Verdict> {
   try {
     const { rows, ...sheet } = await draftSheet(job);
     const batches = [];

@@ -1,6 +1,7 @@
 import { readPhone } from '@cab/core/text/phone';
 import { Fault, quoted } from './fault.ts';
 
+const MOST_IN_A_CELL = 4;
 const SCIENTIFIC = /^\+?\d([.,]\d+)?e\+?\d+$/i;
 // A slash also stands after an area code, so it parts two numbers only where a whole one follows.
 const BETWEEN_NUMBERS = /:::|[;|\n]| or |[,/](?= ?(?:[+(0]|(?:\d[ .-]?){9}))/i;
@@ -12,7 +13,7 @@ export function readPhones(cells: string[], country: string): string | Fault {
     .map((cell) => cell.normalize('NFKC').replace(/^(\d{6,})[.,]00?$/, '$1'));
   for (const cell of typed.filter((one) => !SCIENTIFIC.test(one))) {
     // The parts go first, or two short numbers could be read as one long one.
-    for (const part of new Set([...cell.split(BETWEEN_NUMBERS), cell])) {
+    for (const part of new Set([...cell.split(BETWEEN_NUMBERS, MOST_IN_A_CELL), cell])) {
       const phone = readPhone(part, country);
       if (phone) return phone;
     }

@@ -1,0 +1,50 @@
+import { Refusal, refusal } from '@cab/core/api/problem';
+import { MINUTE, SECOND } from '@cab/core/time/calendar';
+import { Tinypool } from 'tinypool';
+import type { Services } from '../../services.ts';
+import type { SheetJob } from './draft-sheet.ts';
+import type { PackedSheet, Verdict } from './worker.ts';
+
+export interface SheetReaders {
+  draft(job: SheetJob): Promise<PackedSheet>;
+  close(): Promise<void>;
+}
+
+const PROCESSES = 2;
+const MOST_WAITING = 16;
+const TOO_MUCH =
+  'This file is too much to read at once. Copy the rows and columns that you need into a new one.';
+
+/**
+ * Reads files in child processes, with bounded time and memory. A thread would not do: one that runs out of memory,
+ * as a small workbook with one far-off cell makes it, can take the whole server with it.
+ */
+export function sheetReaders({ log }: Services): SheetReaders {
+  const pool = new Tinypool({
+    filename: new URL('./worker.ts', import.meta.url).href,
+    runtime: 'child_process',
+    serialization: 'advanced',
+    execArgv: ['--max-old-space-size=300'],
+    env: {},
+    minThreads: 0,
+    maxThreads: PROCESSES,
+    idleTimeout: 5 * MINUTE,
+  });
+  pool.on('error', (err) => log.warn({ err }, 'sheet_reader_lost'));
+  return {
+    async draft(job) {
+      if (pool.queueSize >= MOST_WAITING) {
+        throw refusal(429, 'too_many_files', 'Many files are being read just now. Try again shortly.');
+      }
+      const verdict: Verdict = await pool
+        .run(job, { signal: AbortSignal.timeout(30 * SECOND) })
+        .catch((error: Error) => {
+          const outOfTimeOrMemory = error.name === 'AbortError' || error.message.includes('exited');
+          throw outOfTimeOrMemory ? refusal(422, 'too_large', TOO_MUCH) : error;
+        });
+      if ('problem' in verdict) throw new Refusal(verdict.problem);
+      return verdict;
+    },
+    close: () => pool.destroy(),
+  };
+}
