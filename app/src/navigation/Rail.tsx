@@ -63,7 +63,9 @@ function Item({ name, current, onPress }: ItemProps): ReactNode {
       onPress={onPress}
       style={[styles.item, current && styles.current, name === 'Settings' && styles.last]}
     >
-      <Shape size={18} color={color} />
+      <View aria-hidden>
+        <Shape size={18} color={color} />
+      </View>
       <Text variant={current ? 'strong' : 'body'} style={{ color }}>
         {label}
       </Text>

@@ -1,7 +1,7 @@
 import { fold } from '@cab/core/text/words';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactNode } from 'react';
+import { useId, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Combobox } from './Combobox';
 import { Dialog } from './Dialog';
@@ -13,6 +13,7 @@ import { Slip } from './Slip';
 import { Text } from './Text';
 import { SearchField } from './TextField';
 import { useTheme } from './theme';
+import { webProps } from './web-props';
 
 export type SelectOption<V extends string = string> = {
   value: V;
@@ -84,6 +85,7 @@ function TypedSelect<V extends string>(props: SelectProps<V>): ReactNode {
 function SheetSelect<V extends string>(props: SelectProps<V>): ReactNode {
   const { value, options, onChange, placeholder = 'Choose', ...field } = props;
   const styles = useFieldStyles();
+  const listId = useId();
   const [search, setSearch] = useState<string>();
   const chosen = options.find((option) => option.value === value);
   const close = (): void => setSearch(undefined);
@@ -94,6 +96,10 @@ function SheetSelect<V extends string>(props: SelectProps<V>): ReactNode {
         role="combobox"
         aria-label={field.label}
         aria-expanded={search !== undefined}
+        {...webProps({
+          'aria-haspopup': 'dialog',
+          'aria-controls': search === undefined ? undefined : listId,
+        })}
         accessibilityValue={{ text: chosen?.label }}
         onPress={() => setSearch('')}
         style={[styles.box, styles.padded, !!field.error && styles.invalid]}
@@ -113,7 +119,7 @@ function SheetSelect<V extends string>(props: SelectProps<V>): ReactNode {
               onChangeText={setSearch}
             />
           )}
-          <Slip ruled>
+          <Slip ruled id={listId}>
             {found.map((option) => (
               <ListRow
                 key={option.value}

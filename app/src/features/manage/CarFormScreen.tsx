@@ -62,6 +62,7 @@ function CarForm({ car }: { car: Car | undefined }): ReactNode {
         label="Default driver"
         hint="Optional. This becomes that driver’s usual car."
         {...form.choice('defaultDriverId')}
+        onSubmitEditing={form.submit}
         list={drivers.list}
         describe={(driver) => ({ title: driver.name, detail: driver.carPlate ?? undefined })}
       />

@@ -49,6 +49,7 @@ function DriverForm({ driver }: { driver: Driver | undefined }): ReactNode {
         label="Usual car"
         hint="Optional. It is filled in when you give this driver a trip."
         {...form.choice('carId')}
+        onSubmitEditing={form.submit}
         list={cars.list}
         describe={(car) => ({ title: car.plate, detail: car.model })}
       />
