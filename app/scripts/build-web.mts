@@ -22,7 +22,7 @@ const worker = await readFile('scripts/service-worker.js', 'utf8');
 await writeFile('dist/service-worker.js', `const BUILD = ${JSON.stringify(build)};\n${worker}`);
 
 // Compressed once here, at the best setting, so that the server only has to send files.
-const files = await Array.fromAsync(glob('dist/**/*.{html,js,mjs,css,json,svg}'));
+const files = await Array.fromAsync(glob('dist/**/*.{html,js,mjs,css,json,svg,ico}'));
 await Promise.all(
   files.map(async (file) => {
     const content = await readFile(file);

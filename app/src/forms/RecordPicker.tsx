@@ -15,7 +15,8 @@ type Props<E extends Endpoint, R> = FieldProps & {
   describe: (record: R) => { title: string; detail?: string };
   value: Picked;
   onChange: (picked: Picked) => void;
-  onSubmitEditing: () => void;
+  placeholder?: string;
+  onSubmitEditing?: () => void;
 };
 
 type RecordOf<E extends Endpoint> = Output<E> extends { items: (infer R)[] } ? R & { id: string } : never;
