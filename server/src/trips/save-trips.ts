@@ -1,63 +1,19 @@
 import type { TripEvent } from '@cab/core/trips/events';
 import type { Trip } from '@cab/core/trips/schema';
 import { sql } from 'kysely';
-import type { Scope } from '../db/database.ts';
 import type { CompanyWork, Work } from '../live/work.ts';
 import { type Happening, raiseAlerts } from './trip-alerts.ts';
-import { concernsDriver, TRIP_COLUMNS } from './trip-queries.ts';
-import { indexTrips, unindexTrips, wordsOfTrip } from './trip-words.ts';
+import { concernsDriver } from './trip-queries.ts';
+import { batchesOf, type Revision, writeRows } from './trip-rows.ts';
 
 /** A line for the timeline. It is now, by the actor and about the trip's driver, unless it says otherwise. */
 export type NewEvent = Pick<TripEvent, 'type'> &
   Partial<Pick<TripEvent, 'at' | 'note' | 'changes' | 'driverId' | 'driverName'>>;
 
-interface Revision {
-  /** Null for a new trip. */
-  before: Trip | null;
-  after: Trip;
-}
 export type TripChange = Revision & { events: NewEvent[] };
 
-// A statement takes 65,535 parameters.
-const ROWS_PER_INSERT = 250;
 // Past this, screens are told to fetch again instead.
 const MOST_TRIPS_SENT = 10;
-
-function batchesOf<T>(rows: T[]): Iterable<T[]> {
-  return Map.groupBy(rows, (_, index) => Math.floor(index / ROWS_PER_INSERT)).values();
-}
-
-function changedColumns(before: Trip, after: Trip): Partial<Trip> {
-  const changed = TRIP_COLUMNS.filter((column) => before[column] !== after[column]);
-  return Object.fromEntries(changed.map((column) => [column, after[column]]));
-}
-
-async function writeRows(scope: Scope, revisions: Revision[]): Promise<void> {
-  const { tx, companyId } = scope;
-  const rows = revisions.map((revision) => ({ ...revision, words: wordsOfTrip(revision.after) }));
-  const toIndex = rows.filter(
-    ({ before, after, words }) => before?.scheduledAt !== after.scheduledAt || wordsOfTrip(before) !== words,
-  );
-  await unindexTrips(
-    scope,
-    toIndex.flatMap(({ before }) => before?.id ?? []),
-  );
-
-  const added = rows.filter(({ before }) => !before).map(({ after, words }) => ({ ...after, words }));
-  for (const batch of batchesOf(added)) await tx.insertInto('trips').values(batch).execute();
-  for (const { before, after, words } of rows) {
-    if (!before) continue;
-    await tx
-      .updateTable('trips')
-      .set({ ...changedColumns(before, after), words })
-      .where((is) => is.and({ companyId, id: after.id }))
-      .execute();
-  }
-  await indexTrips(
-    scope,
-    toIndex.map(({ after }) => after.id),
-  );
-}
 
 async function announce({ tx, companyId, publish }: CompanyWork, revisions: Revision[]): Promise<void> {
   const named = revisions.flatMap(({ before, after }) =>

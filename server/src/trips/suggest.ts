@@ -1,6 +1,6 @@
 import type { DriverStatus } from '@cab/core/fleet/drivers';
 import { searchWords } from '@cab/core/text/words';
-import { DAY, MINUTE, toInstant } from '@cab/core/time/calendar';
+import { MINUTE, toInstant } from '@cab/core/time/calendar';
 import { metresBetween } from '@cab/core/tracking/haversine';
 import type { PlannedTrip, Suggestion } from '@cab/core/trips/suggestions';
 import { sql } from 'kysely';
@@ -21,6 +21,7 @@ async function candidatesFor({ tx, companyId, company, now }: Work, wanted: Want
   const { pickupLat = null, pickupLng = null, passengers = 1, q = '' } = wanted;
   const freshSince = toInstant(Date.parse(now) - company.silentAfterMinutes * MINUTE);
   const eastScale = Math.cos(((pickupLat ?? 0) * Math.PI) / 180);
+  const pickupEast = pickupLng === null ? null : (pickupLng + 180) * eastScale;
   const named = searchWords(q).map((word) => sql`and ${hasWord('d.words', word)}`);
   const { rows } = await sql<Candidate>`
     select near.*, car.*, (
@@ -36,7 +37,7 @@ async function candidatesFor({ tx, companyId, company, now }: Work, wanted: Want
       where d.company_id = ${companyId} and not d.archived ${sql.join(named, sql` `)}
       order by array_position(${BEST_FIRST}::text[], d.status),
         (d.car_id in (select id from cars where company_id = ${companyId} and seats < ${passengers})) is true,
-        point(p.last_lat, p.last_lng * ${eastScale}) <-> point(${pickupLat}, ${pickupLng}::float8 * ${eastScale}),
+        point(p.last_lat, (p.last_lng + 180) * ${eastScale}) <-> point(${pickupLat}, ${pickupEast}),
         d.status_at, d.sort_key
       limit ${wanted.limit + SPARE_CANDIDATES}
     ) near

@@ -1,5 +1,5 @@
 import { searchWords } from '@cab/core/text/words';
-import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
+import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Scope } from '../db/database.ts';
 import { hasWord } from '../db/directories.ts';
 import { withoutLeadingZeros } from './trip-words.ts';
