@@ -66,10 +66,13 @@ test('while the database is slow, requests past the limit get 503 with Retry-Aft
   expect((await get('/health')).statusCode).toBe(200);
 });
 
-test('every reply forbids plain HTTP, inline scripts and other hosts', async () => {
-  const { headers } = await get('/ping');
+test.each([
+  ['/api/docs', "script-src 'self';"],
+  ['/api/v1/ping', "default-src 'none';"],
+])('every reply forbids plain HTTP, inline scripts and other hosts: %s', async (path, policy) => {
+  const { headers } = await server.api.app.inject(path);
   expect(headers['strict-transport-security']).toMatch(/max-age=\d{8}/);
-  expect(headers['content-security-policy']).toContain("script-src 'self';");
+  expect(headers['content-security-policy']).toContain(policy);
   expect(headers['content-security-policy']).not.toMatch(/https?:|\*/);
 });
 

@@ -6,6 +6,8 @@ export const limits = {
   text: { name: 120, short: 40, address: 300, notes: 500, search: 200, email: 254 },
   page: { usual: 50, most: 500 },
   syncItems: 500,
+  syncItemsInFlight: 100_000,
+  pointsPerRoute: 100_000,
   importRows: { drivers: 20_000, cars: 20_000, customers: 20_000, trips: 2000 },
   importColumns: 200,
   importBatch: 500,

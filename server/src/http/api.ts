@@ -70,7 +70,7 @@ function settle(outcome: Outcome): never {
 export function createApi(app: FastifyInstance, services: Services): Api {
   const { database, clock } = services;
   const guard = accessGuard(services);
-  const gate = overloadGate();
+  const gate = overloadGate(limits.requestsInFlight);
   const endpoints: Endpoint[] = [];
   const handlers = new Map<Endpoint, unknown>();
   const csvHandlers = new Map<Endpoint, unknown>();

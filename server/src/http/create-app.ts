@@ -4,7 +4,7 @@ import { notFound } from '@cab/core/api/problem';
 import cookie from '@fastify/cookie';
 import websocket from '@fastify/websocket';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
-import { serializerCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import type { Services } from '../services.ts';
 import { declarePublic, requireDeclaredAccess } from './access.ts';
 import { readBodies } from './bodies.ts';
@@ -12,12 +12,20 @@ import { serveApiReference } from './openapi.ts';
 import { sendProblem, validateWithZod } from './problems.ts';
 import { sendSecurityHeaders } from './security-headers.ts';
 
+/** A reply holds the fields that its endpoint declares, and no others. */
+function serializeWithZod({ schema }: { schema: z.ZodType }): (reply: unknown) => string {
+  const compiled = z.compile(schema);
+  return (reply) => JSON.stringify(compiled.parse(reply));
+}
+
 /** Fastify, with all that every route shares and none of the API's routes. */
 export async function createApp({ settings, log, web }: Services): Promise<FastifyInstance> {
   const { TLS_CERT, TLS_KEY, TRUST_PROXY } = settings;
   const app = Fastify({
     loggerInstance: log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
+    // Requests are not logged, so none needs a logger of its own.
+    childLoggerFactory: (logger) => logger,
     trustProxy: TRUST_PROXY,
     bodyLimit: limits.bodyBytes,
     requestTimeout: 120_000,
@@ -25,12 +33,12 @@ export async function createApp({ settings, log, web }: Services): Promise<Fasti
     ...(TLS_CERT && TLS_KEY && { https: { cert: readFileSync(TLS_CERT), key: readFileSync(TLS_KEY) } }),
   });
   app.setValidatorCompiler(validateWithZod);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(serializeWithZod);
   app.setErrorHandler(sendProblem);
   requireDeclaredAccess(app);
   sendSecurityHeaders(app, settings);
   readBodies(app);
-  await app.register(cookie);
+  await app.register(cookie, { hook: false });
   await app.register(websocket, { options: { maxPayload: 1024 } });
   await serveApiReference(app);
   await app.register(

@@ -1,6 +1,6 @@
 import { fieldErrors, invalid, type Problem, problemOf, Refusal } from '@cab/core/api/problem';
 import type { FastifyError, FastifyReply, FastifyRequest, FastifySchemaCompiler } from 'fastify';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 // Lost connection, deadlock, no resources, shutdown or time-out; then the system's own network errors.
 const PASSING_FAULT_CODE =
@@ -12,8 +12,9 @@ const RACE_CODES = ['23503', '23505'];
 
 /** Validates a part of a request, refusing it with a message for each field. */
 export const validateWithZod: FastifySchemaCompiler<z.ZodType> = ({ schema, httpPart = 'body' }) => {
+  const compiled = z.compile(schema);
   return (sent: unknown) => {
-    const { data, error } = schema.safeParse(sent);
+    const { data, error } = compiled.safeParse(sent);
     if (!error) return { value: data };
     const issues = error.issues
       .slice(0, 50)

@@ -1,3 +1,4 @@
+import { API_ROOT } from '@cab/core/api/endpoint';
 import type { FastifyInstance } from 'fastify';
 import type { Settings } from '../settings/settings.ts';
 
@@ -17,17 +18,22 @@ function contentSecurityPolicy({ MAPTILER_KEY }: Settings): string {
 }
 
 export function sendSecurityHeaders(app: FastifyInstance, settings: Settings): void {
-  const headers = {
-    'content-security-policy': contentSecurityPolicy(settings),
+  // Data needs no page's allowances, and a phone would pay for them with every sync.
+  const forData = {
+    'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
     'strict-transport-security': 'max-age=31536000; includeSubDomains',
     'x-content-type-options': 'nosniff',
+    'cross-origin-resource-policy': 'same-origin',
+  };
+  const forPages = {
+    ...forData,
+    'content-security-policy': contentSecurityPolicy(settings),
     // MapTiler can tie a key to an origin. No path, with its trip or invite, is ever sent.
     'referrer-policy': 'strict-origin',
     'cross-origin-opener-policy': 'same-origin',
-    'cross-origin-resource-policy': 'same-origin',
   };
-  app.addHook('onRequest', (_request, reply, done) => {
-    reply.headers(headers);
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.headers(request.url.startsWith(API_ROOT) ? forData : forPages);
     done();
   });
 }

@@ -8,7 +8,7 @@ import { SESSION_LIFE_MS } from './find-caller.ts';
 const NAME = 'session';
 
 export function cookieToken(request: FastifyRequest): string | undefined {
-  return request.cookies[NAME];
+  return request.server.parseCookie(request.headers.cookie ?? '')[NAME];
 }
 
 /** Sets the cookie for a session's whole life or, given null, clears it. */

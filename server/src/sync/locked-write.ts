@@ -38,17 +38,15 @@ async function lockMember(work: Work, driverId: string): Promise<void> {
 
 async function confirmAlerts(work: Work, driverId: string, ids: string[] = []): Promise<void> {
   if (ids.length === 0) return;
-  const confirmed = await work.tx
+  await work.tx
     .updateTable('alerts')
     .set({ delivered: true })
     .where((is) =>
       is.and({ companyId: work.companyId, recipientId: driverId, forDriver: true, delivered: false }),
     )
     .where('id', 'in', ids)
-    .returning('tripId')
     .execute();
-  const tripIds = confirmed.flatMap(({ tripId }) => tripId ?? []);
-  if (tripIds.length > 0) await markDelivered(work, tripIds);
+  await markDelivered(work);
 }
 
 async function readStanding(work: Work, batch: Batch, entries: FixEntry[]): Promise<Standing> {

@@ -1,6 +1,8 @@
+import { limits } from '@cab/core/api/limits';
 import { sync } from '@cab/core/sync/schema';
 import { toInstant } from '@cab/core/time/calendar';
 import type { Api, Asked } from '../http/api.ts';
+import { overloadGate } from '../http/overload.ts';
 import { publishing } from '../live/work.ts';
 import { placeNamer } from '../tracking/name-places.ts';
 import type { Answer, Batch } from './batch.ts';
@@ -11,6 +13,7 @@ import { sharedWriter } from './shared-write.ts';
 export function syncRoutes(api: Api): void {
   const { database, geo, clock } = api.services;
   const writeShared = sharedWriter(database);
+  const gate = overloadGate(limits.syncItemsInFlight);
 
   // The shared write crosses companies, so company and driver come from the session alone.
   function batchOf({ caller, body, now }: Asked<typeof sync>): Batch {
@@ -32,13 +35,16 @@ export function syncRoutes(api: Api): void {
     );
   }
 
-  api.bareRoute(sync, async (asked) => {
+  async function write(asked: Asked<typeof sync>): Promise<Answer> {
     const batch = batchOf(asked);
-    const onlyFixes = !asked.body.deliveredAlertIds?.length && !batch.entries.some((entry) => entry.command);
+    if (asked.body.deliveredAlertIds?.length || batch.entries.some((entry) => entry.command))
+      return underLock(asked, batch);
     // A batch that the shared write gives up on is read afresh, without the verdicts of that attempt.
-    const { results, driver, alerts } = onlyFixes
-      ? ((await writeShared(batch)) ?? (await underLock(asked, batchOf(asked))))
-      : await underLock(asked, batch);
+    return (await writeShared(batch)) ?? underLock(asked, batchOf(asked));
+  }
+
+  api.bareRoute(sync, async (asked) => {
+    const { results, driver, alerts } = await gate(() => write(asked), asked.body.items.length);
     return { results, driver, alerts, serverTime: toInstant(clock()) };
   });
 }

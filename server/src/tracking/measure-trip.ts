@@ -1,3 +1,4 @@
+import { limits } from '@cab/core/api/limits';
 import { measureRoute } from '@cab/core/tracking/distance';
 import type { Trip } from '@cab/core/trips/schema';
 import { type RawBuilder, sql } from 'kysely';
@@ -26,6 +27,7 @@ export async function measureTrip(scope: Scope, trip: TripTimes): Promise<number
     .where(duringTrip(trip))
     .orderBy('recordedAt')
     .orderBy('clientId')
+    .limit(limits.pointsPerRoute)
     .execute();
   return measureRoute(points).km;
 }

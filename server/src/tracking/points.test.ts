@@ -1,3 +1,4 @@
+import { limits } from '@cab/core/api/limits';
 import { drivers } from '@cab/core/fleet/drivers';
 import { addDays, dayOf, HOUR, startOfDay } from '@cab/core/time/calendar';
 import { getFleet, listDriverPoints, listTripPoints } from '@cab/core/tracking/endpoints';
@@ -141,4 +142,15 @@ test("purging takes old off-trip points and deleted drivers' points, and keeps t
     [100, 6000].map((seconds) => ({ driver_id: driver.id, recorded_at: road.at(seconds) })),
   );
   expect((await owner.call(drivers.get, { params: { id: idle.id } })).lastLat).toBeNull();
+});
+
+test('a route past the limit of points is refused with the reason, and its trip can still end', async () => {
+  await upload(driver, [tap('start', 100), fix(0, 100)]);
+  const multiply = `
+    insert into location_points (company_id, driver_id, client_id, trip_id, recorded_at, lat, lng, speed_kmh, heading_deg, accuracy_m)
+    select company_id, driver_id, md5(n::text)::uuid, trip_id, recorded_at, lat, lng, 0, 0, 0
+    from location_points, generate_series(1, $2) n where trip_id = $1`;
+  await rowsOf(server, multiply, trip.id, limits.pointsPerRoute);
+  expect(await refusalOf(counted())).toMatchObject({ code: 'too_many_points' });
+  expect(await verdictsOn(driver, [tap('end', 200)])).toEqual(['applied']);
 });

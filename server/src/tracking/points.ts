@@ -1,4 +1,5 @@
-import { notFound } from '@cab/core/api/problem';
+import { limits } from '@cab/core/api/limits';
+import { notFound, refusal } from '@cab/core/api/problem';
 import { endOfDay, startOfDay } from '@cab/core/time/calendar';
 import { measureRoute } from '@cab/core/tracking/distance';
 import type { LocationPoint } from '@cab/core/tracking/schema';
@@ -20,6 +21,12 @@ function selectPoints({ tx, companyId }: Scope): SelectQueryBuilder<DB, 'locatio
 }
 
 function markCounted(points: StoredPoint[], route: StoredPoint[]): LocationPoint[] {
+  if (points.length > limits.pointsPerRoute)
+    throw refusal(
+      422,
+      'too_many_points',
+      "This route has too many points to show. The company's export has them all.",
+    );
   const counted = new Set(measureRoute(route).counted);
   return points.map((point) => ({ ...point, counted: counted.has(point) }));
 }
@@ -38,6 +45,7 @@ export async function pointsOfTrip(work: Work, id: string): Promise<LocationPoin
     .where((is) => is.and({ tripId: id, ...own }))
     .orderBy('recordedAt')
     .orderBy('clientId')
+    .limit(limits.pointsPerRoute + 1)
     .execute();
   const route = points.filter((point) => point.during);
   return markCounted(points, route);
@@ -56,6 +64,7 @@ export async function pointsOfDay(work: Work, driverId: string, day: string): Pr
     .unionAll(ofDay.where('tripId', 'is not', null))
     .orderBy('recordedAt')
     .orderBy('clientId')
+    .limit(limits.pointsPerRoute + 1)
     .execute();
   return markCounted(points, points);
 }
