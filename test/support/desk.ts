@@ -1,9 +1,9 @@
-import { sync } from '@cab/core/sync/schema';
 import { MINUTE, toInstant } from '@cab/core/time/calendar';
 import { createTrip, listTrips } from '@cab/core/trips/endpoints';
 import { recordAsDone } from '@cab/core/trips/repairs';
 import { expect, type Page } from '@playwright/test';
 import { type Firm, newPhone } from './firm.ts';
+import { verdictsOn } from './road.ts';
 import type { Session } from './site.ts';
 
 export const HIGH_STREET = { lat: 52.599898, lng: -0.908296 };
@@ -39,8 +39,7 @@ export async function openTrips(firm: Firm) {
 /** One tap or fix from a driver's phone. */
 export async function fromPhone(driver: Session, item: object) {
   const items = [{ clientId: crypto.randomUUID(), at: inMinutes(0), ...item }];
-  const { results } = await driver.call(sync, { body: { permission: 'always', items } });
-  expect(results).toMatchObject([{ outcome: 'applied' }]);
+  expect(await verdictsOn(driver, items)).toEqual(['applied']);
 }
 
 /** An Available driver with a car. A higher number stands further from the High Street. */

@@ -4,7 +4,7 @@ import { clockTimeOf, DAY, dayOf, HOUR, MINUTE, toInstant } from './calendar.ts'
 import { passOf, readTypedTime, type TypedTime } from './typed-time.ts';
 
 const ZONE = 'Europe/Berlin';
-const NOON = '2031-07-14T12:00:40+02:00';
+const NOON = '2031-07-14T12:00+02:00';
 
 function read(time: string, more: Partial<TypedTime> = {}, now = NOON, leaning?: 'behind') {
   return readTypedTime({ time, day: '', pass: null, ...more }, ZONE, Date.parse(now), leaning);

@@ -65,7 +65,7 @@ export function readTypedTime(
 
   const minutes = minutesFromNow(text);
   if (minutes !== undefined) {
-    const instant = toInstant(now - (now % MINUTE) + minutes * MINUTE);
+    const instant = toInstant(now + minutes * MINUTE);
     const day = dayOf(instant, zone);
     if (['', today, day].includes(typed.day)) return { instant, day };
     return { day: typed.day, error: 'Type the time on that day, such as 0630.' };

@@ -6,6 +6,7 @@ import { FormScreen } from '../../forms/FormScreen';
 import { useGo, useParams } from '../../navigation/go';
 import { useCompany } from '../../store/member';
 import { useRead } from '../../store/read';
+import { useResumed } from '../../store/unsent';
 import { Screen } from '../../ui/Screen';
 import { Loaded } from '../../ui/states';
 import { EditTripForm } from './form/EditTripForm';
@@ -27,7 +28,7 @@ export function TripFormScreen(): ReactNode {
   const trip = useRead(getTrip, byId(tripId));
   const customer = useRead(customers.get, byId(params.customerId));
   const driver = useRead(drivers.get, byId(params.driverId));
-  const typing = undefined as Partial<Values> | undefined;
+  const typing = useResumed()?.meta.typing as Partial<Values> | undefined;
   const onDone = go.back;
 
   // Once the form is up it stays, even if a record that it started from is deleted.
@@ -73,7 +74,7 @@ function NewTripForm({
   initial: Values;
   onDone: () => void;
 }): ReactNode {
-  const form = useNewTripForm(initial, () => onDone());
+  const form = useNewTripForm(initial, onDone);
   return (
     <FormScreen form={form} title={title}>
       <TripFields form={form} startAt={initial.pickup ? 'time' : 'phone'}>

@@ -18,6 +18,7 @@ import { useTripList, type Filters } from './list/trip-list';
 import { TripFilterBar } from './list/TripFilterBar';
 import { TripList } from './list/TripList';
 import { steppingKeys, useShortcuts } from './shortcuts';
+import { useFleetForOffline } from './suggestions';
 
 /** The search box's text, which reaches the URL once typing pauses, and follows the URL when a link sets it. */
 function useSearchText(): [string, (text: string) => void] {
@@ -50,6 +51,7 @@ export function TripsScreen(): ReactNode {
     by: by === 'finished' ? by : undefined,
   };
   const trips = useTripList(filters);
+  useFleetForOffline();
 
   const book = (): void => go.to('TripForm', { customerId });
   const open = useCallback(

@@ -2,6 +2,7 @@ import { driverStatus } from '@cab/core/fleet/drivers';
 import { fold } from '@cab/core/text/words';
 import { getFleet, type FleetDriver } from '@cab/core/tracking/endpoints';
 import { suggestDrivers, type PlannedTrip, type Suggestion } from '@cab/core/trips/suggestions';
+import { useState } from 'react';
 import { useRead } from '../../store/read';
 import { useLookup } from './form/lookup';
 
@@ -24,6 +25,12 @@ function lastKnown(fleet: FleetDriver[], sought: string): Suggestion[] {
     .sort((a, b) => rank(a) - rank(b))
     .slice(0, MOST_OFFLINE)
     .map((driver) => ({ ...driver, driverId: driver.id, reason: 'As last loaded', warnings: [] }));
+}
+
+/** Reads the fleet once, which keeps it on disk, so that a trip can be given a driver after the network has gone. */
+export function useFleetForOffline(): void {
+  const [kept, setKept] = useState(false);
+  if (useRead(getFleet, kept ? null : {}).data) setKept(true);
 }
 
 /** Drivers for a trip, best first. Offline, they are the fleet as it was last loaded. */

@@ -17,7 +17,7 @@ import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
 import { ChangedMeanwhile } from '../ChangedMeanwhile';
 import { FareFields } from '../form/FareFields';
-import { typedTimeOf } from '../form/values';
+import { fareText, typedTimeOf } from '../form/values';
 import { WhenFields } from '../form/WhenFields';
 import { useTripChange } from './change';
 import type { ActionProps } from './props';
@@ -25,8 +25,8 @@ import type { ActionProps } from './props';
 const NOW: TypedTime = { time: '', day: '', pass: null };
 const LONGEST_MINUTES = 9999;
 
-function takingsOf({ fare, payment }: Trip): { fare: string; payment: Payment | null } {
-  return { fare: String(fare ?? ''), payment };
+function takingsOf(trip: Trip): { fare: string; payment: Payment | null } {
+  return { fare: fareText(trip), payment: trip.payment };
 }
 
 function readPast(typed: TypedTime, zone: string): TimeReading {

@@ -7,7 +7,7 @@ import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { RouteMap } from '../../../map/RouteMap';
 import { useGo } from '../../../navigation/go';
-import { useFormat } from '../../../store/member';
+import { useFormat, useMember } from '../../../store/member';
 import { useRead } from '../../../store/read';
 import { Button } from '../../../ui/Button';
 import { Row, Stack } from '../../../ui/layout';
@@ -19,6 +19,7 @@ import { useNow } from '../../../ui/timing';
 export function Route({ trip }: { trip: Trip }): ReactNode {
   const format = useFormat();
   const go = useGo();
+  const inOffice = useMember().role !== 'driver';
   const now = useNow();
   const running = trip.state === 'started';
   const read = useRead(listTripPoints, trip.startedAt ? { params: { id: trip.id } } : null, {
@@ -50,7 +51,7 @@ export function Route({ trip }: { trip: Trip }): ReactNode {
                   MINUTE,
               )}
             />
-            {trace.length > 0 && (
+            {inOffice && trace.length > 0 && (
               <Button
                 label="Replay"
                 kind="outline"

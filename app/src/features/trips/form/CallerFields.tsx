@@ -51,6 +51,8 @@ export function CallerFields({
     detail: format.phone(customer.phone),
   }));
   const number = readPhone(values.phone, company.country);
+  // Enter must not choose among several people, or take a longer number that holds the typed one.
+  const certain = options.length === 1 && (!number || options[0]?.phone === number);
 
   return (
     <>
@@ -64,14 +66,18 @@ export function CallerFields({
           autoFocus={autoFocus}
           style={share(140)}
           options={options}
-          // Enter must not give a whole number to one of several people, or to a longer number that ends alike.
-          autoHighlight={!number || (options.length === 1 && options[0]?.phone === number)}
+          autoHighlight={certain && !values.name}
+          onBlur={() => {
+            phone.props.onBlur();
+            if (/^\D+$/.test(values.phone) && !values.name) form.set({ phone: '', name: values.phone });
+          }}
           onChangeText={(text) =>
             form.set({ phone: text, ...(values.customerId && { customerId: null, name: '' }) })
           }
           onPick={(caller) => {
-            form.set(callerValues(caller, company));
+            // In this order, because leaving the field moves a name that was typed in it.
             form.focus('name');
+            form.set(callerValues(caller, company));
           }}
           onSubmitEditing={() => form.focus('name')}
         />
@@ -82,7 +88,10 @@ export function CallerFields({
           enterKeyHint="next"
           style={share(140)}
           options={options}
-          autoHighlight={values.phone === ''}
+          autoHighlight={certain && !values.phone}
+          placeholder={
+            number && !found.loading && !form.completing && options.length === 0 ? 'New customer' : undefined
+          }
           onKeyPress={(event) => {
             const index = REUSE_KEYS.indexOf(event.nativeEvent.key);
             const known = values.customerId !== null || (form.completing && values.name === '');
@@ -91,7 +100,7 @@ export function CallerFields({
             reuseRecent(form, index);
           }}
           onPick={(caller) => form.set(callerValues(caller, company))}
-          onSubmitEditing={() => form.focus('pickup')}
+          onSubmitEditing={() => form.focus(values.name && !values.phone ? 'phone' : 'pickup')}
         />
       </FieldRow>
       {isNew && values.customerId && !values.pickupAt && !values.dropAt && (

@@ -6,6 +6,7 @@ import { FormScreen } from '../../../forms/FormScreen';
 import { useCompany } from '../../../store/member';
 import { useOutcomeToast, useWrite } from '../../../store/write';
 import { Banner } from '../../../ui/Banner';
+import { useTheme } from '../../../ui/theme';
 import { ChangedMeanwhile } from '../ChangedMeanwhile';
 import { bookingOf, editsBetween } from './rules';
 import { ScopeField } from './SeriesFields';
@@ -18,6 +19,7 @@ type Props = { trip: Trip; typing?: Partial<Values>; onDone: () => void };
 /** `trip` is live. The fields follow it only after a stale Save, and then only those that were not typed in. */
 export function EditTripForm({ trip, typing, onDone }: Props): ReactNode {
   const company = useCompany();
+  const { desk } = useTheme();
   const tell = useOutcomeToast();
   const [send] = useWrite(updateTrip);
   const [read] = useWrite(getTrip);
@@ -73,7 +75,7 @@ export function EditTripForm({ trip, typing, onDone }: Props): ReactNode {
       }
     >
       {!!trip.seriesId && <ScopeField {...form.choice('scope')} />}
-      <TripFields form={form} trip={opened} />
+      <TripFields form={form} trip={opened} startAt={desk ? 'time' : undefined} />
     </FormScreen>
   );
 }

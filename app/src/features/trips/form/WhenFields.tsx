@@ -3,10 +3,13 @@ import { readTypedTime, type TypedTime } from '@cab/core/time/typed-time';
 import type { ReactNode } from 'react';
 import type { Form } from '../../../forms/form';
 import { useCompany, useFormat } from '../../../store/member';
+import { Banner } from '../../../ui/Banner';
 import { Segmented } from '../../../ui/choices';
 import { DateField, TimeField } from '../../../ui/date-fields';
 import { useNow } from '../../../ui/timing';
 import { FieldRow, share } from './FieldRow';
+
+const LATE_MS = 15 * MINUTE;
 
 const passes = [
   { value: 'first', label: 'Before the clocks go back' },
@@ -26,12 +29,7 @@ export function WhenFields({ form, label, leaning, autoFocus, onNext }: Props): 
   const format = useFormat();
   const now = useNow(5000);
   const { instant, day, occursTwice } = readTypedTime(form.values, timezone, now, leaning);
-
-  const spelledOut = (at: string): string => {
-    const minutes = Math.ceil((Date.parse(at) - now) / MINUTE);
-    if (minutes === 0) return `Now, ${format.time(at)}`;
-    return minutes > 0 || leaning === 'behind' ? format.dateTime(at) : `${format.dateTime(at)}, past`;
-  };
+  const past = leaning !== 'behind' && !!instant && Date.parse(instant) < now - LATE_MS;
 
   return (
     <>
@@ -39,8 +37,12 @@ export function WhenFields({ form, label, leaning, autoFocus, onNext }: Props): 
         <TimeField
           label={label}
           {...form.text('time')}
-          placeholder={leaning === 'behind' ? 'Now, -20, 0630' : 'Now, +20, 0630'}
-          hint={instant ? spelledOut(instant) : 'Such as +20 or 0630'}
+          placeholder="Now"
+          hint={
+            instant && form.values.time
+              ? format.dateTime(instant)
+              : `Or ${leaning === 'behind' ? '-' : '+'}20, or 0630`
+          }
           autoFocus={autoFocus}
           enterKeyHint="next"
           style={share(140)}
@@ -55,6 +57,7 @@ export function WhenFields({ form, label, leaning, autoFocus, onNext }: Props): 
           onSubmitEditing={onNext}
         />
       </FieldRow>
+      {past && <Banner title="This time has passed." />}
       {occursTwice && (
         <Segmented
           label="Which of the two times"

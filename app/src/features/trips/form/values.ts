@@ -89,6 +89,11 @@ export function callerValues(
   return { customerId: caller.id, name: caller.name, phone: formatPhone(caller.phone, country) };
 }
 
+/** 18.5 as "18.50". */
+export function fareText({ fare }: Trip): string {
+  return String(fare ?? '').replace(/\.\d$/, '$&0');
+}
+
 /** The same job again. Its time and driver are asked afresh. */
 export function copyOf(trip: Trip, company: Company): Values {
   return {
@@ -98,7 +103,7 @@ export function copyOf(trip: Trip, company: Company): Values {
     passengers: String(trip.passengers ?? ''),
     flightNumber: trip.flightNumber ?? '',
     notes: trip.notes,
-    fare: trip.state === 'cancelled' ? '' : String(trip.fare ?? ''),
+    fare: trip.state === 'cancelled' ? '' : fareText(trip),
     payment: trip.payment,
     billTo: trip.billToName ?? '',
     billToId: trip.billToId,
