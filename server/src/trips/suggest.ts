@@ -23,6 +23,7 @@ async function candidatesFor({ tx, companyId, company, now }: Work, wanted: Want
   const eastScale = Math.cos(((pickupLat ?? 0) * Math.PI) / 180);
   const pickupEast = pickupLng === null ? null : (pickupLng + 180) * eastScale;
   const named = searchWords(q).map((word) => sql`and ${hasWord('d.words', word)}`);
+  const eligible = sql`d.company_id = ${companyId} and not d.archived ${sql.join(named, sql` `)}`;
   const { rows } = await sql<Candidate>`
     select near.*, car.*, (
       select ended_at from trips
@@ -34,7 +35,9 @@ async function candidatesFor({ tx, companyId, company, now }: Work, wanted: Want
       from drivers d
       left join driver_positions p
         on p.company_id = ${companyId} and p.driver_id = d.id and p.last_fix_at > ${freshSince}
-      where d.company_id = ${companyId} and not d.archived ${sql.join(named, sql` `)}
+      where ${eligible} and (d.status = 'available' or not exists (
+        select from drivers d where ${eligible} and d.status = 'available' offset ${wanted.limit}
+      ))
       order by array_position(${BEST_FIRST}::text[], d.status),
         (d.car_id in (select id from cars where company_id = ${companyId} and seats < ${passengers})) is true,
         point(p.last_lat, (p.last_lng + 180) * ${eastScale}) <-> point(${pickupLat}, ${pickupEast}),

@@ -31,6 +31,7 @@ test('Available drivers come first, then those free of warnings, then the neares
   const items = await suggested();
   expect(items.map(({ name }) => name.slice(5))).toEqual(['Near', 'Far', 'Small', 'Booked', 'Hailed', 'Off']);
   expect(items[0]!.reason).toBe('1.2 km away · last trip 2 min ago · 4 seats');
+  expect(await suggested({ limit: 2 })).toEqual(items.slice(0, 2));
 
   firm.wait(10);
   expect(await suggested({ q: 'far' })).toMatchObject([

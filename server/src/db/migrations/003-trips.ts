@@ -50,6 +50,8 @@ export const trips: string = `
     foreign key (company_id, driver_id) references drivers,
     foreign key (company_id, car_id) references cars
   );
+  -- The planner takes a company that its statistics lack for one row, and then reads all its trips to find one.
+  alter table trips set (autovacuum_analyze_scale_factor = 0.002);
   create unique index one_started_trip on trips (company_id, driver_id) where state = 'started';
   create unique index trips_by_reference on trips (company_id, reference);
   create index trips_by_time on trips (company_id, scheduled_at, id);
