@@ -24,7 +24,7 @@ export function journeyAlong(route: readonly Waypoint[], startsAt: number): Jour
   const legs = route.slice(1).map((to, index) => {
     const from = route[index]!;
     const traffic = 0.8 + 0.2 * Math.sin(endsAt / 20_000);
-    const speedKmh = Math.round(Math.min(from.speedKmh, to.speedKmh) * traffic);
+    const speedKmh = Math.round(to.speedKmh * traffic);
     const begins = endsAt;
     endsAt += (metresBetween(from, to) / 1000 / speedKmh) * HOUR;
     return { from, to, speedKmh, begins, ends: endsAt };

@@ -33,7 +33,15 @@ export async function startMetro(): Promise<Metro> {
   const child = spawn(process.execPath, [expo, 'start', '--localhost', '--port', String(port)], {
     cwd: join(import.meta.dirname, '../app'),
     stdio: ['ignore', 'ignore', 'inherit'],
-    env: { ...process.env, CI: '0', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+    env: {
+      ...process.env,
+      CI: '0',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+      // A chunk outside dev/app would have no address, so the app comes as one bundle.
+      EXPO_NO_METRO_LAZY: '1',
+    },
   });
   process.once('exit', () => child.kill());
 

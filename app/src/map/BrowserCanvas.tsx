@@ -59,8 +59,13 @@ export function BrowserCanvas({
     ref,
     () => ({
       fit: (bounds) => map?.fitBounds(bounds, { padding: FIT_PADDING, duration: GLIDE_MS }),
-      centreOn: (center, covered = 0) =>
-        map?.easeTo({ center, offset: [0, -covered / 2], duration: GLIDE_MS }),
+      centreOn: (center, covered, leastZoom) =>
+        map?.easeTo({
+          center,
+          zoom: Math.max(map.getZoom(), leastZoom),
+          offset: [0, -covered / 2],
+          duration: GLIDE_MS,
+        }),
       zoomBy: (levels) => map?.zoomTo(map.getZoom() + levels, { duration: GLIDE_MS / 2 }),
       centre: () => Promise.resolve(map?.getCenter().wrap()),
     }),

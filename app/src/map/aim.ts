@@ -3,6 +3,8 @@ import { frameAround } from '@cab/core/map/frame';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { Camera } from './canvas-contract';
 
+const STREET_NAMES_ZOOM = 13;
+
 /** What a map should keep in view. */
 export type Aim = {
   points: readonly LatLng[];
@@ -10,7 +12,7 @@ export type Aim = {
   subject?: string;
   /** When this changes the map aims again, unless the user has moved it. */
   revision?: string | number;
-  /** Keeps the zoom and centres on the first point, above this many covered pixels. */
+  /** Centres on the first point, above this many covered pixels. */
   followAbove?: number;
 };
 
@@ -19,18 +21,19 @@ export function useAim(camera: Camera | null, { points, subject, revision, follo
   const held = useRef(false);
   const lastSubject = useRef(subject);
 
-  const look = useEffectEvent(() => {
+  const look = useEffectEvent((picked: boolean) => {
     const frame = frameAround(points);
     if (!frame) return;
     if (followAbove === undefined) camera?.fit(frame);
-    else camera?.centreOn(points[0]!, followAbove);
+    else camera?.centreOn(points[0]!, followAbove, picked ? STREET_NAMES_ZOOM : 0);
   });
 
   useEffect(() => {
+    const picked = subject !== lastSubject.current;
     // Letting go of a subject leaves the map where it is.
-    if (subject !== lastSubject.current) held.current = subject === undefined;
+    if (picked) held.current = subject === undefined;
     lastSubject.current = subject;
-    if (!held.current) look();
+    if (!held.current) look(picked);
   }, [camera, subject, revision, followAbove]);
 
   return () => {

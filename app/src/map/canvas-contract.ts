@@ -25,7 +25,7 @@ export type Overlay = {
 export type Camera = {
   fit: (bounds: Bounds) => void;
   /** `covered` is how much of the map's foot something else hides. */
-  centreOn: (point: LatLng, covered?: number) => void;
+  centreOn: (point: LatLng, covered: number, leastZoom: number) => void;
   zoomBy: (levels: number) => void;
   centre: () => Promise<LatLng | undefined>;
 };
