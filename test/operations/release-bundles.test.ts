@@ -6,6 +6,8 @@ import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
 import { ROOT } from '../support/production.ts';
 
+const sourcesOf = (map) => map.sources ?? map.sections.flatMap((section) => sourcesOf(section.map));
+
 test.for(['android', 'ios', 'web'])(
   'the %s bundle builds, with no stand-in in it',
   { timeout: 900_000 },
@@ -27,7 +29,7 @@ test.for(['android', 'ios', 'web'])(
 
     const sources = [];
     for await (const map of glob(join(folder.path, '_expo/**/*.map')))
-      sources.push(...JSON.parse(await readFile(map, 'utf8')).sources);
+      sources.push(...sourcesOf(JSON.parse(await readFile(map, 'utf8'))));
     const ours = sources.filter((source) => !source.includes('node_modules'));
     expect(ours.filter((source) => /(^|\/)(dev|test|bench)\/|\.test\./.test(source))).toEqual([]);
     expect(ours.some((source) => source.includes('client/src/tracker/'))).toBe(true);
