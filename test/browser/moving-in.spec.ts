@@ -157,4 +157,8 @@ test("a new company goes from four sheets to a week's statements", async ({ site
   await expectAccessible(page);
   await button(page, 'Print').click();
   await expect(page.frameLocator('iframe').locator('.total')).toContainText(sumOf('Test Hôtel'));
+
+  await page.goto(`/reports?from=${week.from}&to=${week.to}`);
+  await page.getByRole('button', { name: /^Test Driver A/ }).click();
+  await expect(page.getByRole('button', { name: /Test Guest/ })).toHaveCount(3);
 });

@@ -11,7 +11,7 @@ export const fieldNames = {
   lastName: 'Last name',
   organisation: 'Organisation',
   phone: 'Phone',
-  otherPhone: 'Second phone',
+  otherPhone: 'Other phone',
   licenceNo: 'Licence number',
   plate: 'Plate',
   make: 'Make',
@@ -42,9 +42,9 @@ export const fieldNames = {
 export type ImportField = keyof typeof fieldNames;
 export const importField = z.enum(Object.keys(fieldNames) as ImportField[]);
 
-/** Notes may be gathered from several columns. Any other field has one. */
+/** Whether a field may be gathered from several columns, as the lines of an address are. */
 export function mayRepeat(field: ImportField | null): boolean {
-  return field === null || field === 'notes';
+  return field === null || ['notes', 'otherPhone', 'pickup', 'drop'].includes(field);
 }
 
 const NAMES = ['name', 'firstName', 'middleName', 'lastName'] as const;

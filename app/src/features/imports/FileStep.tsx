@@ -2,7 +2,7 @@ import { limits } from '@cab/core/api/limits';
 import { importKind, type ImportKind } from '@cab/core/imports/columns';
 import type { ReactNode } from 'react';
 import { useFormat } from '../../store/member';
-import { Chips } from '../../ui/choices';
+import { Segmented } from '../../ui/choices';
 import { Fact } from '../../ui/Fact';
 import { Section } from '../../ui/Section';
 import { Slip } from '../../ui/Slip';
@@ -21,8 +21,8 @@ export function FileStep({
   const { needs, takes } = kinds[kind];
   return (
     <>
-      <Section title="What is in the sheet?">
-        <Chips label="What is in the sheet?" options={options} value={kind} onChange={onKind} />
+      <Section title="What is in the sheet?" style={{ maxWidth: 480 }}>
+        <Segmented label="What is in the sheet?" options={options} value={kind} onChange={onKind} />
       </Section>
       <Slip>
         <Fact label="Needs">{needs}</Fact>

@@ -1,5 +1,5 @@
 import { isDoubtful } from '@cab/core/imports/addresses';
-import { importKind, type ImportKind } from '@cab/core/imports/columns';
+import { fieldNames, importKind, type ImportKind } from '@cab/core/imports/columns';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactNode } from 'react';
@@ -12,6 +12,7 @@ import { Button } from '../../ui/Button';
 import { useConfirm } from '../../ui/confirm';
 import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { AddressesStep } from './AddressesStep';
 import { ColumnsStep } from './ColumnsStep';
@@ -54,11 +55,14 @@ function useLeaveGuard({ corrections, chosen, progress, finished }: Importing): 
   });
 }
 
-function isSettled({ preview, corrections }: Importing): boolean {
-  const answered = (['dateOrder', 'decimalMark'] as const).every(
-    (question) => !preview?.ambiguous[question] || corrections[question],
+/** Why the columns can't be left yet. It stands by the button, since its cause may have scrolled away. */
+function obstacleOf({ preview, corrections }: Importing): string | undefined {
+  const [missing] = preview?.missing ?? [];
+  if (missing) return `Choose a column for “${fieldNames[missing]}” to continue.`;
+  const unanswered = (['dateOrder', 'decimalMark'] as const).some(
+    (question) => preview?.ambiguous[question] && !corrections[question],
   );
-  return answered && preview?.missing.length === 0;
+  return unanswered ? 'Answer the question at the top to continue.' : undefined;
 }
 
 function ImportOf({ kind, onStart }: { kind: ImportKind; onStart: (kind: ImportKind) => void }): ReactNode {
@@ -91,12 +95,13 @@ function ImportOf({ kind, onStart }: { kind: ImportKind; onStart: (kind: ImportK
   }
 
   const step = preview ? reached : 'File';
+  const obstacle = obstacleOf(importing);
   const fresh = preview?.counts.new ?? 0;
   const forward = {
     File: { label: file ? 'Choose another file' : 'Choose a file', icon: Upload, onPress: pick },
     Columns: importing.unread
       ? { label: 'Try again', onPress: () => importing.correct({}) }
-      : { label: 'Continue', disabled: !isSettled(importing), onPress: leaveColumns },
+      : { label: 'Continue', disabled: !!obstacle, onPress: leaveColumns },
     Addresses: { label: 'Continue', onPress: () => setStep('Preview') },
     Preview: {
       label: fresh ? `Import ${format.count(fresh, noun)}` : 'Nothing new to import',
@@ -135,6 +140,11 @@ function ImportOf({ kind, onStart }: { kind: ImportKind; onStart: (kind: ImportK
               done={progress.done ?? 0}
               total={progress.total}
             />
+          )}
+          {!!obstacle && (
+            <Text variant="small" tone="amber" align="right">
+              {obstacle}
+            </Text>
           )}
           <Row wrap justify="space-between">
             {step !== 'File' && <Button {...back} kind="outline" disabled={!!progress} />}

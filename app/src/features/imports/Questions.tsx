@@ -1,6 +1,7 @@
 import { encodingNames, type Encoding } from '@cab/core/imports/schema';
 import type { ReactNode } from 'react';
 import { Segmented } from '../../ui/choices';
+import { Stack } from '../../ui/layout';
 import { Select } from '../../ui/Select';
 import { Slip } from '../../ui/Slip';
 import { Text } from '../../ui/Text';
@@ -71,7 +72,9 @@ function Question<V>(props: Parameters<typeof Segmented<V>>[0]): ReactNode {
       <Text variant="strong" tone={props.value ? 'ink' : 'amber'}>
         {props.label}
       </Text>
-      <Segmented {...props} />
+      <Stack style={{ maxWidth: 400 }}>
+        <Segmented {...props} />
+      </Stack>
     </Slip>
   );
 }

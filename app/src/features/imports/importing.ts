@@ -22,7 +22,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { problemFrom } from '../../store/problems';
 
 type File = { name: string; bytes: Uint8Array<ArrayBuffer> };
-export type Corrections = Partial<Omit<AllCorrections, 'lookUp' | 'columns'>> & {
+type Corrections = Partial<Omit<AllCorrections, 'lookUp' | 'columns'>> & {
   columns?: (ImportField | null)[];
 };
 

@@ -1,7 +1,6 @@
 import type { Company } from '@cab/core/companies/schema';
 import type { Statement } from '@cab/core/reports/schema';
 import { formatFor } from '@cab/core/text/format';
-import { expect, test } from '@jest/globals';
 import { statementPage } from './statement-page';
 
 test("on a printed statement, users' text stays text", () => {

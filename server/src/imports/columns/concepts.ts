@@ -18,6 +18,7 @@ export function byWord<Meaning extends string>(lists: Record<Meaning, string>): 
 }
 
 const meanings = byWord(vocabulary);
+const loneMeanings = byWord(loneWords);
 
 /** Splits letters into known words, longest first, across spaces ("Pick up") and inside compounds ("Abholadresse"). */
 function segment(words: string[]): Concept[] | undefined {
@@ -38,17 +39,36 @@ function segment(words: string[]): Concept[] | undefined {
   return from.get(0);
 }
 
-/** What a header speaks of, if every word of it is known. What it has in brackets is passed over. */
-export function conceptsOf(header: string): Set<Concept> | undefined {
-  if (header.length > LONGEST_HEADER) return undefined;
+/** What a header has in brackets is passed over. */
+function wordsIn(header: string): string[] {
+  if (header.length > LONGEST_HEADER) return [];
   const spaced = header
     .replace(/(?<=\S\s?)[([].*?[)\]]/g, ' ')
     .replace(/(?<=\p{Ll})(?=\p{Lu})|(?<=\p{Lu})(?=\p{Lu}\p{Ll})/gu, ' ')
     .replace(/\b([pd])\/([uo])\b/gi, '$1$2')
     .replace('#', ' number ');
-  const [first = '', ...rest] = fold(spaced).match(/\p{L}+/gu) ?? [];
-  if (rest.length === 0 && Object.hasOwn(loneWords, first)) return new Set([loneWords[first] as Concept]);
   // At the start, "DO" is the trade's word for the drop. Elsewhere it is Portuguese for "of the".
-  const concepts = segment([first === 'do' ? 'drop' : first, ...rest]);
-  return concepts && new Set(concepts.filter((concept) => concept !== 'filler'));
+  return (
+    fold(spaced)
+      .replace(/^do(?!\p{L})/u, 'drop')
+      .match(/\p{L}+/gu) ?? []
+  );
+}
+
+function withoutFiller(concepts: Concept[]): Set<Concept> {
+  return new Set(concepts.filter((concept) => concept !== 'filler'));
+}
+
+/** What a header speaks of: nothing, unless every word of it is known. */
+export function conceptsOf(header: string): Set<Concept> {
+  const words = wordsIn(header);
+  const lone = loneMeanings.get(words.join(' '));
+  return withoutFiller(lone ? [lone] : (segment(words) ?? []));
+}
+
+/** What its known words speak of, whatever the others mean. */
+export function hintsOf(header: string): Set<Concept> {
+  return withoutFiller(
+    wordsIn(header).flatMap((word) => (word.length >= SHORTEST_PART && segment([word])) || []),
+  );
 }

@@ -1,6 +1,12 @@
-import { fieldsOf, type ImportField, type ImportKind, mayRepeat } from '@cab/core/imports/columns';
+import {
+  fieldsOf,
+  type ImportField,
+  type ImportKind,
+  mayRepeat,
+  missingFields,
+} from '@cab/core/imports/columns';
 import { hasDate, hasTime } from '../values/moments.ts';
-import { conceptsOf } from './concepts.ts';
+import { conceptsOf, hintsOf } from './concepts.ts';
 import type { Concept } from './vocabulary.ts';
 
 export interface Column {
@@ -30,7 +36,7 @@ function stop(end: 'pickup' | 'drop'): Record<string, string[]> {
 
 /**
  * The headers that name each field, best first, as the concepts that they must have, or may (`?`). With `!` the
- * column's values must look the part too. `*` stands for a header that is unknown.
+ * column's values must look the part too.
  */
 const patterns: Partial<Record<ImportField, string[]>> = {
   name: [`name ${PERSON}`, 'customer contact? !', 'first last name?', 'contact !', 'people !'],
@@ -38,24 +44,17 @@ const patterns: Partial<Record<ImportField, string[]>> = {
   middleName: [`middle name? ${PERSON}`],
   lastName: [`last name? ${PERSON}`],
   organisation: ['organisation name? customer?', 'second name'],
-  phone: [...PHONES, '* !'],
+  phone: PHONES,
   otherPhone: PHONES,
   licenceNo: ['licence number? customer? car?'],
-  plate: ['plate licence? number? car?', 'car number?', 'licence number?'],
+  plate: ['plate licence? number? car?', 'car number', 'car !', 'licence number?'],
   make: ['make car?'],
   model: ['model make? car? name?', 'type car?', 'car name?'],
-  seats: ['seats people? number? count? car?', 'people number? count?'],
+  seats: ['seats people? customer? number? count? car?', 'people number? count?'],
   driver: ['driver name?', 'driver phone number?', 'driver mobile number?'],
   archived: ['archived'],
-  date: [
-    'pickup date time?',
-    'pickup time? !',
-    'date time? trip?',
-    'time trip? !',
-    'date time? booking',
-    '* !',
-  ],
-  time: ['pickup time', 'time trip?', 'pickup !', 'time booking', '* !'],
+  date: ['pickup date time?', 'pickup time? !', 'date time? trip?', 'time trip? !', 'date time? booking'],
+  time: ['pickup time', 'time trip?', 'pickup !', 'time booking'],
   ...stop('pickup'),
   ...stop('drop'),
   state: ['state trip? booking?'],
@@ -68,31 +67,43 @@ const patterns: Partial<Record<ImportField, string[]>> = {
 };
 
 const isPhoneLike = (value: string): boolean => /^[+(]?\d[\d ()/-]{7,18}\d$/.test(value) && !hasDate(value);
-const isWording = (value: string): boolean => /\p{L}{3}|[^\P{L}\p{sc=Latin}]/u.test(value) && !hasDate(value);
+const isWording = (value: string): boolean => /\p{L}/u.test(value) && !/\d{3}/.test(value);
 
 const looks: Partial<Record<ImportField, (value: string) => boolean>> = {
   name: isWording,
   phone: isPhoneLike,
   otherPhone: isPhoneLike,
+  plate: (value) => !/\p{Lu}\p{Ll}{2}/u.test(value),
   date: hasDate,
   time: hasTime,
   pickup: (value) => !hasDate(value) && !hasTime(value),
   drop: (value) => !hasDate(value) && !hasTime(value),
 };
 
-function fits(field: ImportField, pattern: string, { samples }: Column, concepts?: Set<string>): boolean {
-  const terms = pattern.split(' ');
-  const named = concepts?.size
-    ? terms.every((term) => /[?!]$/.test(term) || concepts.has(term)) &&
-      [...concepts].every((concept) => terms.includes(concept) || terms.includes(`${concept}?`))
-    : terms.includes('*');
-  if (!named || !terms.includes('!')) return named;
+/** These are known by their values, under a header in any language. */
+const SELF_EVIDENT: ImportField[] = ['date', 'time', 'phone'];
+
+function looksLike(field: ImportField, { samples }: Column): boolean {
   return samples.filter((value) => looks[field]?.(value)).length >= Math.max(1, samples.length / 2);
+}
+
+function fits(field: ImportField, pattern: string, column: Column, concepts: string[]): boolean {
+  const terms = pattern.split(' ');
+  return (
+    concepts.length > 0 &&
+    concepts.every((concept) => terms.includes(concept) || terms.includes(`${concept}?`)) &&
+    terms.every((term) =>
+      term === '!' ? looksLike(field, column) : term.endsWith('?') || concepts.includes(term),
+    )
+  );
+}
+
+function ordinal({ header }: Column): number {
+  return Number(/\d+/.exec(header)?.[0] ?? 0);
 }
 
 /** Among columns with like headers, "Phone 1" goes before "Phone 2", and a fuller one before its short copy. */
 function byPromise(a: Column, b: Column): number {
-  const ordinal = ({ header }: Column): number => Number(/\d+/.exec(header)?.[0] ?? 0);
   return ordinal(a) - ordinal(b) || b.samples.join('').length - a.samples.join('').length;
 }
 
@@ -101,17 +112,37 @@ export function matchColumns(kind: ImportKind, columns: Column[]): (ImportField 
   // On a sheet of drivers, "Driver name" is what "Customer name" is elsewhere.
   const asPerson = (concept: Concept): Concept =>
     kind === 'drivers' && concept === 'driver' ? 'customer' : concept;
-  const concepts = new Map(
-    columns.map((one) => [one, new Set([...(conceptsOf(one.header) ?? [])].map(asPerson))]),
-  );
   const fields = new Map<Column, ImportField>();
   const ranked = columns.toSorted(byPromise);
-  for (const field of fieldsOf[kind]) {
-    const candidates = (patterns[field] ?? []).flatMap((pattern) =>
-      ranked.filter((column) => !fields.has(column) && fits(field, pattern, column, concepts.get(column))),
-    );
-    const column = candidates.find(({ samples }) => samples.length > 0) ?? candidates[0];
-    for (const one of candidates) if (one === column || mayRepeat(field)) fields.set(one, field);
+  const matched = (): (ImportField | null)[] => columns.map((column) => fields.get(column) ?? null);
+
+  function matchByHeader(wanted: ImportField[], read: typeof conceptsOf): void {
+    const headers = ranked.map((column) => ({ column, concepts: [...read(column.header)].map(asPerson) }));
+    for (const field of wanted) {
+      const candidates = (patterns[field] ?? [])
+        .flatMap((pattern) =>
+          headers.filter(({ column, concepts }) => fits(field, pattern, column, concepts)),
+        )
+        .flatMap(({ column }) => (fields.has(column) ? [] : [column]));
+      const first = candidates.find(({ samples }) => samples.length > 0) ?? candidates[0];
+      // Of several address columns, only numbered ones are its lines. The others are its parts or copies.
+      const joins = (column: Column): boolean =>
+        mayRepeat(field) && (ordinal(column) > 1 || !['pickup', 'drop'].includes(field));
+      for (const column of candidates) if (column === first || joins(column)) fields.set(column, field);
+    }
   }
-  return columns.map((column) => fields.get(column) ?? null);
+
+  matchByHeader(fieldsOf[kind], conceptsOf);
+  // What a sheet can't do without is worth a looser match.
+  matchByHeader(missingFields(kind, matched()), hintsOf);
+  for (const field of SELF_EVIDENT.filter(
+    (one) => fieldsOf[kind].includes(one) && !matched().includes(one),
+  )) {
+    const dates = columns[matched().indexOf('date')]?.samples;
+    if (field === 'time' && dates?.some((date) => date.includes(':'))) continue;
+    const unknown = columns.filter((one) => !fields.has(one) && conceptsOf(one.header).size === 0);
+    const column = unknown.find((one) => looksLike(field, one));
+    if (column) fields.set(column, field);
+  }
+  return matched();
 }

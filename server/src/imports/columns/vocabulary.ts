@@ -4,10 +4,11 @@
  */
 export const vocabulary = {
   filler:
-    'of the and at value full main primary default assigned lead display info details exact ' +
+    'of the and at value full main primary default assigned lead display info details exact your line where stamm ' +
     'der des und de du la le del di da do van complet completo scheduled planned requested',
-  other: 'id fax label created expiry expires birth birthday email mail erstellt geburt',
-  name: 'name names nom nombre nome naam nimi namn navn nazwa imieinazwisko adsoyad adisoyadi isim имя фио',
+  other:
+    'id fax label emergency return timestamp created expiry expires birth birthday email mail erstellt geburt',
+  name: 'name names nominativo nom nombre nome naam nimi namn navn nazwa imieinazwisko adsoyad adisoyadi isim имя фио',
   first: 'first given forename fname vorname prénom voornaam etunimi förnamn fornavn imię ad',
   middle: 'middle additionalname tussenvoegsel отчество',
   last:
@@ -77,7 +78,7 @@ export const vocabulary = {
   total: 'total grand gesamt summe totale totaal',
   currency: 'eur euro gbp usd chf inr in',
   payment:
-    'payment pay paid zahlung zahlungs zahlart bezahlung paiement règlement pago pagamento betaling betaal maksu betalning płatność płatności ödeme оплата оплаты',
+    'payment pmt pay paid zahlung zahlungs zahlart bezahlung paiement règlement pago pagamento betaling betaal maksu betalning płatność płatności ödeme оплата оплаты',
   payer:
     'billto billedto invoiceto chargeto billing payer account rechnungan rechnungsempfänger kostenträger facturerà facturara',
   notes:
@@ -89,12 +90,4 @@ export const vocabulary = {
 export type Concept = keyof typeof vocabulary;
 
 /** Words that mean nothing inside a header, but "from" or "to" when they are all of it. */
-export const loneWords: Record<string, Concept> = {
-  de: 'pickup',
-  da: 'pickup',
-  van: 'pickup',
-  od: 'pickup',
-  a: 'drop',
-  vers: 'drop',
-  para: 'drop',
-};
+export const loneWords = { pickup: 'de da van od', drop: 'a vers para' };

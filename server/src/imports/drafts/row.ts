@@ -49,11 +49,11 @@ export class Row {
     return value;
   }
 
-  /** Takes `4`, `4.0` and `4 seats`. */
+  /** Takes `4`, `4.0`, `4 seats`, and `4+1`, where the one is the driver's. */
   count(field: 'seats' | 'passengers'): number | undefined {
     const typed = this.text(field);
     if (typed === '') return undefined;
-    const digits = /^(\d+)(?:[.,]0+)?[ -]?\p{L}*\.?$/u.exec(typed.normalize('NFKC'))?.[1];
+    const digits = /^(\d+)(?:[.,]0+| ?\+ ?1)?[ -]?\p{L}*\.?$/u.exec(typed.normalize('NFKC'))?.[1];
     return this.take(
       digits ? Number(digits) : new Fault(`${fieldNames[field]}: ${quoted(typed)} is not a whole number.`),
     );

@@ -8,7 +8,7 @@ import type { Draft, Row } from './row.ts';
 import { bareAddress, tripIdentity } from './trip-identity.ts';
 
 function addressOf(row: Row, stop: 'pickup' | 'drop'): string {
-  const street = bareAddress(row.text(stop));
+  const street = row.text(stop, '\n').split('\n').map(bareAddress).filter(Boolean).join(', ');
   const parts = [row.text(`${stop}Postcode`), row.text(`${stop}Town`)];
   const town = parts.filter((part) => !street.endsWith(part)).join(' ');
   return row.required(bareAddress(`${street}, ${town}`), `${stop} address`);

@@ -25,7 +25,7 @@ function filled({ cells }: GridRow): number {
 }
 
 function knownHeaders({ cells }: GridRow): number {
-  return cells.filter((cell) => conceptsOf(cell)?.size).length;
+  return cells.filter((cell) => conceptsOf(cell).size > 0).length;
 }
 
 function hasFigures({ cells }: GridRow): boolean {
@@ -80,7 +80,7 @@ function columnsOf({ header, body }: ReturnType<typeof locate>): Column[] {
 /** The columns that are needed count most, then the tab's name, then the other columns. */
 function fit(kind: ImportKind, { top, tab = '' }: Grid): number {
   const fields = matchColumns(kind, columnsOf(locate(top)));
-  const named = conceptsOf(tab)?.has(tabConcepts[kind]) ? 1 : 0;
+  const named = conceptsOf(tab).has(tabConcepts[kind]) ? 1 : 0;
   return (
     -1e8 * missingFields(kind, fields).length +
     1e6 * named +
