@@ -19,6 +19,7 @@ test('a column that only sounds like a field is left alone', () => {
     ['Booking date', '01/06/2031'],
     ['Drop-off time', '08:00'],
     ['Driver phone', PHONE],
+    ['Driver', 'Test Driver', 'driver'],
     ['Customer No', '17'],
     ['Pickup', '07:15', 'time'],
     ['Pickup date', '14/07/2031', 'date'],

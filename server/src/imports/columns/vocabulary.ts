@@ -5,7 +5,7 @@
 export const vocabulary = {
   filler:
     'of the and at value full main primary default assigned lead display info details exact your line where stamm ' +
-    'der des und de du la le del di da do van complet completo scheduled planned requested',
+    'der des und de du la le del di da do van complet completo scheduled planned requested agreed fixed',
   other:
     'id fax label emergency return timestamp created expiry expires birth birthday email mail erstellt geburt',
   name: 'name names nominativo nom nombre nome naam nimi namn navn nazwa imieinazwisko adsoyad adisoyadi isim имя фио',
