@@ -1,3 +1,4 @@
+import { signOut } from '@cab/core/auth/schema';
 import { endForDriver, rebookTrip, recordAsDone, undoStart } from '@cab/core/trips/repairs';
 import { startMorning, takeTitles } from '@cab/test/support/dispatch';
 import { roadFrom, upload } from '@cab/test/support/road';
@@ -25,6 +26,14 @@ test('cancelling a started trip frees its driver and keeps the distance so far',
   const { firm, driver, trip } = await underWay();
   expect(await firm.cancel(trip)).toMatchObject({ state: 'cancelled', distanceKm: expect.closeTo(0.6) });
   expect(await firm.statusOf(driver)).toBe('available');
+});
+
+test('a driver who signed out during a trip stays Not Available when the office stops it', async () => {
+  const { firm, driver, trip } = await underWay();
+  await driver.call(signOut);
+  expect((await firm.read(trip)).state).toBe('started');
+  await firm.cancel(trip);
+  expect(await firm.statusOf(driver)).toBe('not_available');
 });
 
 test('the office ends a trip for a driver whose phone died, between its Start and now', async () => {

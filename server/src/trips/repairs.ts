@@ -82,13 +82,18 @@ const KEPT_IN_REBOOKING = [
   ...(['notes', 'passengers', 'flightNumber', 'fare', 'payment'] as const),
 ];
 
-export async function rebook(work: Work, id: string, how: Parsed<typeof rebookTrip>['body']): Promise<Trip> {
+export async function rebook(
+  work: Work,
+  id: string,
+  copyId: string,
+  how: Parsed<typeof rebookTrip>['body'],
+): Promise<Trip> {
   refuseErrors(stopErrors(how));
   const { trip } = await lockTrip(work, id, how);
   const [reference] = await newReferences(work, 1);
   const blank = blankTrip(work, {
     ...Object.fromEntries(KEPT_IN_REBOOKING.map((field) => [field, trip[field]])),
-    id: crypto.randomUUID(),
+    id: copyId,
     reference,
     scheduledAt: notBefore(trip.scheduledAt, work.now),
   });

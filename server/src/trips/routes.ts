@@ -31,7 +31,7 @@ export function tripRoutes(api: Api): void {
   api.route(endForDriver, (work, { params, body }) => endFor(work, params.id, body));
   api.route(recordAsDone, (work, { params, body }) => recordDone(work, params.id, body));
   api.route(undoStart, (work, { params }) => takeBackStart(work, params.id));
-  api.route(rebookTrip, (work, { params, body }) => rebook(work, params.id, body));
+  api.route(rebookTrip, (work, { params, body, newId }) => rebook(work, params.id, newId(), body));
   api.route(settleConflict, (work, { params, body }) => settle(work, params.id, body.reason));
 
   api.route(suggestDrivers, async (work, { query }) => ({ items: await suggest(work, query) }));
