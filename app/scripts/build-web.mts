@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { hash } from 'node:crypto';
 import { copyFile, glob, readFile, writeFile } from 'node:fs/promises';
+import { sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 
@@ -16,8 +17,12 @@ await copyFile(
   'dist/maplibre-gl-worker.mjs',
 );
 
-const page = await readFile('dist/index.html', 'utf8');
-const build = { name: hash('sha1', page), files: ['/', ...new Set(page.match(/\/_expo\/[^"]+/g))] };
+// Every screen's code is kept for offline use, but for the map's, which is large and has no tiles then.
+const bundles = await Array.fromAsync(
+  glob('_expo/**/*.{js,css}', { cwd: 'dist', exclude: ['**/maplibre-gl-*.js'] }),
+);
+const kept = ['/', ...bundles.sort().map((file) => `/${file.replaceAll(sep, '/')}`)];
+const build = { name: hash('sha1', kept.join()), files: kept };
 const worker = await readFile('scripts/service-worker.js', 'utf8');
 await writeFile('dist/service-worker.js', `const BUILD = ${JSON.stringify(build)};\n${worker}`);
 

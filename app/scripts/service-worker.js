@@ -1,6 +1,6 @@
 /* global self, caches, fetch, URL, BUILD */
 // Lets the web app open with no network. It keeps the app's own files, and never a reply of the API.
-// The build puts BUILD above this: its `name`, and the `files` that the page starts from.
+// The build puts BUILD above this: its `name`, and the `files` to keep.
 
 const NAMED_BY_CONTENT = /^\/(_expo|assets)\//;
 

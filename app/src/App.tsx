@@ -39,13 +39,13 @@ export function App({ store }: { store: AppStore }): ReactNode {
 function Session(): ReactNode {
   const { colors } = useTheme();
   const me = useAppSelector(({ session }) => session.me);
-  const ready = useFontsReady() && me !== undefined;
-  const link = useLink();
+  const { url, forget } = useLink();
+  const ready = useFontsReady() && me !== undefined && url !== undefined;
   useConnection();
 
   const who = identityOf(me);
   const last = useRef(who);
-  const forgetLink = useEffectEvent(link.forget);
+  const forgetLink = useEffectEvent(forget);
   useEffect(() => {
     if (last.current && !who) forgetLink();
     last.current = who;
@@ -57,10 +57,10 @@ function Session(): ReactNode {
       <ToastProvider>
         <ConfirmProvider>
           {!ready && <Loading />}
-          {ready && !me && <SignInScreen url={link.url} />}
+          {ready && !me && <SignInScreen url={url} />}
           {ready && me && (
             <MeContext value={me}>
-              <Navigator url={link.url} />
+              <Navigator url={url} />
             </MeContext>
           )}
         </ConfirmProvider>

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigationState } from '@react-navigation/native';
-import { Suspense, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { AlertsButton } from '../features/alerts/AlertsButton';
 import { ConnectionNotice } from '../features/unsent/ConnectionNotice';
@@ -8,7 +8,6 @@ import { useMe } from '../store/member';
 import { InViewContext } from '../store/read';
 import { Boundary } from '../ui/Boundary';
 import { FrameContext } from '../ui/Screen';
-import { Loading } from '../ui/states';
 import { makeStyles, useTheme } from '../ui/theme';
 import { webProps } from '../ui/web-props';
 import { useGo } from './go';
@@ -46,11 +45,7 @@ export function Frame({ name, children }: { name: string; children: ReactNode })
       <View role="main" style={drawer ? styles.drawer : styles.fill}>
         <InViewContext value={focused}>
           <FrameContext value={frame}>
-            <Boundary>
-              <Suspense fallback={<Loading />}>
-                {isForm(name) ? <Resumed>{children}</Resumed> : children}
-              </Suspense>
-            </Boundary>
+            <Boundary>{isForm(name) ? <Resumed>{children}</Resumed> : children}</Boundary>
           </FrameContext>
         </InViewContext>
       </View>

@@ -1,11 +1,15 @@
 import { useEffect, useState } from 'react';
 import { Linking } from 'react-native';
 
-export type Link = { url: string | null; forget: () => void };
+export type Link = {
+  /** Undefined until the system has said. */
+  url: string | null | undefined;
+  forget: () => void;
+};
 
 /** The link that last opened the app. It is kept through sign-in, so that an invite still leads to Join. */
 export function useLink(): Link {
-  const [url, setUrl] = useState<string | null>(null);
+  const [url, setUrl] = useState<string | null>();
   useEffect(() => {
     void Linking.getInitialURL().then((initial) => setUrl(initial ?? null));
     const subscription = Linking.addEventListener('url', (event) => setUrl(event.url));

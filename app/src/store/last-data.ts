@@ -1,5 +1,7 @@
 import type { Slot } from '../platform/types';
 
+/** Where the signed-in user is kept. It is never pushed out. */
+export const ME = 'me';
 const MOST_REPLIES = 60;
 const SAVE_AFTER_MS = 2000;
 
@@ -13,14 +15,15 @@ export type LastData = {
   clear: () => Promise<void>;
 };
 
-/** A record that was seen only in its list: `/cars/ID` among the items of `/cars?…`. */
-function listedIn(replies: Map<string, unknown>, path: string): unknown {
-  const items = [...replies].flatMap(([listPath, reply]) =>
-    ((reply as { items?: { id: string }[] } | null)?.items ?? []).filter(
-      ({ id }) => path.endsWith(id) && path === `${listPath.split('?')[0]}/${id}`,
-    ),
-  );
-  return items.at(-1);
+/** The newest sight of it: its own reply or, for `/cars/ID`, one of the items of `/cars?…`. */
+function lastSeen(replies: Map<string, unknown>, path: string): unknown {
+  const sights = [...replies].flatMap(([asked, reply]) => {
+    if (asked === path) return [reply];
+    const list = asked.replace(/\?.*/, '');
+    const items = path.startsWith(`${list}/`) ? (reply as { items?: { id: string }[] }).items : undefined;
+    return items?.filter(({ id }) => path === `${list}/${id}`) ?? [];
+  });
+  return sights.at(-1);
 }
 
 export function createLastData(slot: Slot): LastData {
@@ -41,7 +44,7 @@ export function createLastData(slot: Slot): LastData {
   return {
     save,
     drop,
-    get: (path) => replies.get(path) ?? listedIn(replies, path),
+    get: (path) => lastSeen(replies, path),
     put(path, reply) {
       drop(path);
       replies.set(path, reply);
@@ -60,6 +63,3 @@ export function createLastData(slot: Slot): LastData {
     },
   };
 }
-
-/** Where the signed-in user is kept. It is never pushed out. */
-export const ME = 'me';

@@ -1,0 +1,27 @@
+import { expect, type Page } from '@playwright/test';
+import { test } from '../support/browser.ts';
+import { registerFirm } from '../support/firm.ts';
+
+const BUDGET_BYTES = 600_000;
+
+/** The page, scripts, styles and fonts as they were sent, without the map's and without data. */
+async function bytesLoaded(page: Page) {
+  const files = await page.evaluate<{ name: string; encodedBodySize?: number }[]>(
+    'document.fonts.ready.then(() => performance.getEntries().map((entry) => entry.toJSON()))',
+  );
+  return files
+    .filter(({ name }) => !/\/api\/|maplibre-gl.*js$|BrowserCanvas|\/map\/icons\//.test(name))
+    .reduce((sum, { encodedBodySize = 0 }) => sum + encodedBodySize, 0);
+}
+
+for (const screen of ['Dashboard', 'Board']) {
+  test(`the first load of the ${screen} is under 600 kB, fonts included`, async ({ site, signedIn }) => {
+    const page = await signedIn((await registerFirm(site)).owner, { serviceWorkers: 'block' });
+    await page.goto(`/${screen.toLowerCase()}`);
+    await expect(page.getByRole('heading', { name: screen, exact: true })).toBeVisible();
+    const bytes = await bytesLoaded(page);
+    console.log(`First load of the ${screen}: ${Math.round(bytes / 1000)} kB`);
+    expect(bytes).toBeGreaterThan(BUDGET_BYTES / 4);
+    expect(bytes).toBeLessThan(BUDGET_BYTES);
+  });
+}
