@@ -1,20 +1,8 @@
-import type { Page } from '@playwright/test';
 import { expect } from '@playwright/test';
 import { expectAccessible, PHONE, test } from '../support/browser.ts';
 import { registerFirm } from '../support/firm.ts';
-import { forgetRateLimits, newEmail, type Site } from '../support/site.ts';
-
-async function askForCode(page: Page, site: Site, email: string) {
-  await forgetRateLimits(site);
-  await page.getByLabel('Email', { exact: true }).fill(email);
-  await page.keyboard.press('Enter');
-  await expect(page.getByRole('heading', { name: 'Check your email' })).toBeVisible();
-}
-
-async function enterCode(page: Page, code: string | undefined) {
-  await page.getByLabel('Code', { exact: true }).fill(code!);
-  await page.keyboard.press('Enter');
-}
+import { forgetRateLimits, newEmail } from '../support/site.ts';
+import { askForCode, enterCode } from '../support/sign-in.ts';
 
 test('a newcomer signs in, registers with the device’s region, and is asked for a first driver', async ({
   site,

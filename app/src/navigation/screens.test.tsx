@@ -141,7 +141,7 @@ describe.each(Object.entries(audiences))('%s', (audience, { tabs, above }) => {
     const [text, params] = expectations[name];
     await launch(tokens[audience], linkTo(name, params));
     if (driverTabs.includes(name))
-      await fireEvent.press(await screen.findByRole('button', { name: 'Continue' }, PATIENCE));
+      await fireEvent.press(await screen.findByRole('button', { name: /Continue|Allow location/ }, PATIENCE));
     await shown(text);
   });
 });

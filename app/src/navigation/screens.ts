@@ -7,7 +7,8 @@ import { onDemand } from './on-demand';
 import { driverTabs, officeTabs, type RouteName, type TabName } from './routes';
 
 // Metro loads at the start whatever two parts share, so screens that share much are one part.
-const office = onDemand(() => import('./parts/office').then((part) => part.default));
+const dispatch = onDemand(() => import('./parts/dispatch').then((part) => part.default));
+const manage = onDemand(() => import('./parts/manage').then((part) => part.default));
 const records = onDemand(() => import('./parts/records').then((part) => part.default));
 const company = onDemand(() => import('./parts/company').then((part) => part.default));
 const driver = onDemand(() => import('./parts/driver').then((part) => part.default));
@@ -17,25 +18,25 @@ export const screens: Record<RouteName, { title: string; component: ComponentTyp
   Register: { title: 'Register a company', component: company('RegisterScreen') },
   Join: { title: 'Join with invite code', component: JoinScreen },
   Dashboard: { title: 'Dashboard', component: DashboardScreen },
-  Board: { title: 'Board', component: office('BoardScreen') },
-  Trips: { title: 'Trips', component: office('TripsScreen') },
-  Map: { title: 'Map', component: office('MapScreen') },
-  Manage: { title: 'Manage', component: office('ManageScreen') },
+  Board: { title: 'Board', component: dispatch('BoardScreen') },
+  Trips: { title: 'Trips', component: dispatch('TripsScreen') },
+  Map: { title: 'Map', component: dispatch('MapScreen') },
+  Manage: { title: 'Manage', component: manage('ManageScreen') },
   Reports: { title: 'Reports', component: records('ReportsScreen') },
-  TripForm: { title: 'Trip form', component: office('TripFormScreen') },
-  Trip: { title: 'Trip', component: office('TripScreen') },
+  TripForm: { title: 'Trip form', component: dispatch('TripFormScreen') },
+  Trip: { title: 'Trip', component: dispatch('TripScreen') },
   Replay: { title: 'Replay', component: records('ReplayScreen') },
   Statement: { title: 'Statement', component: records('StatementScreen') },
   Import: { title: 'Import', component: records('ImportScreen') },
-  Driver: { title: 'Driver', component: office('DriverScreen') },
-  Car: { title: 'Car', component: office('CarScreen') },
-  Customer: { title: 'Customer', component: office('CustomerScreen') },
-  DriverForm: { title: 'Driver form', component: office('DriverFormScreen') },
-  CarForm: { title: 'Car form', component: office('CarFormScreen') },
-  CustomerForm: { title: 'Customer form', component: office('CustomerFormScreen') },
-  Places: { title: 'Saved places', component: office('PlacesScreen') },
-  PlaceForm: { title: 'Place form', component: office('PlaceFormScreen') },
-  Staff: { title: 'Staff', component: office('StaffScreen') },
+  Driver: { title: 'Driver', component: manage('DriverScreen') },
+  Car: { title: 'Car', component: manage('CarScreen') },
+  Customer: { title: 'Customer', component: manage('CustomerScreen') },
+  DriverForm: { title: 'Driver form', component: manage('DriverFormScreen') },
+  CarForm: { title: 'Car form', component: manage('CarFormScreen') },
+  CustomerForm: { title: 'Customer form', component: manage('CustomerFormScreen') },
+  Places: { title: 'Saved places', component: manage('PlacesScreen') },
+  PlaceForm: { title: 'Place form', component: manage('PlaceFormScreen') },
+  Staff: { title: 'Staff', component: manage('StaffScreen') },
   Settings: { title: 'Settings', component: company('SettingsScreen') },
   CompanyForm: { title: 'Company settings', component: company('CompanyFormScreen') },
   DriverTrips: { title: 'Trips', component: driver('DriverTripsScreen') },
@@ -44,7 +45,7 @@ export const screens: Record<RouteName, { title: string; component: ComponentTyp
   Profile: { title: 'Profile', component: driver('ProfileScreen') },
   DriverTrip: { title: 'Trip', component: driver('DriverTripScreen') },
   Alerts: { title: 'Alerts', component: AlertsScreen },
-  Unsent: { title: 'Not sent yet', component: office('UnsentScreen') },
+  Unsent: { title: 'Not sent yet', component: dispatch('UnsentScreen') },
 };
 
 export type Audience = { tabs: readonly TabName[]; above: readonly RouteName[] };

@@ -11,7 +11,10 @@ import { api, EVERYTHING } from './api';
 import type { Thunk } from './context';
 import { ME } from './last-data';
 import { problemFrom } from './problems';
-import { forgotten, identified, identityOf } from './session';
+import { forgotten, identified, identityOf, offlineChanged } from './session';
+
+/** Only the server can take a cookie away. After a sign-out with no network, that is the next thing asked of it. */
+const COOKIE_LEFT = 'cookie-left';
 
 /** Every change of user or membership passes here, and takes the last one's data with it. */
 function become(me: Me | null): Thunk<Promise<void>> {
@@ -43,7 +46,12 @@ export function openSession(): Thunk<Promise<void>> {
 }
 
 export function refreshSession(): Thunk<Promise<void>> {
-  return async (dispatch, getState, { call }) => {
+  return async (dispatch, getState, { call, lastData }) => {
+    if (lastData.get(COOKIE_LEFT)) {
+      dispatch(identified(null));
+      await dispatch(endSession());
+      return;
+    }
     const asked = identityOf(getState().session.me);
     const answer = await call(getMe, {}).catch((error: unknown) =>
       problemFrom(error).status === 401 ? null : (getState().session.me ?? null),
@@ -62,20 +70,36 @@ export function changed(topics: readonly (Topic | typeof EVERYTHING)[]): Thunk<P
 }
 
 export function signIn(email: string, code: string): Thunk<Promise<void>> {
-  return async (dispatch, _, { call, services }) => {
+  return async (dispatch, _, { call, lastData, services }) => {
+    if (lastData.get(COOKIE_LEFT)) await dispatch(endSession());
     const { token } = await call(signInCall, { body: { email, code, cookie: services.token === null } });
+    lastData.drop(COOKIE_LEFT);
     await services.token?.write(token ?? null);
     await dispatch(become(await call(getMe, {})));
   };
 }
 
-/** Throws if a browser can't reach the server, which alone can take its cookie away. */
 export function signOut(): Thunk<Promise<void>> {
-  return async (dispatch, _, { call, services }) => {
-    await call(signOutCall, {}).catch((error: unknown) => {
-      if (services.token === null && problemFrom(error).status !== 401) throw error;
-    });
+  return async (dispatch, _, { lastData, services }) => {
+    const ended = await dispatch(endSession());
     await services.token?.write(null);
     await dispatch(become(null));
+    if (ended || services.token) return;
+    lastData.put(COOKIE_LEFT, true);
+    dispatch(offlineChanged(true));
+    await lastData.save();
+  };
+}
+
+/** Says whether the server has let the session go. */
+function endSession(): Thunk<Promise<boolean>> {
+  return async (dispatch, _, { call, lastData }) => {
+    const ended = await call(signOutCall, {}).then(
+      () => true,
+      (error: unknown) => problemFrom(error).status === 401,
+    );
+    if (ended) lastData.drop(COOKIE_LEFT);
+    dispatch(offlineChanged(!ended));
+    return ended;
   };
 }

@@ -4,13 +4,11 @@ import { useAppDispatch } from '../../store/hooks';
 import { useUnsent } from '../../store/outbox';
 import { useAction } from '../../store/write';
 import { useConfirm } from '../../ui/confirm';
-import { useToast } from '../../ui/toast';
 
 /** Says first if the office's outbox is not empty. */
 export function useSignOut(): () => Promise<void> {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const toast = useToast();
   const unsent = useUnsent().length;
   return async () => {
     const question = {
@@ -20,9 +18,7 @@ export function useSignOut(): () => Promise<void> {
       cancel: 'Stay signed in',
     };
     if (unsent > 0 && !(await confirm(question))) return;
-    await dispatch(signOut()).catch(() =>
-      toast('You are still signed in: a browser can sign out only while it is online.', { tone: 'red' }),
-    );
+    await dispatch(signOut());
   };
 }
 

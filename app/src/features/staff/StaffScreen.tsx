@@ -15,6 +15,7 @@ import { Stamp } from '../../ui/Stamp';
 import { EmptyState, Loaded } from '../../ui/states';
 import { TextField } from '../../ui/TextField';
 import { useTheme } from '../../ui/theme';
+import { ExportButton } from '../exports/ExportButton';
 import { roleNames } from '../settings/wording';
 import { RoleField, StaffDialog } from './StaffDialog';
 
@@ -40,7 +41,17 @@ export function StaffScreen(): ReactNode {
 
   const invite = <Button label="Invite someone" icon={UserPlus} onPress={() => setOpenId('new')} />;
   return (
-    <Screen title="Staff" width="form" actions={desk && invite} footer={!desk && invite}>
+    <Screen
+      title="Staff"
+      width="form"
+      actions={
+        <>
+          <ExportButton list={listStaff} input={{}} name="staff" />
+          {desk && invite}
+        </>
+      }
+      footer={!desk && invite}
+    >
       <Loaded read={read}>
         {({ items }) => (
           <Slip ruled>
