@@ -1,7 +1,8 @@
-interface Waiting<Job, Result> {
-  job: Job;
-  resolve(result: Result): void;
-  reject(error: unknown): void;
+import { setImmediate } from 'node:timers/promises';
+
+interface Group<Job, Result> extends PromiseWithResolvers<Result[]> {
+  jobs: Job[];
+  size: number;
 }
 
 interface Options<Job> {
@@ -21,36 +22,27 @@ export function grouped<Job, Result>(
   run: (jobs: Job[]) => Promise<Result[]>,
   { lanes, fullAt, sizeOf = () => 1 }: Options<Job>,
 ): (job: Job) => Promise<Result> {
-  const waiting: Waiting<Job, Result>[] = [];
+  const waiting: Group<Job, Result>[] = [];
   let free = lanes;
-  let boarding = false;
 
-  function board(): void {
-    if (boarding || free === 0 || waiting.length === 0) return;
-    boarding = true;
-    setImmediate(() => void leave());
-  }
-
-  async function leave(): Promise<void> {
-    let size = 0;
-    const last = waiting.findIndex(({ job }) => (size += sizeOf(job)) >= fullAt);
-    const group = waiting.splice(0, last + 1 || waiting.length);
-    boarding = false;
+  async function drive(): Promise<void> {
     free -= 1;
-    board();
-    try {
-      const results = await run(group.map(({ job }) => job));
-      group.forEach(({ resolve }, index) => resolve(results[index] as Result));
-    } catch (error) {
-      for (const { reject } of group) reject(error);
+    while (waiting.length > 0) {
+      // Lets in the other requests that have already arrived.
+      await setImmediate();
+      const group = waiting.shift();
+      if (group) await run(group.jobs.splice(0)).then(group.resolve, group.reject);
     }
     free += 1;
-    board();
   }
 
-  return (job) =>
-    new Promise((resolve, reject) => {
-      waiting.push({ job, resolve, reject });
-      board();
-    });
+  return (job) => {
+    let group = waiting.at(-1);
+    if (!group || group.size >= fullAt)
+      waiting.push((group = { jobs: [], size: 0, ...Promise.withResolvers() }));
+    const index = group.jobs.push(job) - 1;
+    group.size += sizeOf(job);
+    if (index === 0 && free > 0) void drive();
+    return group.promise.then((results) => results[index] as Result);
+  };
 }

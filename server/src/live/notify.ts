@@ -25,7 +25,10 @@ export async function notify(tx: Queries, envelopes: Envelope[]): Promise<void> 
   if (envelopes.length === 0) return;
   const parts = JSON.stringify(envelopes).match(PART) ?? [];
   const numbered = parts.map((part, index) => `${parts.length - 1 - index} ${part}`);
-  await sql`select pg_notify(${CHANNEL}, part) from unnest(${numbered}::text[]) part`.execute(tx);
+  // As lines, of which JSON has none: pg is slow to escape an array so full of quotes.
+  await sql`select pg_notify(${CHANNEL}, part) from string_to_table(${numbered.join('\n')}, chr(10)) part`.execute(
+    tx,
+  );
 }
 
 /** Takes one connection's parts in turn, and gives the envelopes with the last part of each set. */
