@@ -12,6 +12,8 @@ types.setTypeParser(DATE, String);
 types.setTypeParser(INT8, Number);
 types.setTypeParser(NUMERIC, Number);
 
+export const CONNECT_WITHIN_MS = 10_000;
+
 /** How every connection is made. Off loopback TLS is verified, unless the address has an `sslmode` of its own. */
 export function connectionOptions(url: string): pg.ClientConfig {
   const { host } = new pg.Client(url);
@@ -20,7 +22,7 @@ export function connectionOptions(url: string): pg.ClientConfig {
     ssl: !isLoopback(host),
     types,
     keepAlive: true,
-    connectionTimeoutMillis: 10_000,
+    connectionTimeoutMillis: CONNECT_WITHIN_MS,
   };
 }
 

@@ -2,8 +2,9 @@ import { Socket } from 'node:net';
 import { CamelCasePlugin, Kysely, PostgresDialect, sql, type Transaction } from 'kysely';
 import pg from 'pg';
 import Cursor from 'pg-cursor';
-import { connectionOptions } from './connection.ts';
+import { CONNECT_WITHIN_MS, connectionOptions } from './connection.ts';
 import type { DB } from './schema.ts';
+import { takingTurns } from './turns.ts';
 
 export type Tx = Transaction<DB>;
 export type Queries = Kysely<DB>;
@@ -69,13 +70,16 @@ export function openDatabase(url: string): Database {
   const crossingPool = openPool(url, 6, ALL_COMPANIES);
   const geoPool = openPool(url, 6);
   const companies = queriesOn(companyPool);
+  const inTurn = takingTurns(6, CONNECT_WITHIN_MS);
   return {
     url,
     inCompany: (companyId, work) =>
-      companies.transaction().execute(async (tx) => {
-        await sql`select set_config('app.company_id', ${companyId}, true)`.execute(tx);
-        return work(tx);
-      }),
+      inTurn(companyId, () =>
+        companies.transaction().execute(async (tx) => {
+          await sql`select set_config('app.company_id', ${companyId}, true)`.execute(tx);
+          return work(tx);
+        }),
+      ),
     acrossCompanies: queriesOn(crossingPool),
     crossingPool,
     geoPool,
