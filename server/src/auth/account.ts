@@ -1,5 +1,6 @@
 import type { Me } from '@cab/core/auth/schema';
 import { refusal } from '@cab/core/api/problem';
+import { lockUser } from '../companies/companies.ts';
 import type { Tx } from '../db/database.ts';
 import { getCar } from '../fleet/cars.ts';
 import { endDriverAccess } from '../fleet/driver-access.ts';
@@ -34,6 +35,7 @@ export async function readMe(tx: Tx, userId: string): Promise<Me> {
 
 /** The company keeps its trips and its record of the driver. The address and every session go. */
 export async function deleteUser(tx: Tx, { userId, member }: Caller, now: string): Promise<void> {
+  await lockUser(tx, userId);
   if (member) {
     await publishing({ tx, companyId: member.companyId, now }, async (work) => {
       if (!member.driverId) return removeStaffMember(work, member.id);

@@ -1,7 +1,7 @@
 import { refusal } from '@cab/core/api/problem';
 import { requireNoMembership } from '../companies/companies.ts';
-import type { Tx } from '../db/database.ts';
-import { setDriverStatus, startedTripOf } from '../fleet/driver-status.ts';
+import type { Queries, Tx } from '../db/database.ts';
+import { assumeAvailable, setDriverStatus, startedTripOf } from '../fleet/driver-status.ts';
 import { NO_INVITE } from '../fleet/invites.ts';
 import { publishing } from '../live/work.ts';
 
@@ -20,7 +20,9 @@ async function joinAsDriver(tx: Tx, userId: string, code: string, now: string): 
     .execute();
   await publishing({ tx, companyId: driver.companyId, now }, async (work) => {
     const started = await startedTripOf(work, driver.driverId);
-    await setDriverStatus(work, driver.driverId, started ? 'on_trip' : 'available');
+    await (started
+      ? setDriverStatus(work, driver.driverId, 'on_trip')
+      : assumeAvailable(work, driver.driverId));
   });
   return true;
 }
@@ -38,6 +40,11 @@ async function joinAsStaff(tx: Tx, userId: string, code: string, now: string): P
     work.publish('office', { type: 'changed', topics: ['staff'] }),
   );
   return true;
+}
+
+export async function isInvite(queries: Queries, code: string): Promise<boolean> {
+  const invited = queries.selectFrom('drivers').select('id').where('inviteCode', '=', code);
+  return (await invited.executeTakeFirst()) !== undefined;
 }
 
 export async function joinCompany(tx: Tx, userId: string, code: string, now: string): Promise<void> {

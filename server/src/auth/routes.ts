@@ -5,10 +5,12 @@ import type { Api } from '../http/api.ts';
 import { clientOf, spend } from '../http/rate-limit.ts';
 import { cookieToken, requireOwnOrigin, setSessionCookie } from '../http/session-cookie.ts';
 import { deleteUser, readMe } from './account.ts';
-import { joinCompany } from './join.ts';
+import { isInvite, joinCompany } from './join.ts';
 import { closeSession, openSession } from './sessions.ts';
 import { keyedHash, sharedLimit } from './shared-limits.ts';
 import { signInCodes } from './sign-in-codes.ts';
+
+const TOO_MANY_GUESSES = 'Too many invite codes were tried.';
 
 export function authRoutes(api: Api): void {
   const { services } = api;
@@ -53,13 +55,12 @@ export function authRoutes(api: Api): void {
       await joinCompany(tx, caller.userId, body.code, now);
       return readMe(tx, caller.userId);
     },
-    async ({ caller, request }) => {
-      await spend(guessesByUser, caller.userId, 'Too many invite codes were tried.');
-      await spend(
-        guessesByClient,
-        keyedHash(services, clientOf(request)),
-        'Too many invite codes were tried.',
-      );
+    async ({ caller, body, request }) => {
+      const client = keyedHash(services, clientOf(request));
+      await spend(guessesByUser, caller.userId, TOO_MANY_GUESSES);
+      await spend(guessesByClient, client, TOO_MANY_GUESSES);
+      // A right code is no guess, so a firm of any size joins from one network.
+      if (await isInvite(database.acrossCompanies, body.code)) await guessesByClient.reward(client);
     },
   );
 }

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { toInstant } from '@cab/core/time/calendar';
 import { sql } from 'kysely';
+import { lockUser } from '../companies/companies.ts';
 import type { Tx } from '../db/database.ts';
 import { lockDriver } from '../fleet/driver-queries.ts';
 import { setDriverStatus, startedTripOf } from '../fleet/driver-status.ts';
@@ -58,6 +59,7 @@ export async function closeSession(
   { sessionId, userId, member }: Caller,
   now: string,
 ): Promise<void> {
+  await lockUser(tx, userId);
   const closed = await tx
     .deleteFrom('sessions')
     .where('id', '=', sessionId)

@@ -1,12 +1,13 @@
+import { limits } from '@cab/core/api/limits';
 import { deleteAccount, getMe, join, signOut } from '@cab/core/auth/schema';
 import { registerCompany } from '@cab/core/companies/schema';
 import { drivers } from '@cab/core/fleet/drivers';
 import { DAY, MINUTE } from '@cab/core/time/calendar';
 import { registerFirm } from '@cab/test/support/firm';
 import { startServer } from '@cab/test/support/server';
-import { newEmail, refusalOf, rowsOf, signIn } from '@cab/test/support/site';
+import { forgetRateLimits, newEmail, refusalOf, rowsOf, signIn } from '@cab/test/support/site';
 import { connectSocket } from '@cab/test/support/socket';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 
 const server = await startServer({ environment: { TRUST_PROXY: '127.0.0.1' } });
 afterAll(server.close);
@@ -172,4 +173,44 @@ test("deleting a driver's account removes the address and leaves the company its
     userId: null,
     status: 'not_available',
   });
+});
+
+test('a code works as soon as its mail is there, before the mail server has answered', async () => {
+  const email = newEmail();
+  let status;
+  vi.spyOn(server.api.services.mailer, 'send').mockImplementationOnce(async ({ text }) => {
+    status = await tryCode({ email, code: text.match(/\d{8}/)[0] });
+  });
+  await post('/auth/code', { email });
+  expect(status).toBe(200);
+});
+
+test('a new code replaces the last one, unless it could not be mailed', async () => {
+  const [replaced, kept] = [await askForCode(), await askForCode()];
+  await forgetRateLimits(server);
+  await askForCode(replaced.email);
+  vi.spyOn(server.api.services.mailer, 'send').mockRejectedValueOnce(new Error('down'));
+  expect((await post('/auth/code', { email: kept.email })).status).toBe(503);
+  expect([await tryCode(replaced), await tryCode(kept)]).toEqual([401, 200]);
+});
+
+test("drivers who sign in and join leave their network's allowance to the next", async () => {
+  const firm = await registerFirm(server);
+  await forgetRateLimits(server);
+  async function signInAndJoin() {
+    const { token } = await (await post('/auth/session', await askForCode())).json();
+    const { inviteCode } = await firm.inviteDriver();
+    return (await post('/join', { code: inviteCode }, OWNER, { authorization: `Bearer ${token}` })).status;
+  }
+  await signInAndJoin();
+  await rowsOf(server, 'update rate_limits set points = points * $1', limits.signInCodes.perClientHourly * 2);
+  expect(await signInAndJoin()).toBe(200);
+});
+
+test("all of a driver's devices can sign out at once", async () => {
+  const { email } = await (await registerFirm(server)).addDriver();
+  const devices = [];
+  while (devices.length < 5) devices.push(await signIn(server, email));
+  const outcomes = await Promise.allSettled(devices.map((device) => device.call(signOut)));
+  expect(outcomes.filter(({ status }) => status === 'rejected')).toEqual([]);
 });

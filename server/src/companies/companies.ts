@@ -1,24 +1,26 @@
 import type { Parsed } from '@cab/core/api/endpoint';
-import { invalid, notFound, refusal } from '@cab/core/api/problem';
+import { notFound, refusal } from '@cab/core/api/problem';
 import type { Company, registerCompany, updateCompany } from '@cab/core/companies/schema';
 import { requirePhone } from '@cab/core/text/phone';
-import { fold } from '@cab/core/text/words';
 import currencies, { type Countries } from 'country-to-currency';
-import { sql } from 'kysely';
 import type { Tx } from '../db/database.ts';
-import { companyTables } from '../db/wall.ts';
 import type { Work } from '../live/work.ts';
 
 const COUNTRIES_IN_MILES = ['US', 'GB', 'GG', 'IM', 'JE', 'LR'];
 
-/** Locks the user, so that of two requests to join or register only one gets through. Gives their address. */
-export async function requireNoMembership(tx: Tx, userId: string): Promise<string> {
-  const { email } = await tx
+/** Whatever changes a user's sessions or membership takes this lock first, and the driver's second. */
+export function lockUser(tx: Tx, userId: string): Promise<{ email: string }> {
+  return tx
     .selectFrom('users')
     .select('email')
     .where('id', '=', userId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => notFound('account'));
+}
+
+/** Locks the user, so that of two requests to join or register only one gets through. Gives their address. */
+export async function requireNoMembership(tx: Tx, userId: string): Promise<string> {
+  const { email } = await lockUser(tx, userId);
   if (await tx.selectFrom('members').select('id').where('userId', '=', userId).executeTakeFirst()) {
     throw refusal(
       409,
@@ -62,20 +64,4 @@ export function changeCompany(work: Work, changes: Parsed<typeof updateCompany>[
     .where('id', '=', work.companyId)
     .returningAll()
     .executeTakeFirstOrThrow(() => notFound('company'));
-}
-
-export async function eraseCompany({ tx, company, publish }: Work, typedName: string): Promise<void> {
-  if (fold(typedName) !== fold(company.name)) throw invalid({ name: "Type the company's name to confirm." });
-  // The replies to registering and joining quote the company, but were stored before their user had one.
-  await tx
-    .deleteFrom('writeOutcomes')
-    .where('companyId', 'is', null)
-    .where(sql`coalesce(reply -> 'company' ->> 'id', reply ->> 'id')`, '=', company.id)
-    .execute();
-  await tx.deleteFrom('companies').where('id', '=', company.id).execute();
-  // Tables that are written too often to afford a foreign key are not reached by the cascade.
-  for (const { name } of await companyTables(tx)) {
-    await sql`delete from ${sql.table(name)} where company_id = ${company.id}`.execute(tx);
-  }
-  publish('everyone', { type: 'access_ended' });
 }

@@ -7,8 +7,8 @@ import type { Scope } from '../db/database.ts';
 import { directoryPage, hasTrips, wordsColumn } from '../db/directories.ts';
 import type { DB } from '../db/schema.ts';
 import type { Work } from '../live/work.ts';
-import { publishDriver } from './driver-queries.ts';
-import { requireInService } from './in-service.ts';
+import { lockDriver, publishDriver } from './driver-queries.ts';
+import { lockFleet, requireInService } from './in-service.ts';
 
 type CarColumns = Required<CarFields> & { sortKey: string; words: string };
 
@@ -68,11 +68,13 @@ async function handOver({ tx, companyId }: Scope, carId: string, driverId: strin
     .execute();
 }
 
-async function checkFields(
+/** Locks the driver before any car, as removing a driver does. */
+async function lockAndCheck(
   work: Work,
   id: string,
   { plate, defaultDriverId }: Partial<CarFields>,
 ): Promise<void> {
+  if (defaultDriverId) await lockDriver(work, defaultDriverId);
   await requireInService(work, 'drivers', defaultDriverId);
   const twin =
     plate &&
@@ -91,18 +93,17 @@ async function changed(work: Work, id: string, newDriverId?: string | null): Pro
 }
 
 export async function createCar(work: Work, id: string, fields: CarFields): Promise<Car> {
-  await checkFields(work, id, fields);
+  await lockFleet(work);
+  await lockAndCheck(work, id, fields);
   await insertCars(work, [{ id, ...fields }]);
   return changed(work, id, fields.defaultDriverId);
 }
 
 export async function changeCar(work: Work, id: string, changes: Partial<CarFields>): Promise<Car> {
   const { tx, companyId } = work;
-  const before = await selectCars(work)
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => notFound('car'));
-  await checkFields(work, id, changes);
+  await lockFleet(work);
+  const before = await getCar(work, id);
+  await lockAndCheck(work, id, changes);
   await tx
     .updateTable('cars')
     .set(columnsOf({ ...before, ...changes }))
@@ -114,12 +115,19 @@ export async function changeCar(work: Work, id: string, changes: Partial<CarFiel
 
 export async function removeCar(work: Work, id: string): Promise<Removal> {
   const { tx, companyId } = work;
+  await lockFleet(work);
   await changed(work, id);
   const drivers = await tx
+    .selectFrom('drivers')
+    .select('id')
+    .where((is) => is.and({ companyId, carId: id }))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  await tx
     .updateTable('drivers')
     .set({ carId: null })
     .where((is) => is.and({ companyId, carId: id }))
-    .returning('id')
     .execute();
   for (const driver of drivers) await publishDriver(work, driver.id);
   const archived = await hasTrips(work, 'carId', id);

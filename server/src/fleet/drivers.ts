@@ -4,7 +4,7 @@ import { phoneWords, requirePhone } from '@cab/core/text/phone';
 import { sortKeyOf, wordsOf } from '@cab/core/text/words';
 import { hasTrips, wordsColumn } from '../db/directories.ts';
 import type { Work } from '../live/work.ts';
-import { requireInService } from './in-service.ts';
+import { lockFleet, requireInService } from './in-service.ts';
 import { endDriverAccess } from './driver-access.ts';
 import { lockDriver, publishDriver } from './driver-queries.ts';
 import { newInvite, NO_INVITE } from './invites.ts';
@@ -39,6 +39,7 @@ export async function insertDrivers(
 }
 
 export async function createDriver(work: Work, id: string, fields: DriverFields): Promise<Driver> {
+  if (fields.carId) await lockFleet(work);
   await requireInService(work, 'cars', fields.carId);
   await insertDrivers(work, [{ id, ...fields }]);
   return publishDriver(work, id);
@@ -56,6 +57,7 @@ async function leaveCar({ tx, companyId, publish }: Work, defaultDriverId: strin
 
 export async function changeDriver(work: Work, id: string, changes: Partial<DriverFields>): Promise<Driver> {
   const { tx, companyId, company } = work;
+  await lockFleet(work);
   const before = await lockDriver(work, id);
   const columns = columnsOf({ ...before, ...changes }, company.country);
   if (columns.carId !== before.carId) {

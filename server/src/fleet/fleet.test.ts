@@ -4,6 +4,7 @@ import { clockOff, drivers, renewInvite } from '@cab/core/fleet/drivers';
 import { listAlerts } from '@cab/core/alerts/schema';
 import { DAY } from '@cab/core/time/calendar';
 import { registerFirm } from '@cab/test/support/firm';
+import { roadFrom, upload } from '@cab/test/support/road';
 import { startServer } from '@cab/test/support/server';
 import { refusalOf, signIn } from '@cab/test/support/site';
 import { afterAll, expect, test } from 'vitest';
@@ -96,4 +97,33 @@ test('the office can clock a driver off, and the driver is told', async () => {
   const driver = await firm.addDriver();
   expect((await firm.owner.call(clockOff, { params: { id: driver.id } })).status).toBe('not_available');
   expect((await driver.call(listAlerts)).items).toMatchObject([{ data: { type: 'clocked_off' } }]);
+});
+
+test("a driver's first status stands, though a slow clock dates it before they joined", async () => {
+  const driver = await (await registerFirm(server)).addDriver();
+  const road = roadFrom(server.clock.now());
+  expect((await upload(driver, [road.status('not_available', -90)])).driver.status).toBe('not_available');
+  expect((await upload(driver, [road.status('on_trip', -100)])).driver.status).toBe('not_available');
+});
+
+test('desks that hand cars round and remove them at once neither deadlock nor leave a driver a removed car', async () => {
+  const { owner, addCar, inviteDriver } = await registerFirm(server);
+  const refusals = [];
+  for (let round = 0; round < 8; round++) {
+    const [day, night] = [await inviteDriver(), await inviteDriver()];
+    const [one, two] = [
+      await addCar({ defaultDriverId: day.id }),
+      await addCar({ defaultDriverId: night.id }),
+    ];
+    const outcomes = await Promise.allSettled([
+      owner.call(cars.update, { params: one, body: { defaultDriverId: night.id } }),
+      owner.call(cars.update, { params: two, body: { defaultDriverId: day.id } }),
+      owner.call(drivers.update, { params: day, body: { carId: two.id } }),
+      owner.call(cars.remove, { params: two }),
+      owner.call(drivers.remove, { params: night }),
+    ]);
+    refusals.push(...outcomes.flatMap(({ reason }) => reason?.problem.status ?? []));
+    expect((await owner.call(drivers.get, { params: day })).carId).not.toBe(two.id);
+  }
+  expect(refusals.filter((status) => status !== 404)).toEqual([]);
 });

@@ -1,5 +1,14 @@
 import { notFound, refusal } from '@cab/core/api/problem';
+import { sql } from 'kysely';
 import type { Scope } from '../db/database.ts';
+
+/**
+ * Drivers and cars name each other, so a change to who has which writes both, from either end. Such changes go one
+ * at a time, under this lock, which comes before any driver's or car's.
+ */
+export async function lockFleet({ tx, companyId }: Scope): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtext(${companyId}), hashtext('fleet'))`.execute(tx);
+}
 
 /** Refuses a reference to a driver or car that is unknown, another company's, or archived. */
 export async function requireInService(

@@ -25,7 +25,7 @@ export const accounts: string = `
     code_hash text not null,
     attempts integer not null,
     expires_at timestamptz not null,
-    primary key (address_hash, client_hash)
+    primary key (address_hash, client_hash, code_hash)
   );
 
   -- The layout that rate-limiter-flexible expects.

@@ -30,6 +30,8 @@ export const fleet: string = `
     at timestamptz not null,
     ordinal bigint generated always as identity,
     status text not null check (status in ('available', 'on_trip', 'not_available')),
+    -- Nobody chose it: it followed from joining, or from the office stopping a trip.
+    assumed boolean not null default false,
     primary key (company_id, driver_id, at, ordinal) include (status),
     foreign key (company_id, driver_id) references drivers on delete cascade
   );
