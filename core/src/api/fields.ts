@@ -44,7 +44,13 @@ export const storedInstant = z.string().meta({ format: 'date-time' });
 
 export const pageQuery = z.object({
   cursor: text(1000).optional(),
-  limit: z.coerce.number<number>().int().min(1).max(limits.page.most).default(limits.page.usual),
+  // Whoever asks for more gets a full page, and a cursor for the rest.
+  limit: z.coerce
+    .number<number>()
+    .int()
+    .min(1)
+    .overwrite((asked) => Math.min(asked, limits.page.most))
+    .default(limits.page.usual),
 });
 export const searchText = text(limits.text.search);
 export const directoryQuery = pageQuery.extend({ q: searchText.optional(), archived: flag.default(false) });
