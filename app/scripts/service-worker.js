@@ -1,4 +1,4 @@
-/* global self, caches, fetch, URL, BUILD */
+/* global self, caches, BUILD */
 // Lets the web app open with no network. It keeps the app's own files, and never a reply of the API.
 // The build puts BUILD above this: its `name`, and the `files` to keep.
 

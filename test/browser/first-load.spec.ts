@@ -19,6 +19,8 @@ for (const screen of ['Dashboard', 'Board']) {
     const page = await signedIn((await registerFirm(site)).owner, { serviceWorkers: 'block' });
     await page.goto(`/${screen.toLowerCase()}`);
     await expect(page.getByRole('heading', { name: screen, exact: true })).toBeVisible();
+    // A section's label is the first text in the mono face.
+    await expect(page.getByRole('heading', { level: 2 }).first()).toBeVisible();
     const bytes = await bytesLoaded(page);
     console.log(`First load of the ${screen}: ${Math.round(bytes / 1000)} kB`);
     expect(bytes).toBeGreaterThan(BUDGET_BYTES / 4);

@@ -1,5 +1,8 @@
+import { reloadAppAsync } from 'expo';
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
-import { Loading } from '../ui/states';
+import { useOffline } from '../store/hooks';
+import { Screen } from '../ui/Screen';
+import { EmptyState, ErrorState, Loading } from '../ui/states';
 
 /** Screens whose code is fetched when the first of them opens. React's `lazy` would hold each back for 300 ms. */
 export function onDemand<Part extends Record<string, ComponentType>>(
@@ -11,10 +14,29 @@ export function onDemand<Part extends Record<string, ComponentType>>(
   return (name) =>
     function OnDemand(): ReactNode {
       const [part, setPart] = useState(loaded);
-      const [failure, setFailure] = useState<Error>();
-      useEffect(() => void fetchPart().then(setPart, setFailure), []);
-      if (failure) throw failure;
-      const Screen: ComponentType = part?.[name] ?? Loading;
-      return <Screen />;
+      const [failed, setFailed] = useState(false);
+      const offline = useOffline();
+      useEffect(() => void fetchPart().then(setPart, () => setFailed(true)), [offline]);
+      if (failed && !part) {
+        // Online, the likely cause is an upgrade that replaced the file.
+        return offline ? (
+          <Screen title="Offline">
+            <EmptyState
+              drawing="unplugged"
+              title="This screen needs a connection once"
+              body="It opens as soon as you are back online."
+            />
+          </Screen>
+        ) : (
+          <Screen title="Update">
+            <ErrorState
+              message="The app may have been updated. Trying again loads it afresh."
+              onRetry={() => reloadAppAsync()}
+            />
+          </Screen>
+        );
+      }
+      const Shown: ComponentType = part?.[name] ?? Loading;
+      return <Shown />;
     };
 }

@@ -3,10 +3,13 @@ import type { ReactNode } from 'react';
 import { useGo } from '../../navigation/go';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { Stack } from '../../ui/layout';
 import { Slip } from '../../ui/Slip';
 import { EmptyState } from '../../ui/states';
+import { useTheme } from '../../ui/theme';
 
 export function FirstSteps({ hasDrivers, hasCars }: Dashboard): ReactNode {
+  const { desk } = useTheme();
   const go = useGo();
   const addCar = !hasCars && <Button label="Add a car" kind="outline" onPress={() => go.to('CarForm')} />;
   if (hasDrivers)
@@ -20,11 +23,13 @@ export function FirstSteps({ hasDrivers, hasCars }: Dashboard): ReactNode {
       <EmptyState
         drawing="cab"
         title="Get your fleet on the road"
-        body="Each driver gets an invite code, and shows on your map once they have joined."
+        body="A driver joins with an invite code, and then shows on your map."
       >
-        <Button label="Add your first driver" onPress={() => go.to('DriverForm')} />
-        {addCar}
-        <Button label="Import a sheet" kind="quiet" onPress={() => go.to('Import', { kind: 'drivers' })} />
+        <Stack gap={8} style={desk ? { flexDirection: 'row' } : { width: 260 }}>
+          <Button label="Add your first driver" onPress={() => go.to('DriverForm')} />
+          {addCar}
+          <Button label="Import a sheet" kind="quiet" onPress={() => go.to('Import', { kind: 'drivers' })} />
+        </Stack>
       </EmptyState>
     </Slip>
   );

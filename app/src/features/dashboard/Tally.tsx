@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useFormat } from '../../store/member';
 import { Press } from '../../ui/Press';
 import { Section } from '../../ui/Section';
@@ -11,6 +11,7 @@ type Props = { title: string; counts: { label: string; tone: Tone; count: number
 /** Boxes of a printed tally sheet. Only a box with something in it takes its state's colour. */
 export function Tally({ title, counts }: Props): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const format = useFormat();
   return (
     <Section title={title}>
@@ -20,7 +21,7 @@ export function Tally({ title, counts }: Props): ReactNode {
             key={label}
             aria-label={`${format.number(count)} ${label}`}
             onPress={onPress}
-            style={styles.box}
+            style={[styles.box, { flexBasis: 104 * fontScale }]}
           >
             <Text variant="figure" size={30} tone={count > 0 ? tone : 'faint'}>
               {format.number(count)}
@@ -35,7 +36,7 @@ export function Tally({ title, counts }: Props): ReactNode {
   );
 }
 
-const useStyles = makeStyles(({ colors, desk }) => ({
+const useStyles = makeStyles(({ colors }) => ({
   // The sheet shows through the gaps as its ruling, however the boxes wrap.
   sheet: {
     flexDirection: 'row',
@@ -47,10 +48,9 @@ const useStyles = makeStyles(({ colors, desk }) => ({
   },
   box: {
     flexGrow: 1,
-    minWidth: desk ? '18%' : '30%',
-    padding: 12,
+    paddingLeft: 12,
     paddingTop: 8,
+    paddingBottom: 12,
     backgroundColor: colors.paper,
-    ...(desk && { flexBasis: 0 }),
   },
 }));

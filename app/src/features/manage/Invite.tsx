@@ -1,7 +1,9 @@
+import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share-2';
-import { lazy, Suspense, type ReactNode } from 'react';
+import { lazy, Suspense, useState, type ComponentType, type ReactNode } from 'react';
 import { View } from 'react-native';
+import type { QRCodeProps } from 'react-native-qrcode-svg';
 import { useServices } from '../../store/hooks';
 import { useCompany, useFormat } from '../../store/member';
 import { Banner } from '../../ui/Banner';
@@ -12,7 +14,10 @@ import { CORNER, makeStyles, palettes } from '../../ui/theme';
 import { useNow } from '../../ui/timing';
 import { useToast } from '../../ui/toast';
 
-const QrCode = lazy(() => import('react-native-qrcode-svg'));
+const QrCode = lazy<ComponentType<QRCodeProps>>(() =>
+  // The code and the link still work if this can't be fetched.
+  import('react-native-qrcode-svg').catch(() => ({ default: () => null })),
+);
 const QR_SIZE = 116;
 const QUIET_ZONE = 12;
 
@@ -25,6 +30,7 @@ export function Invite({ inviteCode, inviteExpiresAt, onRenew }: Props): ReactNo
   const company = useCompany();
   const format = useFormat();
   const toast = useToast();
+  const [copied, setCopied] = useState<string>();
   const now = useNow();
 
   if (!inviteCode || !inviteExpiresAt || Date.parse(inviteExpiresAt) < now) {
@@ -40,7 +46,7 @@ export function Invite({ inviteCode, inviteExpiresAt, onRenew }: Props): ReactNo
   const link = `${serverUrl}/join/${inviteCode}`;
   const copy = (): Promise<void> =>
     copyText(link).then(
-      () => toast('Link copied.'),
+      () => setCopied(link),
       () => toast(`It couldn’t be copied. The link is ${link}`, { tone: 'amber' }),
     );
   return (
@@ -75,7 +81,12 @@ export function Invite({ inviteCode, inviteExpiresAt, onRenew }: Props): ReactNo
             onPress={() => shareText(`Join ${company.name}: ${link} (code ${inviteCode})`)}
           />
         )}
-        <Button label="Copy link" kind={shareText ? 'outline' : 'primary'} icon={Copy} onPress={copy} />
+        <Button
+          label={copied === link ? 'Link copied' : 'Copy link'}
+          kind={shareText ? 'outline' : 'primary'}
+          icon={copied === link ? Check : Copy}
+          onPress={copy}
+        />
         <Button label="New invite" kind="quiet" onPress={onRenew} />
       </Row>
     </Stack>
