@@ -54,7 +54,7 @@ export type Routes = {
 
   DriverTrips: None;
   Status: None;
-  History: { q?: string };
+  History: { q?: string; tripId?: string };
   Profile: None;
   DriverTrip: { tripId: string };
 

@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
 import { openDB } from 'idb';
 import chime from '../../assets/alert.wav';
 import { files } from './browser/files';
@@ -29,7 +30,7 @@ export function createServices(): Services {
     },
     outbox: indexedDbOutbox(),
     now: Date.now,
-    newId: () => crypto.randomUUID(),
+    newId: randomUUID,
     locale,
     copyText: (text) => navigator.clipboard.writeText(text),
     // Closing the share sheet rejects, and is no failure.

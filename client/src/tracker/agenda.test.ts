@@ -22,9 +22,9 @@ test('after the company’s midnight a series shows only its next trip, until it
     ...['15', '16', '17'].map((day) => trip(day, `${day}T07:00`, school)),
   ];
   expect(agenda(trips)).toEqual([
-    { id: 'a', heading: 'Today', main: true, folded: 0 },
-    { id: 'b', heading: 'Later', main: false, folded: 0 },
-    { id: '15', main: false, folded: 2 },
+    { id: 'a', opensLater: false, main: true, folded: 0 },
+    { id: 'b', opensLater: true, main: false, folded: 0 },
+    { id: '15', opensLater: false, main: false, folded: 2 },
   ]);
   expect(agenda(trips, ['school'])).toHaveLength(5);
 });

@@ -21,6 +21,10 @@ import { TripQuestion, type Question } from './trips/TripQuestion';
 
 export function DriverTripScreen(): ReactNode {
   const [{ tripId }] = useParams<'DriverTrip'>();
+  return <DriverTrip tripId={tripId} />;
+}
+
+export function DriverTrip({ tripId, onClose }: { tripId: string; onClose?: () => void }): ReactNode {
   const go = useGo();
   const view = useDriverView();
   const [question, setQuestion] = useState<Question>();
@@ -30,7 +34,7 @@ export function DriverTripScreen(): ReactNode {
   const read = useRead(getTrip, local ? null : { params: { id: tripId } });
 
   return (
-    <Screen title="Trip" width="form">
+    <Screen title="Trip" width={onClose ? 'page' : 'form'} onClose={onClose}>
       {view && (
         <RefusedTaps
           refused={view.refusedTaps.filter(({ tap }) => 'tripId' in tap && tap.tripId === tripId)}

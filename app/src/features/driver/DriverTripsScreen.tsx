@@ -1,8 +1,10 @@
 import { agendaOf, type AgendaEntry } from '@cab/client/tracker/agenda';
 import type { DriverView } from '@cab/client/tracker/view';
+import { pointAt } from '@cab/core/map/frame';
 import { dayOf } from '@cab/core/time/calendar';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { RouteMap } from '../../map/RouteMap';
 import { useGo } from '../../navigation/go';
 import { useCompany, useFormat } from '../../store/member';
 import { Banner } from '../../ui/Banner';
@@ -12,8 +14,10 @@ import { List } from '../../ui/List';
 import { Press } from '../../ui/Press';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
+import { Split } from '../../ui/Split';
 import { driverStamps, Stamp } from '../../ui/Stamp';
 import { EmptyState } from '../../ui/states';
+import { useTheme } from '../../ui/theme';
 import { useNow } from '../../ui/timing';
 import { FirstSync } from './FirstSync';
 import { useChecks } from './setup/CheckList';
@@ -29,7 +33,7 @@ export function DriverTripsScreen(): ReactNode {
     <Screen
       title="Trips"
       scroll={false}
-      width="form"
+      width={useTheme().desk ? 'full' : 'form'}
       actions={
         view?.loaded && (
           <Press
@@ -58,10 +62,11 @@ function Agenda({ view }: { view: DriverView }): ReactNode {
     () => agendaOf(view.trips, { today, timezone, unfolded }),
     [view.trips, today, timezone, unfolded],
   );
+  const shown = (items.find(({ main }) => main) ?? items[0])?.trip;
 
-  const renderEntry = ({ trip, heading, main, folded }: AgendaEntry, index: number): ReactElement => (
+  const renderEntry = ({ trip, opensLater, main, folded }: AgendaEntry, index: number): ReactElement => (
     <Stack gap={8}>
-      {!!heading && <Section title={heading} style={index > 0 && { marginTop: 12 }} />}
+      {opensLater && <Section title="After today" style={index > 0 && { marginTop: 12 }} />}
       <TripCard
         trip={trip}
         main={main}
@@ -82,12 +87,26 @@ function Agenda({ view }: { view: DriverView }): ReactNode {
 
   return (
     <>
-      <List
-        source={{ items, refetch: tracker.syncNow }}
-        keyOf={({ trip }) => trip.id}
-        renderItem={renderEntry}
-        header={<Notices view={view} />}
-        empty={<NoTrips onDuty={view.status !== 'not_available'} />}
+      <Split
+        list={
+          <List
+            source={{ items, refetch: tracker.syncNow }}
+            keyOf={({ trip }) => trip.id}
+            renderItem={renderEntry}
+            header={<Notices view={view} />}
+            empty={<NoTrips onDuty={view.status !== 'not_available'} />}
+          />
+        }
+        detail={
+          shown && (
+            <RouteMap
+              key={shown.id}
+              trace={[]}
+              pickup={pointAt(shown.pickupLat, shown.pickupLng)}
+              drop={pointAt(shown.dropLat, shown.dropLng)}
+            />
+          )
+        }
       />
       {question && <TripQuestion {...question} onClose={() => setQuestion(undefined)} />}
     </>

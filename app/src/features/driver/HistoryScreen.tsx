@@ -6,16 +6,19 @@ import { useFormat } from '../../store/member';
 import { usePages } from '../../store/read';
 import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
+import { Split } from '../../ui/Split';
 import { EmptyState } from '../../ui/states';
 import { SearchField } from '../../ui/TextField';
+import { useTheme } from '../../ui/theme';
 import { useDebounced } from '../../ui/timing';
+import { DriverTrip } from './DriverTripScreen';
 import { useDriverView } from './tracking/hooks';
-import { fareOf } from './trips/particulars';
 import { TripDocket } from './trips/TripDocket';
 
 export function HistoryScreen(): ReactNode {
   const go = useGo();
   const format = useFormat();
+  const { desk } = useTheme();
   const [params, setParams] = useParams<'History'>();
   const [typed, setTyped] = useState(params.q ?? '');
   const q = useDebounced(typed.trim()) || undefined;
@@ -36,8 +39,9 @@ export function HistoryScreen(): ReactNode {
     return (
       <TripDocket
         trip={trip}
-        detail={[distance, fareOf(trip, format)].filter(Boolean).join(' · ')}
-        onPress={() => go.to('DriverTrip', { tripId: trip.id })}
+        figures={[distance, trip.fare !== null && format.money(trip.fare)].filter(Boolean).join(' · ')}
+        selected={desk && trip.id === params.tripId}
+        onPress={() => (desk ? setParams({ tripId: trip.id }) : go.to('DriverTrip', { tripId: trip.id }))}
       />
     );
   };
@@ -46,32 +50,42 @@ export function HistoryScreen(): ReactNode {
     <Screen
       title="History"
       scroll={false}
-      width="form"
+      width={desk ? 'full' : 'form'}
       toolbar={
         <SearchField
           label="Search your trips"
           placeholder="Name, address or reference"
           value={typed}
           onChangeText={search}
+          style={desk && { maxWidth: 420 }}
         />
       }
     >
-      <List
-        source={{ ...pages, items }}
-        keyOf={({ id }) => id}
-        renderItem={renderTrip}
-        empty={
-          q ? (
-            <EmptyState
-              drawing="search"
-              title="No trip matches"
-              body="Try a customer’s name, a street or a trip’s reference."
-            />
-          ) : (
-            <EmptyState
-              title="No past trips yet"
-              body="Each trip that you end appears here, with its route and distance."
-            />
+      <Split
+        list={
+          <List
+            source={{ ...pages, items }}
+            keyOf={({ id }) => id}
+            renderItem={renderTrip}
+            empty={
+              q ? (
+                <EmptyState
+                  drawing="search"
+                  title="No trip matches"
+                  body="Try a customer’s name, a street or a trip’s reference."
+                />
+              ) : (
+                <EmptyState
+                  title="No past trips yet"
+                  body="Each trip that you end appears here, with its route and distance."
+                />
+              )
+            }
+          />
+        }
+        detail={
+          params.tripId && (
+            <DriverTrip tripId={params.tripId} onClose={() => setParams({ tripId: undefined })} />
           )
         }
       />

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useCompany, useFormat, useMe, useMember } from '../../store/member';
 import { Button } from '../../ui/Button';
 import { Fact } from '../../ui/Fact';
-import { Row } from '../../ui/layout';
+import { Row, Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { PhoneLink } from '../../ui/PhoneLink';
 import { Screen } from '../../ui/Screen';
@@ -38,11 +38,13 @@ export function ProfileScreen(): ReactNode {
       }
     >
       <Slip>
-        <Text variant="title">{name}</Text>
+        <Stack gap={0}>
+          <Text variant="title">{name}</Text>
+          <Text tone="faint">{user.email}</Text>
+        </Stack>
         <Fact label="Phone" figure>
           {driver && format.phone(driver.phone)}
         </Fact>
-        <Fact label="Email">{user.email}</Fact>
         <Fact label="Licence" figure>
           {driver?.licenceNo}
         </Fact>

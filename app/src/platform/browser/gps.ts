@@ -8,9 +8,16 @@ const REPEAT_EVERY_MS = SECOND;
 const STANDING_AFTER_MS = 10 * SECOND;
 const PRECISE = { enableHighAccuracy: true };
 
+type Watch = { id: number; repeat: ReturnType<typeof setInterval>; screen: Promise<WakeLockSentinel | null> };
+
+/** A sleeping screen would end tracking. Not every browser can hold it awake, and one low on battery won't. */
+async function keepScreenOn(): Promise<WakeLockSentinel | null> {
+  return 'wakeLock' in navigator ? navigator.wakeLock.request().catch(() => null) : null;
+}
+
 export function createGps(): Gps {
   let take: (readings: Reading[]) => Promise<void>;
-  let watch: { id: number; repeat: ReturnType<typeof setInterval> } | null = null;
+  let watch: Watch | null = null;
   let latest: Reading | null = null;
   // Safari goes on answering "prompt" after the user has allowed it.
   let allowed = false;
@@ -52,6 +59,7 @@ export function createGps(): Gps {
     if (!watch) return;
     navigator.geolocation.clearWatch(watch.id);
     clearInterval(watch.repeat);
+    void watch.screen.then((lock) => lock?.release());
     watch = latest = null;
   }
 
@@ -59,7 +67,7 @@ export function createGps(): Gps {
     stop();
     const moved = (position: GeolocationPosition): void => void take([(latest = arrived(position))]);
     const id = navigator.geolocation.watchPosition(moved, () => (latest = null), PRECISE);
-    watch = { id, repeat: setInterval(report, REPEAT_EVERY_MS) };
+    watch = { id, repeat: setInterval(report, REPEAT_EVERY_MS), screen: keepScreenOn() };
   }
 
   // A hidden page is told of no moves, so what it knew is out of date.

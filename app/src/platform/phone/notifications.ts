@@ -1,5 +1,6 @@
 import { alert as alertSchema } from '@cab/core/alerts/schema';
 import * as System from 'expo-notifications';
+import { AppState } from 'react-native';
 import type { Notifications } from '../types';
 
 const CHANNEL = 'alerts';
@@ -16,12 +17,12 @@ async function makeChannel(): Promise<void> {
 }
 
 export function createNotifications(): Notifications {
-  // Only what the app's own banner didn't show is handed to the system.
+  // An app on screen has its own banner and sound, so there the alert only joins the tray.
   System.setNotificationHandler({
     handleNotification: async () => ({
-      shouldShowBanner: true,
+      shouldShowBanner: AppState.currentState !== 'active',
       shouldShowList: true,
-      shouldPlaySound: true,
+      shouldPlaySound: AppState.currentState !== 'active',
       shouldSetBadge: false,
     }),
   });

@@ -22,7 +22,9 @@ export function checkCondition(): Thunk<Promise<Condition>> {
     const condition = await conditionOf(services);
     const before = getState().driver.condition;
     dispatch(mirrored({ condition }));
-    if (before && before !== getState().driver.condition) void tracker.syncNow();
+    const after = getState().driver.condition;
+    if (before && (before.permission !== after?.permission || before.hindrances !== after.hindrances))
+      void tracker.syncNow();
     return condition;
   };
 }

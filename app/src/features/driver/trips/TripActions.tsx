@@ -1,7 +1,7 @@
 import { progressOf, type Progress } from '@cab/core/trips/progress';
 import type { Trip } from '@cab/core/trips/schema';
+import Flag from 'lucide-react-native/icons/flag';
 import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 import { Button } from '../../../ui/Button';
 import { useConfirm } from '../../../ui/confirm';
@@ -36,7 +36,13 @@ export function TripActions({ trip, main, onAsk }: ActionProps): ReactNode {
   const progress = progressOf(trip);
   if (!progress) {
     return (
-      <Button label={tapNames.end} icon={Square} size="large" onPress={() => onAsk({ type: 'end', trip })} />
+      <Button
+        label={tapNames.end}
+        icon={Flag}
+        tone="blue"
+        size="large"
+        onPress={() => onAsk({ type: 'end', trip })}
+      />
     );
   }
 

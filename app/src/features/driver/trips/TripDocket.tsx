@@ -1,11 +1,12 @@
+import { progressNames, progressOf, type Progress } from '@cab/core/trips/progress';
 import type { Trip } from '@cab/core/trips/schema';
 import type { ComponentProps, ReactNode } from 'react';
 import { useFormat } from '../../../store/member';
 import { Docket } from '../../../ui/Docket';
 import { Stamp, tripStamps, unsentStamp } from '../../../ui/Stamp';
-import { useUnsent } from '../tracking/hooks';
-import { progressNames, progressOf, type Progress } from '@cab/core/trips/progress';
+import { Text } from '../../../ui/Text';
 import type { Tone } from '../../../ui/theme';
+import { useUnsent } from '../tracking/hooks';
 
 /** "Sent" and "Delivered" are news to the office only. */
 const answerTones: Partial<Record<Progress, Tone>> = {
@@ -15,12 +16,12 @@ const answerTones: Partial<Record<Progress, Tone>> = {
   no_show: 'red',
 };
 
-type Props = { trip: Trip } & Pick<
-  ComponentProps<typeof Docket>,
-  'large' | 'detail' | 'onPress' | 'children'
->;
+type Props = {
+  trip: Trip;
+  /** Beside the stamp, where a long name can't push it out. */ figures?: string;
+} & Pick<ComponentProps<typeof Docket>, 'large' | 'selected' | 'onPress' | 'children'>;
 
-export function TripDocket({ trip, ...props }: Props): ReactNode {
+export function TripDocket({ trip, figures, ...props }: Props): ReactNode {
   const format = useFormat();
   const unsent = useUnsent(trip.id);
   const progress = progressOf(trip);
@@ -42,6 +43,7 @@ export function TripDocket({ trip, ...props }: Props): ReactNode {
             <Stamp {...tripStamps[trip.state]} />
           )}
           {unsent && <Stamp {...unsentStamp} />}
+          {!!figures && <Text variant="figure">{figures}</Text>}
         </>
       }
     />

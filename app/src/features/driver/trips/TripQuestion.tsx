@@ -17,6 +17,7 @@ export type Question = { type: 'end' | 'decline'; trip: Trip };
 
 type Props = { trip: Trip; onClose: () => void };
 
+const DOUBLE_TAP_MS = 350;
 const REASONS = ['Too far away', 'On another job', 'Off duty then', 'Car trouble'];
 
 export function TripQuestion({ type, ...props }: Question & Props): ReactNode {
@@ -27,7 +28,7 @@ function EndDialog({ trip, onClose }: Props): ReactNode {
   const submit = useSubmitTap();
   const toast = useToast();
   const { currency } = useCompany();
-  const initial = { fare: trip.fare?.toString() ?? '', payment: trip.payment };
+  const initial = { fare: String(trip.fare ?? '').replace(/\.\d$/, '$&0'), payment: trip.payment };
   const form = useForm({
     schema: endDetails,
     initial,
@@ -37,7 +38,9 @@ function EndDialog({ trip, onClose }: Props): ReactNode {
       payment: payment === initial.payment ? undefined : (payment ?? undefined),
     }),
     submit: (details) => submit({ type: 'end', tripId: trip.id, ...details }),
-    onDone() {
+    async onDone() {
+      // The next trip's Start may lie under this button, so the dialog stays to take the second of two taps.
+      await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
       onClose();
       toast('Trip completed.');
     },
