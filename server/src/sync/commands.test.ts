@@ -85,6 +85,29 @@ test('an old status leaves a newer one standing', async () => {
   expect(await firm.statusOf(driver)).toBe('not_available');
 });
 
+test("a driver who went off duty offline is not put back on it by the office's later cancel", async () => {
+  const { firm, driver, trip } = await assigned();
+  const road = roadFrom(server.clock.now());
+  await firm.tap(driver, 'start', trip);
+  firm.wait(30);
+  await firm.cancel(trip);
+  expect(await firm.statusOf(driver)).toBe('available');
+  const offline = [road.tap('end', trip.id, 600), road.status('not_available', 660), road.fix(0, 1810)];
+  expect(await verdictsOn(driver, offline)).toEqual(['trip_cancelled', 'applied', 'off_duty']);
+  expect(await firm.statusOf(driver)).toBe('not_available');
+});
+
+test('a whole shift that is dated before the driver joined ends as its last tap says', async () => {
+  const { driver, trip } = await assigned();
+  const road = roadFrom(server.clock.now());
+  const shift = [
+    road.tap('start', trip.id, -90),
+    road.tap('end', trip.id, -60),
+    road.status('not_available', -30),
+  ];
+  expect((await upload(driver, shift)).driver.status).toBe('not_available');
+});
+
 test.each([
   { endedMinutesAgo: 25, status: 'not_available' },
   { endedMinutesAgo: 5, status: 'available' },

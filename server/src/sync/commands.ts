@@ -60,10 +60,10 @@ async function statusChosenAfter(work: Work, at: string): Promise<Duty['status']
  * A Start or End joins the status history at its own time. If it arrives after a newer status, the driver is On Trip
  * all the same while the trip runs, and that newer status stands again at an End that came before it.
  */
-async function followTrip(work: Work, { statusAt }: Duty, trip: Trip, at: string): Promise<void> {
+async function followTrip(work: Work, trip: Trip, at: string): Promise<void> {
   const driverId = driverIdOf(work);
   const status = trip.state === 'started' ? 'on_trip' : 'available';
-  await setDriverStatus(work, driverId, status, at);
+  const { statusAt } = await setDriverStatus(work, driverId, status, at);
   const latest = notBefore(at, statusAt);
   if (latest === at) return;
   const newer = status === 'available' ? await statusChosenAfter(work, at) : undefined;
@@ -78,7 +78,7 @@ async function saveTap(work: Work, duty: Duty, command: TripCommand, tapped: Tri
   const note = (command.type === 'decline' && command.reason) || null;
   const event = { type: eventTypes[command.type], at, note, changes: changesBetween(before, after) };
   await saveTrips(work, [{ before, after, events: [event] }]);
-  if (after.state !== before.state) await followTrip(work, duty, after, at);
+  if (after.state !== before.state) await followTrip(work, after, at);
 }
 
 /** Does what was tapped, or gives the reason why not. */
