@@ -48,6 +48,11 @@ function split(typed: string): { date: string; time: string } {
   return { date: text.slice(0, at), time: text.slice(at) };
 }
 
+/** Where a date is expected, `14.07.31` is one, and not a time with seconds. */
+function splitDate(typed: string): ReturnType<typeof split> {
+  return /^\d\d?\.\d\d\.\d\d$/.test(fold(typed)) ? { date: fold(typed), time: '' } : split(typed);
+}
+
 function dayFrom(year = '', month = '', date = ''): string | undefined {
   const fullYear = year.length === 2 ? `20${year}` : year;
   return day.safeParse(`${fullYear}-${month.padStart(2, '0')}-${date.padStart(2, '0')}`).data;
@@ -55,7 +60,7 @@ function dayFrom(year = '', month = '', date = ''): string | undefined {
 
 /** The day that a cell names under each order in which it makes sense. */
 function readings(typed: string): Partial<Record<DateOrder, string>> {
-  const text = split(typed).date.replace(/^(20\d\d)(\d\d)(\d\d)(?!\d)/, '$1-$2-$3');
+  const text = splitDate(typed).date.replace(/^(20\d\d)(\d\d)(\d\d)(?!\d)/, '$1-$2-$3');
   const numbers: string[] = text.match(/\d+/g) ?? [];
   const words: string[] = text.match(/\p{L}+/gu) ?? [];
   if (numbers.length < 2 || numbers.length > 3) return {};
@@ -117,7 +122,7 @@ export function readMoment(
 ): string | Fault {
   const date = readDay(typed.date, order);
   if (date instanceof Fault) return date;
-  const timeText = split(typed.time || typed.date).time;
+  const timeText = (typed.time ? split(typed.time) : splitDate(typed.date)).time;
   const time = timeOf(timeText);
   if (!time) {
     const shown = typed.time || timeText;

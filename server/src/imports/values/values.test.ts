@@ -19,6 +19,8 @@ describe('dates and times', () => {
       '2031/7/14',
       '20310714',
       '14.07.2031',
+      '14.07.31',
+      '14-07-31',
       '14/7/31',
       '07/14/2031',
       '14-Jul-31',
@@ -42,6 +44,7 @@ describe('dates and times', () => {
       '7:15pm',
       '07:15 p.m.',
       '19.15',
+      '19.15.00',
       '19h15',
       '1915',
       '19:15 Uhr',
@@ -65,6 +68,42 @@ describe('dates and times', () => {
     expect(read(date, '', 'Europe/Berlin')).toBe('2031-07-14T17:15:00.000Z'),
   );
 
+  test.each([
+    'de',
+    'de-CH',
+    'en-GB',
+    'en-US',
+    'en-IN',
+    'fr',
+    'fi',
+    'it',
+    'es',
+    'nl',
+    'pl',
+    'nb',
+    'cs',
+    'tr',
+    'ru',
+  ])('any minute is read as a computer set to %s writes it, in one cell or two', async (locale) => {
+    const order = locale === 'en-US' ? 'month_first' : 'day_first';
+    const formats = [
+      { dateStyle: 'short' },
+      { timeStyle: 'short' },
+      { dateStyle: 'short', timeStyle: 'short' },
+    ].map(
+      (style) => new Intl.DateTimeFormat(locale, { ...style, timeZone: 'UTC' } as Intl.DateTimeFormatOptions),
+    );
+    const property = fc.property(fc.nat(3e6), (minutes) => {
+      const instant = new Date(Date.UTC(2027, 0, 1, 0, minutes));
+      const [date = '', time = '', both = ''] = formats.map((format) =>
+        format.format(instant).replace(/\s/g, ' '),
+      );
+      expect(readMoment({ date, time }, order, 'UTC')).toBe(instant.toISOString());
+      expect(readMoment({ date: both, time: '' }, order, 'UTC')).toBe(instant.toISOString());
+    });
+    await fc.assert(property, { seed: 1, numRuns: 60 });
+  });
+
   test('12:05 AM is just after midnight, and 12:30 PM just after noon', () => {
     expect(read('2031-07-14', '12:05 AM')).toBe('2031-07-14T00:05:00.000Z');
     expect(read('2031-07-14', '12:30 PM')).toBe('2031-07-14T12:30:00.000Z');
@@ -75,6 +114,7 @@ describe('dates and times', () => {
     ['14 July', '07:15', /not a date/],
     ['14/07', '07:15', /not a date/],
     ['2031-07-14', '', /no time/],
+    ['14.07.31', '', /no time/],
     ['2031-07-14', '25:00', /not a time/],
     ['2031-07-14', '7.5', /not a time/],
     ['2031-07-14', '07:00-08:00', /not a time/],
