@@ -82,6 +82,8 @@ export const fleet: string = `
     archived boolean not null default false,
     primary key (company_id, id)
   );
+  -- Until a newly imported company is in the statistics, finding one of its customers reads them all.
+  alter table customers set (autovacuum_analyze_scale_factor = 0.002);
   create index on customers (company_id, archived, sort_key, id);
   create index on customers (company_id, phone);
   ${wall('customers')}

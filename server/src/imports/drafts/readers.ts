@@ -1,6 +1,8 @@
 import { Refusal, refusal } from '@cab/core/api/problem';
 import { MINUTE, SECOND } from '@cab/core/time/calendar';
+import pLimit from 'p-limit';
 import { Tinypool } from 'tinypool';
+import { takingTurns } from '../../db/turns.ts';
 import type { Services } from '../../services.ts';
 import type { SheetJob } from './draft-sheet.ts';
 import type { PackedSheet, Verdict } from './worker.ts';
@@ -11,7 +13,7 @@ export interface SheetReaders {
 }
 
 const PROCESSES = 2;
-const MOST_WAITING = 16;
+const MOST_HELD = 24;
 const TOO_MUCH =
   'This file is too much to read at once. Copy the rows and columns that you need into a new one.';
 
@@ -31,17 +33,27 @@ export function sheetReaders({ log }: Services): SheetReaders {
     idleTimeout: 5 * MINUTE,
   });
   pool.on('error', (err) => log.warn({ err }, 'sheet_reader_lost'));
+  const held = new Set<SheetJob>();
+  const inTurn = takingTurns(PROCESSES - 1, MINUTE);
+  // A file's time starts when it has a process, so that none is blamed for the wait behind another.
+  const withProcess = pLimit(PROCESSES);
+
+  function read(job: SheetJob): Promise<Verdict> {
+    return pool.run(job, { signal: AbortSignal.timeout(30 * SECOND) }).catch((error: Error) => {
+      const outOfTimeOrMemory = error.name === 'AbortError' || error.message.includes('exited');
+      throw outOfTimeOrMemory ? refusal(422, 'too_large', TOO_MUCH) : error;
+    });
+  }
+
   return {
     async draft(job) {
-      if (pool.queueSize >= MOST_WAITING) {
+      const { id } = job.company;
+      const own = [...held].filter(({ company }) => company.id === id);
+      if (held.size >= MOST_HELD || own.length >= MOST_HELD / 2) {
         throw refusal(429, 'too_many_files', 'Many files are being read just now. Try again shortly.');
       }
-      const verdict: Verdict = await pool
-        .run(job, { signal: AbortSignal.timeout(30 * SECOND) })
-        .catch((error: Error) => {
-          const outOfTimeOrMemory = error.name === 'AbortError' || error.message.includes('exited');
-          throw outOfTimeOrMemory ? refusal(422, 'too_large', TOO_MUCH) : error;
-        });
+      held.add(job);
+      const verdict = await inTurn(id, () => withProcess(read, job)).finally(() => held.delete(job));
       if ('problem' in verdict) throw new Refusal(verdict.problem);
       return verdict;
     },
