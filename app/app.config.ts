@@ -100,6 +100,11 @@ function withNativeRules(config: ExpoConfig, development: boolean): ExpoConfig {
       NSAllowsArbitraryLoads: false,
       NSAllowsLocalNetworking: development,
     };
+    if (!development) {
+      // Only expo-dev-client looks for computers on the local network.
+      delete plist.modResults.NSLocalNetworkUsageDescription;
+      delete plist.modResults.NSBonjourServices;
+    }
     return plist;
   });
 }

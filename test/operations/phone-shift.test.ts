@@ -1,7 +1,7 @@
 // Prints the figures of docs/phones.md: npm run bench:phone
 import type { Socket } from 'node:net';
 import { MINUTE } from '@cab/core/time/calendar';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { openDepot } from '../phone/depot.ts';
 import { SYSTEMS } from '../phone/doubles/hardware.ts';
 
@@ -25,6 +25,14 @@ site.api.app.server.on('request', ({ socket, url }, response) =>
   }),
 );
 
+vi.useFakeTimers({ toFake: ['Date'], shouldAdvanceTime: true, advanceTimeDelta: 1 });
+
+/** The rate limit counts by the machine's clock, on which ten simulated hours would be one busy minute. */
+function handAMinuteToTheMachine() {
+  vi.setSystemTime(Date.now() + MINUTE);
+  site.clock.advance(-MINUTE);
+}
+
 test.for(SYSTEMS)(
   'a 10-hour shift on %s keeps to one request per 15 s on a trip and one a minute otherwise',
   { timeout: 600_000 },
@@ -38,6 +46,7 @@ test.for(SYSTEMS)(
     };
     for (let trip = 0; trip < TRIPS; trip++) {
       await pass(10 * MINUTE);
+      handAMinuteToTheMachine();
       const { id: tripId } = await assign();
       await pass(5 * MINUTE, SPEED_MS);
       await press({ type: 'start', tripId });

@@ -1,14 +1,17 @@
 import { HOUR, SECOND } from '@cab/core/time/calendar';
 import { expect, test } from 'vitest';
 import { drive, openDepot } from './depot.ts';
-import { locationOf } from './doubles/hardware.ts';
+import { locationOf, SYSTEMS } from './doubles/hardware.ts';
 import { phoneWith } from './phone.ts';
 
 const { site, hire } = await openDepot();
 
 test('killed at any step of an End, the phone has either never taken the tap or gets it to the server once', async () => {
-  const { phone, startTrip } = await hire('android');
-  for (let steps = 0; phone.kills === steps; steps++) {
+  // Several drivers take turns, because one would pass the rate limit.
+  const crew = await Promise.all([...SYSTEMS, ...SYSTEMS].map((system) => hire(system)));
+  const kills = () => crew.reduce((sum, { phone }) => sum + phone.kills, 0);
+  for (let steps = 0; kills() === steps; steps++) {
+    const { phone, startTrip } = crew[steps % crew.length]!;
     const trip = await startTrip();
     phone.stepsUntilKill = steps;
     const saidDone = (await phone.tap({ type: 'end', tripId: trip.id })) === null;
@@ -25,7 +28,7 @@ test('killed at any step of an End, the phone has either never taken the tap or 
       refusedTaps: [],
     });
   }
-  expect(phone.kills).toBeGreaterThan(30);
+  expect(kills()).toBeGreaterThan(30);
 });
 
 test('two runtimes at once, each with overlapping runs of the task, lose and double nothing', async () => {
