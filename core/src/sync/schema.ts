@@ -6,19 +6,19 @@ import { limits } from '../api/limits.ts';
 import { problem } from '../api/problem.ts';
 import { driverCommand } from '../duty/commands.ts';
 import { driverStatus } from '../fleet/drivers.ts';
-import { hindrance, permission } from '../tracking/schema.ts';
+import { hindrance, NO_HEADING, permission } from '../tracking/schema.ts';
 import { trip } from '../trips/schema.ts';
 
 const fixItem = z.object({
   clientId: id,
   at: instant,
   type: z.literal('fix'),
-  tripId: id.nullable(),
+  tripId: id.nullable().default(null),
   lat: latitude,
   lng: longitude,
-  speedKmh: z.number(),
-  headingDeg: z.number(),
-  accuracyM: z.number(),
+  speedKmh: z.number().default(0),
+  headingDeg: z.number().default(NO_HEADING),
+  accuracyM: z.number().default(0),
 });
 export type FixItem = z.infer<typeof fixItem>;
 
@@ -65,7 +65,7 @@ export const sync = endpoint({
     revision: z.int().min(0).optional(),
     deliveredAlertIds: z.array(id).max(limits.syncItems).optional(),
     // Checked one by one against `syncItem`, so that a malformed item blocks no other.
-    items: z.array(z.unknown()).max(limits.syncItems, `Send ${limits.syncItems} items at most.`),
+    items: z.array(z.unknown()).max(limits.syncItems, `Send ${limits.syncItems} items at most.`).default([]),
   }),
   response: syncReply,
 });

@@ -2,11 +2,11 @@ import { type Problem, problemOf } from '../api/problem.ts';
 import type { FixItem } from '../sync/schema.ts';
 import { MINUTE } from '../time/calendar.ts';
 import { type DutyHistory, wasOnDuty } from './on-duty.ts';
+import { NO_HEADING } from './schema.ts';
 
 export const WORST_ACCURACY_M = 100;
 /** How far a phone's clock may be off before its times need correcting. */
 export const CLOCK_TOLERANCE_MS = 2 * MINUTE;
-const NO_HEADING = -1;
 const HIGHEST_SPEED_KMH = 2000;
 
 /** A fix as it is stored, with its time in milliseconds. */

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { storedId, storedInstant } from '../api/fields.ts';
 
+export const NO_HEADING = -1;
+
 export const permission = z.enum(['always', 'while_open', 'approximate', 'denied']);
 export type Permission = z.infer<typeof permission>;
 

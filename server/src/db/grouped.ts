@@ -6,7 +6,7 @@ interface Group<Job, Result> extends PromiseWithResolvers<Result[]> {
 }
 
 interface Options<Job> {
-  /** How many groups may be under way at once. */
+  /** How many groups may be under way at once, when full ones are waiting. */
   lanes: number;
   /** A group takes no more jobs once their sizes add up to this. */
   fullAt: number;
@@ -27,7 +27,8 @@ export function grouped<Job, Result>(
 
   async function drive(): Promise<void> {
     free -= 1;
-    while (waiting.length > 0) {
+    // Small groups cost more per job, so a group that is still filling is left to the last busy lane.
+    while (waiting.length > (free === lanes - 1 ? 0 : 1)) {
       // Lets in the other requests that have already arrived.
       await setImmediate();
       const group = waiting.shift();
@@ -42,7 +43,7 @@ export function grouped<Job, Result>(
       waiting.push((group = { jobs: [], size: 0, ...Promise.withResolvers() }));
     const index = group.jobs.push(job) - 1;
     group.size += sizeOf(job);
-    if (index === 0 && free > 0) void drive();
+    if (free === lanes || (free > 0 && waiting.length > 1)) void drive();
     return group.promise.then((results) => results[index] as Result);
   };
 }

@@ -1,6 +1,7 @@
-import { fieldErrors, invalid, type Problem, problemOf, Refusal } from '@cab/core/api/problem';
+import { fieldErrors, invalid, notFound, type Problem, problemOf, Refusal } from '@cab/core/api/problem';
 import type { FastifyError, FastifyReply, FastifyRequest, FastifySchemaCompiler } from 'fastify';
-import { z } from 'zod';
+import type { z } from 'zod';
+import { parserAllowingBlanks } from './blanks.ts';
 
 // Lost connection, deadlock, no resources, shutdown or time-out; then the system's own network errors.
 const PASSING_FAULT_CODE =
@@ -11,11 +12,16 @@ const PASSING_FAULT_MESSAGE =
 const RACE_CODES = ['23503', '23505'];
 
 /** Validates a part of a request, refusing it with a message for each field. */
-export const validateWithZod: FastifySchemaCompiler<z.ZodType> = ({ schema, httpPart = 'body' }) => {
-  const compiled = z.compile(schema);
+export const validateWithZod: FastifySchemaCompiler<z.ZodType> = ({ schema, method, httpPart = 'body' }) => {
+  // In a change, null clears a text. To read it as left out would drop the change without a word.
+  const parse =
+    httpPart === 'body'
+      ? parserAllowingBlanks(schema, null, method === 'PATCH' ? '' : undefined)
+      : parserAllowingBlanks(schema, '');
   return (sent: unknown) => {
-    const { data, error } = compiled.safeParse(sent);
+    const { data, error } = parse(sent);
     if (!error) return { value: data };
+    if (httpPart === 'params' && error.issues[0]?.path[0] === 'id') return { error: notFound('record') };
     const issues = error.issues
       .slice(0, 50)
       .map((issue) => (issue.path.length > 0 ? issue : { ...issue, path: [httpPart] }));

@@ -78,6 +78,19 @@ test('a malformed or refused item blocks none behind it, and verdicts keep the o
   expect(await verdictsOn(driver, [bad[3], status('on_trip', 30)])).toEqual(['invalid', 'applied']);
 });
 
+test('a fix without trip, speed, heading or accuracy is stored, and a sync may have no items', async () => {
+  const bare = [null, undefined].map((none, index) =>
+    fix(0, 10 + index, { tripId: none, speedKmh: none, headingDeg: none, accuracyM: none }),
+  );
+  expect(await verdictsOn(driver, [...bare, fix(0, 20, { lat: null })])).toEqual([
+    'applied',
+    'applied',
+    'invalid',
+  ]);
+  expect(await stored()).toMatchObject(Array(2).fill({ trip_id: null, speed_kmh: 0, heading_deg: -1 }));
+  expect((await upload(driver, undefined)).results).toEqual([]);
+});
+
 test('numbers too large or small for their columns are brought into range', async () => {
   const extreme = fix(0, 10, { lat: 5e-324, speedKmh: 1e308, headingDeg: -1e308, accuracyM: 1e-300 });
   expect(await verdictsOn(driver, [extreme])).toEqual(['applied']);

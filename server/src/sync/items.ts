@@ -3,6 +3,7 @@ import type { DriverCommand } from '@cab/core/duty/commands';
 import { syncItem, type Verdict } from '@cab/core/sync/schema';
 import { type Fix, toFix } from '@cab/core/tracking/fix-rules';
 import { z } from 'zod';
+import { parserAllowingBlanks } from '../http/blanks.ts';
 
 export interface FixEntry {
   fix: Fix;
@@ -13,11 +14,11 @@ export interface FixEntry {
 /** An item of a batch, and the verdict on it so far. A malformed one is neither fix nor command. */
 export type Entry = FixEntry | { fix?: undefined; command?: DriverCommand; verdict: Verdict };
 
-const item = z.compile(syncItem);
+const parseItem = parserAllowingBlanks(syncItem, null);
 const named = z.object({ clientId: z.string().max(100) });
 
 export function readItem(sent: unknown): Entry {
-  const { data, error } = item.safeParse(sent);
+  const { data, error } = parseItem(sent);
   if (error) {
     const { problem } = invalid(fieldErrors(error.issues));
     return {

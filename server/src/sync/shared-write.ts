@@ -67,7 +67,7 @@ export function sharedWriter({
   const openTrips = grouped((batches: Batch[]) => readOpenTrips(acrossCompanies, batches), oneAtATime);
   const store = grouped((reports: Report[]) => storeReports(run, reports), {
     lanes: 2,
-    fullAt: 2000,
+    fullAt: 1000,
     sizeOf: (report) => report.fixes.length + 1,
   });
   // After the commit, not within it: a transaction that notifies makes all others that do wait for its disk write.

@@ -41,7 +41,7 @@ export async function pointsOfTrip(work: Work, id: string): Promise<LocationPoin
     .where((is) => is.and({ companyId, id, ...own }))
     .executeTakeFirstOrThrow(() => notFound('trip'));
   const points = await selectPoints(work)
-    .select(duringTrip(trip).as('during'))
+    .select(duringTrip(companyId, trip).as('during'))
     .where((is) => is.and({ tripId: id, ...own }))
     .orderBy('recordedAt')
     .orderBy('clientId')
