@@ -52,3 +52,12 @@ test('a removed dispatcher loses access at once, on an open socket too', async (
   await socket.closed;
   expect((await dispatcher.call(getMe)).company).toBeNull();
 });
+
+test('the 501st member of staff is refused', async () => {
+  const { company, addStaff } = await registerFirm(server);
+  const invite =
+    "insert into members (company_id, role, name) select $1, 'dispatcher', n from generate_series(3, 500) n";
+  await rowsOf(server, invite, company.id);
+  await addStaff();
+  expect((await refusalOf(addStaff())).code).toBe('too_many_staff');
+});

@@ -3,6 +3,9 @@ import type { Member, StaffMember } from '@cab/core/staff/schema';
 import { newInvite } from '../fleet/invites.ts';
 import type { CompanyWork } from '../live/work.ts';
 
+// Staff are listed whole, and each of them gets every alert.
+const MOST_STAFF = 500;
+
 const gone = (): Error => notFound('member of staff');
 
 export function readStaff({ tx, companyId }: CompanyWork): Promise<StaffMember[]> {
@@ -50,6 +53,8 @@ export async function inviteStaffMember(
   work: CompanyWork,
   fields: Pick<Member, 'id' | 'name' | 'role'>,
 ): Promise<StaffMember> {
+  if ((await readStaff(work)).length >= MOST_STAFF)
+    throw refusal(409, 'too_many_staff', `A company can have ${MOST_STAFF} owners and dispatchers at most.`);
   await work.tx
     .insertInto('members')
     .values({ companyId: work.companyId, ...fields, ...newInvite(work.now) })

@@ -3,7 +3,7 @@ import { listTrips } from '@cab/core/trips/endpoints';
 import { OPEN_STATES } from '@cab/core/trips/schema';
 import { startMorning } from '@cab/test/support/dispatch';
 import { startServer } from '@cab/test/support/server';
-import { refusalOf } from '@cab/test/support/site';
+import { refusalOf, rowsOf } from '@cab/test/support/site';
 import { afterAll, expect, test } from 'vitest';
 
 const server = await startServer();
@@ -112,4 +112,18 @@ test("a report's row opens the trips that finished in its days, by driver or by 
   expect(idsOf(await firm.list({ payerId: hotel.id }))).toEqual([nextWeek.id]);
   expect(idsOf(await firm.list({ payerId: today.customerId }))).toEqual([today.id]);
   expect(await firm.list({ customerId: today.customerId })).toHaveLength(2);
+});
+
+test('a flooded timeline gives its latest 500 lines', async () => {
+  const firm = await startMorning(server);
+  const trip = await firm.book();
+  await rowsOf(
+    server,
+    `insert into events (company_id, trip_id, at, type, actor_name, by_office)
+     select company_id, trip_id, at, type, actor_name, by_office from events, generate_series(1, 600) where trip_id = $1`,
+    trip.id,
+  );
+  await firm.cancel(trip);
+  const lines = await firm.timeline(trip);
+  expect([lines.length, lines.at(-1).type]).toEqual([500, 'trip_cancelled']);
 });

@@ -9,6 +9,9 @@ import type { Work } from '../live/work.ts';
 export const TRIP_COLUMNS = trip.keyof().options;
 export type TripQuery = SelectQueryBuilder<DB, 'trips', Trip>;
 
+// No real trip comes near this, but a program that taps in a loop would make each reading cost everyone.
+const LONGEST_TIMELINE = 500;
+
 /** A trip that a driver has yet to finish. */
 export const IS_HELD = sql<SqlBool>`trips.state in ('assigned', 'started')`;
 
@@ -54,7 +57,12 @@ export function concernsDriver(event: TripEvent, driverId: string): boolean {
 
 export async function readTimeline(work: Work, id: string): Promise<TripEvent[]> {
   await readTrip(work, id);
-  const events = await selectEvents(work).where('tripId', '=', id).orderBy('at').orderBy('ordinal').execute();
+  const latest = await selectEvents(work)
+    .where('tripId', '=', id)
+    .orderBy('ordinal', 'desc')
+    .limit(LONGEST_TIMELINE)
+    .execute();
+  const events = latest.reverse().sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
   const { driverId } = work.actor;
   return driverId ? events.filter((event) => concernsDriver(event, driverId)) : events;
 }
