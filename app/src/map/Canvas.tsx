@@ -36,16 +36,14 @@ export function Canvas({
     () => ({
       fit: (bounds) => camera.current?.fitBounds(bounds, { ...glide, padding: FIT_PADDING }),
       centreOn: ({ lat, lng }, covered, leastZoom) =>
-        void map.current
-          ?.getZoom()
-          .then((zoom) =>
-            camera.current?.easeTo({
-              ...glide,
-              center: [lng, lat],
-              zoom: Math.max(zoom, leastZoom),
-              padding: { top: 0, right: 0, bottom: covered, left: 0 },
-            }),
-          ),
+        void map.current?.getZoom().then((zoom) =>
+          camera.current?.easeTo({
+            ...glide,
+            center: [lng, lat],
+            zoom: Math.max(zoom, leastZoom),
+            padding: { top: 0, right: 0, bottom: covered, left: 0 },
+          }),
+        ),
       zoomBy: (levels) =>
         void map.current?.getZoom().then((zoom) => camera.current?.zoomTo(zoom + levels, glide)),
       centre: async () => map.current?.getCenter().then(([lng, lat]) => ({ lat, lng })),

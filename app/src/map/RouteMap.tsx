@@ -19,7 +19,7 @@ export function RouteMap({ trace, stretches, pickup, drop, car }: Props): ReactN
   const { ink } = streets;
   const line = useMemo(() => traceOverlay(stretches ?? [trace], ink), [stretches, trace, ink]);
   const points = [pickup, drop].filter((stop) => !!stop).concat(trace);
-  const cars = car ? [{ id: 'car', ...car, tone: car.tone ?? 'blue' }] : [];
+  const cars = car ? [{ id: 'car', ...car, tone: car.tone ?? 'blue', selected: true }] : [];
   return (
     <MapPanel
       label="Map of the route"

@@ -20,6 +20,7 @@ export type Aim = {
 export function useAim(camera: Camera | null, { points, subject, revision, followAbove }: Aim): () => void {
   const held = useRef(false);
   const lastSubject = useRef(subject);
+  const wasFollowing = useRef(false);
 
   const look = useEffectEvent((picked: boolean) => {
     const frame = frameAround(points);
@@ -30,9 +31,10 @@ export function useAim(camera: Camera | null, { points, subject, revision, follo
 
   useEffect(() => {
     const picked = subject !== lastSubject.current;
-    // Letting go of a subject leaves the map where it is.
-    if (picked) held.current = subject === undefined;
+    // Letting go of a car leaves the map where it is.
+    if (picked) held.current = subject === undefined && wasFollowing.current;
     lastSubject.current = subject;
+    wasFollowing.current = followAbove !== undefined;
     if (!held.current) look(picked);
   }, [camera, subject, revision, followAbove]);
 

@@ -50,6 +50,7 @@ function carLayers({ colors, font }: Ink, crowded: boolean): OverlayLayer[] {
     paint: { 'text-color': ['get', 'colour'], 'text-halo-color': colors.paper, 'text-halo-width': 2 },
   });
   return [
+    names('car-name', false),
     {
       id: 'car-selected',
       type: 'circle',
@@ -78,7 +79,6 @@ function carLayers({ colors, font }: Ink, crowded: boolean): OverlayLayer[] {
         'icon-halo-width': crowded ? 1 : 2,
       },
     },
-    names('car-name', false),
     names('car-selected-name', true),
   ];
 }
