@@ -4,6 +4,7 @@ import { createTrip } from '@cab/core/trips/endpoints';
 import { expect } from '@playwright/test';
 import { expectAccessible, PHONE, test } from '../support/browser.ts';
 import { type Firm, newPhone, registerFirm } from '../support/firm.ts';
+import { importSheet } from '../support/sheets.ts';
 
 function book(firm: Firm, fields: object) {
   const customer = { name: 'Test Customer A', phone: newPhone() };
@@ -138,4 +139,29 @@ test('a saved place needs a position, and takes it from the address search', asy
 
   await expect(page.getByRole('button', { name: 'Depot 12 Mill Road' })).toBeVisible();
   expect((await firm.owner.call(savedPlaces.list)).items).toMatchObject([{ lat: expect.closeTo(52.587) }]);
+});
+
+test('a long list loads as it scrolls, and keeps its place behind a record and through a change', async ({
+  site,
+  signedIn,
+}) => {
+  const firm = await registerFirm(site);
+  const rows = Array.from({ length: 120 }, (_, n) => `Test Customer ${100 + n},020 7946 0${100 + n}`);
+  await importSheet(firm.owner, 'customers', ['Name,Phone', ...rows].join('\n'));
+  const page = await signedIn(firm.owner, PHONE);
+  await page.goto('/manage/customers');
+  await page.getByRole('button', { name: 'Test Customer 101' }).hover();
+  const last = page.getByRole('button', { name: 'Test Customer 219' });
+  await expect(async () => {
+    await page.mouse.wheel(0, 9000);
+    await expect(last).toBeInViewport({ timeout: 200 });
+  }).toPass();
+
+  await last.click();
+  await page.getByRole('button', { name: 'Edit' }).click();
+  await page.getByLabel('Name').fill('Test Customer 219 Renamed');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('heading', { name: 'Renamed' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('button', { name: 'Renamed' })).toBeInViewport();
 });

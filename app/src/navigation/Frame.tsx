@@ -1,6 +1,6 @@
-import { useIsFocused, useNavigationState } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { AlertsButton } from '../features/alerts/AlertsButton';
 import { ConnectionNotice } from '../features/unsent/ConnectionNotice';
 import { Resumed } from '../features/unsent/Resumed';
@@ -19,7 +19,6 @@ export function Frame({ name, children }: { name: string; children: ReactNode })
   const { back } = useGo();
   const focused = useIsFocused();
   const tab = isTab(name);
-  const otherTab = useNavigationState((state) => tab && state.routes[state.index]?.name !== name);
   const drawer = useTheme().desk && isForm(name);
   const joined = useMe().member !== null;
 
@@ -35,10 +34,7 @@ export function Frame({ name, children }: { name: string; children: ReactNode })
 
   return (
     // A browser keeps a covered screen in the page, where the keyboard would still reach it.
-    <View
-      {...webProps({ inert: !focused })}
-      style={[styles.frame, otherTab && Platform.OS === 'web' && styles.hidden]}
-    >
+    <View {...webProps({ inert: !focused })} style={styles.frame}>
       {drawer && (
         <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={back} />
       )}
@@ -55,8 +51,7 @@ export function Frame({ name, children }: { name: string; children: ReactNode })
 
 const useStyles = makeStyles(({ colors }) => ({
   frame: { flex: 1, flexDirection: 'row' },
-  fill: { flex: 1 },
-  hidden: { display: 'none' },
+  fill: { flex: 1, backgroundColor: colors.ground },
   scrim: { flex: 1, backgroundColor: 'rgba(12,10,6,0.35)' },
   drawer: { width: 600, backgroundColor: colors.ground, borderLeftWidth: 1, borderLeftColor: colors.edge },
 }));

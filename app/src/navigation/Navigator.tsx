@@ -9,12 +9,13 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { AlertBanners } from '../features/alerts/AlertBanners';
 import { AttentionWatch } from '../features/attention/AttentionWatch';
 import { DriverGate } from '../features/driver/DriverGate';
 import { useMe } from '../store/member';
 import { useTheme } from '../ui/theme';
+import { Coverable } from './Coverable';
 import { Frame } from './Frame';
 import { Rail } from './Rail';
 import { APP_SCHEME, isForm, isTab, paths, type RouteName } from './routes';
@@ -46,8 +47,18 @@ function linkingOf({ tabs, above }: Audience, url: string | null): LinkingOption
   };
 }
 
-function framed({ route, children }: { route: { name: string }; children: ReactElement }): ReactElement {
-  return route.name === 'Tabs' ? children : <Frame name={route.name}>{children}</Frame>;
+function framed({
+  route,
+  children,
+}: {
+  route: { key: string; name: string };
+  children: ReactElement;
+}): ReactElement {
+  return (
+    <Coverable routeKey={route.key}>
+      {route.name === 'Tabs' ? children : <Frame name={route.name}>{children}</Frame>}
+    </Coverable>
+  );
 }
 
 function Tabs(): ReactNode {
@@ -119,7 +130,8 @@ export function Navigator({ url }: { url: string | null }): ReactNode {
               component={screens[name].component}
               options={{
                 title: screens[name].title,
-                presentation: desk && isForm(name) ? 'transparentModal' : 'card',
+                // On the web, any other presentation takes the screen below out of the layout.
+                presentation: Platform.OS === 'web' || (desk && isForm(name)) ? 'transparentModal' : 'card',
               }}
             />
           ))}

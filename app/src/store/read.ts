@@ -34,6 +34,8 @@ type Status = {
 export type Read<T> = Status & { data: T | undefined };
 export type Pages<T> = Status & {
   items: T[] | undefined;
+  /** Changes when the items are those of another filter. */
+  listKey: string | undefined;
   hasMore: boolean;
   loadMore: () => void;
   loadingMore: boolean;
@@ -81,13 +83,19 @@ export function usePages<E extends Endpoint & { query: z.ZodObject }>(
 ): Pages<ItemOf<E>> {
   const left = useLeft();
   const input = { query: filter } as unknown as Input<E>;
-  const query = api.usePagesInfiniteQuery(filter && !left ? requestOf(endpoint, input) : skipToken);
+  // A list that paused would come back as its first page alone, and lose the reader's place.
+  const [scrolled, setScrolled] = useState(false);
+  const query = api.usePagesInfiniteQuery(
+    filter && (!left || scrolled) ? requestOf(endpoint, input) : skipToken,
+  );
+  if (scrolled !== (query.data?.pages[1] !== undefined)) setScrolled(!scrolled);
   const status = statusOf(query);
   const answers = filter && (!status.error || query.data?.pages[0]?.path === pathOf(endpoint, input));
   const pages = answers ? query.data?.pages : undefined;
   return {
     ...status,
     items: useMemo(() => pages?.flatMap(({ value }) => (value as Page<ItemOf<E>>).items), [pages]),
+    listKey: pages?.[0]?.path,
     hasMore: query.hasNextPage,
     loadingMore: query.isFetchingNextPage,
     loadMore: () => void (query.hasNextPage && query.fetchNextPage()),

@@ -33,7 +33,7 @@ export function Button(props: ButtonProps): ReactNode {
   return (
     <Press
       ref={props.ref}
-      aria-label={props['aria-label'] ?? label}
+      aria-label={props['aria-label']}
       aria-busy={busy}
       disabled={props.disabled}
       // A busy button stays enabled, because a disabled one would drop the keyboard's focus.

@@ -1,5 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { View } from 'react-native';
 import { Rule } from './layout';
 import { ErrorState, Loading } from './states';
@@ -8,6 +16,7 @@ import { useTheme } from './theme';
 /** What `usePages` gives. A list held in memory needs only `items`. */
 type Source<T> = {
   items: readonly T[] | undefined;
+  listKey?: string;
   error?: { message: string };
   refetch?: () => unknown;
   loadMore?: () => void;
@@ -41,8 +50,12 @@ export function List<T>({
   look = 'slips',
   ref,
 }: Props<T>): ReactNode {
-  const { items, error, refetch, loadMore, loadingMore } = source;
+  const { items, listKey, error, refetch, loadMore, loadingMore } = source;
   const { gutter } = useTheme();
+  const list = useRef<FlashListRef<T>>(null);
+  useImperativeHandle(ref, () => list.current as FlashListRef<T>);
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [listKey]);
+
   const [pulled, setPulled] = useState(false);
   const pull = async (): Promise<void> => {
     setPulled(true);
@@ -53,7 +66,7 @@ export function List<T>({
   const edge = look === 'rows' && !!items?.length && <Rule />;
   return (
     <FlashList
-      ref={ref}
+      ref={list}
       data={items}
       renderItem={({ item, index }) => renderItem(item, index)}
       keyExtractor={keyOf}

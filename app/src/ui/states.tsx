@@ -45,12 +45,20 @@ export function ErrorState({ message, onRetry }: { message: string; onRetry: () 
 }
 
 type LoadedProps<T> = {
-  read: { data: T | undefined; error?: { message: string }; refetch: () => unknown };
+  read: { data: T | undefined; error?: { message: string; status?: number }; refetch: () => unknown };
   children: (data: T) => ReactNode;
 };
 
 /** Shows what was read, or that it is on its way, or why it isn't. */
 export function Loaded<T>({ read, children }: LoadedProps<T>): ReactNode {
   if (read.data !== undefined) return children(read.data);
+  if (read.error?.status === 404)
+    return (
+      <EmptyState
+        drawing="search"
+        title={read.error.message}
+        body="It may have been deleted. Go back to the list."
+      />
+    );
   return read.error ? <ErrorState message={read.error.message} onRetry={read.refetch} /> : <Loading />;
 }
