@@ -35,7 +35,8 @@ export async function queueTap(
         taps: [...state.taps, command],
         asked: state.asked + 1,
         heldSince: takesFix(command) ? now : null,
-        lastSighting: duty.status === 'not_available' ? null : state.lastSighting,
+        // The next reading then counts at once, also if the app is killed before Start has taken its own fix.
+        lastSighting: duty.status === 'not_available' || command.type === 'start' ? null : state.lastSighting,
       },
     };
   });

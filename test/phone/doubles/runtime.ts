@@ -25,7 +25,7 @@ export function kill(runtime: Runtime) {
   for (const database of runtime.databases.splice(0)) database.close();
 }
 
-/** Each call from the app to the device passes here, and is a step at which the system may kill it. */
+/** A call from the app to the device: a step at which the system may kill it. */
 export function step() {
   const runtime = running.getStore()!;
   if (!runtime.dead && runtime.hardware.stepsUntilKill-- === 0) {

@@ -8,22 +8,13 @@ export const expoSqlite = {
     if (!useNewConnection) throw new Error('A cached connection may have been closed with the last runtime.');
     const file = new DatabaseSync(join(step().folder, name));
     running.getStore()!.databases.push(file);
-    const database = () => step() && file;
+    // A kill before a read leaves the same disk as one before the next write, so reads are no steps.
     return {
-      execSync: (source: string) => database().exec(source),
-      runSync: (source: string, values = []) =>
-        database()
-          .prepare(source)
-          .run(...values),
-      getAllSync: (source: string, values = []) =>
-        database()
-          .prepare(source)
-          .all(...values),
-      getFirstSync: (source: string, values = []) =>
-        database()
-          .prepare(source)
-          .get(...values) ?? null,
-      isInTransactionSync: () => database().isTransaction,
+      execSync: (source: string) => step() && file.exec(source),
+      runSync: (source: string, values = []) => step() && file.prepare(source).run(...values),
+      getAllSync: (source: string, values = []) => file.prepare(source).all(...values),
+      getFirstSync: (source: string, values = []) => file.prepare(source).get(...values) ?? null,
+      isInTransactionSync: () => file.isTransaction,
     };
   },
 };

@@ -84,8 +84,10 @@ export function HistoryScreen(): ReactNode {
           />
         }
         detail={
-          params.tripId && (
+          params.tripId ? (
             <DriverTrip tripId={params.tripId} onClose={() => setParams({ tripId: undefined })} />
+          ) : (
+            !!items?.length && <EmptyState drawing="map" title="Pick a trip to see its route" />
           )
         }
       />
