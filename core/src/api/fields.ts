@@ -22,10 +22,17 @@ function inEra(value: string): boolean {
 }
 const ERA = 'Use a year from 2000 to 2099.';
 
+/** ISO 8601 lets a program leave out zero seconds, as Java does, and an offset's colon, as `strftime` does. */
+function inFull(value: string): string {
+  return value.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+}
+
 export const id = z.guid('This is not a valid id.').toLowerCase();
 export const byId = z.object({ id });
-export const instant = z.iso
-  .datetime({ offset: true, error: 'Enter a date and time.' })
+export const instant = z
+  .string('Enter a date and time.')
+  .overwrite(inFull)
+  .check(z.iso.datetime({ offset: true, error: 'Enter a date and time.' }))
   .max(35, 'Enter a date and time.')
   .refine(inEra, ERA)
   .refine((value) => !/[+-](1[5-9]|2\d):\d\d$/.test(value), 'No time zone has this offset.');
