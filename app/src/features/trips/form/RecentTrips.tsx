@@ -62,7 +62,7 @@ export function RecentTrips({
         {trips.map((trip, index) => (
           <Press
             key={trip.id}
-            aria-label={`Reuse ${trip.pickupText} to ${trip.dropText}`}
+
             onPress={() => {
               form.set(reused(trip));
               form.focus('time');
