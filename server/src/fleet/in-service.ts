@@ -10,6 +10,10 @@ export async function lockFleet({ tx, companyId }: Scope): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtext(${companyId}), hashtext('fleet'))`.execute(tx);
 }
 
+export function archivedRefusal(noun: string, recordId: string): Error {
+  return refusal(409, 'archived', `This ${noun} is archived. Restore it first.`, { recordId });
+}
+
 /** Refuses a reference to a driver or car that is unknown, another company's, or archived. */
 export async function requireInService(
   { tx, companyId }: Scope,
@@ -23,6 +27,5 @@ export async function requireInService(
     .select('archived')
     .where((is) => is.and({ companyId, id }))
     .executeTakeFirstOrThrow(() => notFound(noun));
-  if (archived)
-    throw refusal(409, 'archived', `This ${noun} is archived. Restore it first.`, { recordId: id });
+  if (archived) throw archivedRefusal(noun, id);
 }

@@ -4,9 +4,10 @@ import { sql } from 'kysely';
 import { insertCustomers } from '../customers/customers.ts';
 import { insertCars } from '../fleet/cars.ts';
 import { insertDrivers } from '../fleet/drivers.ts';
-import { requireInService } from '../fleet/in-service.ts';
+import { lockFleet, requireInService } from '../fleet/in-service.ts';
 import type { Work } from '../live/work.ts';
 import { bookTrips } from '../trips/book.ts';
+import { lockDrivers } from '../trips/trip-locks.ts';
 import { withCustomerIds } from './customers.ts';
 import { findKnown, importedBefore } from './known.ts';
 
@@ -23,11 +24,17 @@ const adders: { [K in keyof ImportRecords]: (work: Work, records: ImportRecords[
   {
     customers: insertCustomers,
     async drivers(work, drivers) {
+      await lockFleet(work);
       for (const carId of new Set(drivers.map((driver) => driver.carId)))
         await requireInService(work, 'cars', carId);
       await insertDrivers(work, drivers);
     },
     async cars(work, cars) {
+      await lockFleet(work);
+      await lockDrivers(
+        work,
+        cars.map((car) => car.defaultDriverId),
+      );
       for (const driverId of new Set(cars.flatMap((car) => car.defaultDriverId ?? []))) {
         await requireInService(work, 'drivers', driverId);
         work.publish({ driverId }, { type: 'changed', topics: ['me'] });

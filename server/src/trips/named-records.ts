@@ -1,8 +1,9 @@
-import { notFound, refusal } from '@cab/core/api/problem';
+import { notFound } from '@cab/core/api/problem';
 import type { TripFields } from '@cab/core/trips/schema';
 import { sql } from 'kysely';
 import { findOrCreateCustomer } from '../customers/customers.ts';
 import type { Scope } from '../db/database.ts';
+import { archivedRefusal } from '../fleet/in-service.ts';
 import type { Work } from '../live/work.ts';
 
 /** Gives a record, or refuses. An archived one will do only for a trip that already names it, as `keptId`. */
@@ -23,7 +24,7 @@ function lookupIn<Row extends { id: string; archived: boolean }>(rows: Row[], no
     const row = byId.get(id);
     if (!row) throw notFound(noun);
     if (!row.archived || id === keptId) return row;
-    throw refusal(409, 'archived', `This ${noun} is archived. Restore it first.`, { recordId: id });
+    throw archivedRefusal(noun, id);
   };
 }
 
