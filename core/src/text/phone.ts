@@ -1,4 +1,9 @@
-import { type CountryCode, parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import {
+  type CountryCode,
+  parseIncompletePhoneNumber,
+  parsePhoneNumberFromString,
+  type PhoneNumber,
+} from 'libphonenumber-js/max';
 import { z } from 'zod';
 import { requiredText } from '../api/fields.ts';
 import { limits } from '../api/limits.ts';
@@ -9,10 +14,22 @@ const NOT_A_NUMBER = 'Enter a valid phone number, with its area code. Start a fo
 /** A number as typed. Whether it is valid depends on the company's country: see `phoneIn`. */
 export const typedPhone = requiredText(limits.text.short, 'Enter a phone number.');
 
+/**
+ * A home number that has lost its +, as in a spreadsheet. Where lengths vary it may also pass for one that has lost
+ * its 0: 491712345678 would be a landline in Leer.
+ */
+function withLostPlus(typed: string, asNational: PhoneNumber): PhoneNumber | undefined {
+  const digits = parseIncompletePhoneNumber(typed);
+  if (!digits.startsWith(asNational.countryCallingCode)) return undefined;
+  if (digits === parseIncompletePhoneNumber(asNational.formatNational())) return undefined;
+  const number = parsePhoneNumberFromString(`+${digits}`);
+  return number?.getType() === 'MOBILE' ? number : undefined;
+}
+
 /** The number in E.164, or null if it is not a valid one. */
 export function readPhone(typed: string, country: string): string | null {
   const number = parsePhoneNumberFromString(typed, country as CountryCode);
-  return number?.isValid() ? number.number : null;
+  return number?.isValid() ? (withLostPlus(typed, number) ?? number).number : null;
 }
 
 /** For a service: the number in E.164, or a refusal that names the field. */
