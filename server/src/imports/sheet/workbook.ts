@@ -1,7 +1,7 @@
 import { limits } from '@cab/core/api/limits';
 import { Refusal } from '@cab/core/api/problem';
 import { DAY, SECOND, toInstant } from '@cab/core/time/calendar';
-import { Unzip, UnzipInflate } from 'fflate';
+import { strFromU8, Unzip, UnzipInflate, unzipSync } from 'fflate';
 import readWorkbook, { type Sheet } from 'read-excel-file/node';
 import { type Grid, gridRow, TOP_ROWS, unreadableFile } from './grid.ts';
 
@@ -34,9 +34,15 @@ function refuseIfHuge(file: Buffer): void {
   }
 }
 
+/** The reader knows Excel's `date1904="1"`, but not LibreOffice's `"true"`, whose dates it gives four years early. */
+function missedEpochMs(file: Buffer): number {
+  const [settings] = Object.values(unzipSync(file, { filter: ({ name }) => name === 'xl/workbook.xml' }));
+  return settings && strFromU8(settings).includes('date1904="true"') ? 1462 * DAY : 0;
+}
+
 /** A workbook's dates have no zone, and arrive as if in UTC. A time alone is on the day that its calendar starts. */
-function spellDate(date: Date, withTime: boolean): string {
-  const iso = toInstant(Math.round(date.getTime() / SECOND) * SECOND);
+function spellDate(ms: number, withTime: boolean): string {
+  const iso = toInstant(Math.round(ms / SECOND) * SECOND);
   const [day, time] = [iso.slice(0, 10), iso.slice(11, 16)];
   if (day < '1905') return time;
   return withTime ? `${day} ${time}` : day;
@@ -47,7 +53,7 @@ function spellNumber(number: number): string {
   return String(Number(number.toPrecision(15))).replace(/\.\d{3}$/, '$&0');
 }
 
-function gridOf({ sheet, data }: Sheet): Grid {
+function gridOf({ sheet, data }: Sheet, earlyByMs: number): Grid {
   // Midnight is a time only in a column that has other times too.
   const timed = new Set<number>();
   for (const values of data) {
@@ -57,7 +63,7 @@ function gridOf({ sheet, data }: Sheet): Grid {
   }
   const spell = (value: unknown, column: number): string => {
     if (value instanceof Date)
-      return Number.isNaN(value.getTime()) ? '' : spellDate(value, timed.has(column));
+      return Number.isNaN(value.getTime()) ? '' : spellDate(value.getTime() + earlyByMs, timed.has(column));
     return typeof value === 'number' ? spellNumber(value) : String(value ?? '');
   };
   const rows: Grid['rows'] = (most) =>
@@ -73,7 +79,8 @@ function gridOf({ sheet, data }: Sheet): Grid {
 export async function workbookGrids(file: Buffer): Promise<Grid[]> {
   try {
     refuseIfHuge(file);
-    return (await readWorkbook(file)).map(gridOf);
+    const earlyByMs = missedEpochMs(file);
+    return (await readWorkbook(file)).map((sheet) => gridOf(sheet, earlyByMs));
   } catch (error) {
     if (error instanceof Refusal) throw error;
     throw unreadableFile(
