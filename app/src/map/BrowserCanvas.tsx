@@ -1,9 +1,9 @@
 import { Layer, Map, Source, type LayerProps, type MapRef } from '@vis.gl/react-maplibre';
 import { Asset } from 'expo-asset';
 import type { Map as MapLibre, MapMouseEvent } from 'maplibre-gl';
-import 'maplibre-gl/dist/maplibre-gl.css';
 import { useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { FIT_PADDING, GLIDE_MS, icons, ZOOM_RANGE, type CanvasProps } from './canvas-contract';
+import './canvas.css';
 
 const REACH_PX = 22;
 const FAILURES_IN_A_ROW = 4;

@@ -1,3 +1,4 @@
+/* global document */
 const list = document.querySelector('#inbox');
 const template = document.querySelector('#mail');
 let shown = '[]';

@@ -1,0 +1,88 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { getMe, requestCode, signIn } from '@cab/core/auth/schema';
+import { DAY } from '@cab/core/time/calendar';
+import { getFleet, listTripPoints } from '@cab/core/tracking/endpoints';
+import { listTrips } from '@cab/core/trips/endpoints';
+import { connect } from '@cab/server/db/connection';
+import { databaseName, siblingUrl } from '@cab/server/db/create-database';
+import { sessionWith } from '@cab/test/support/site';
+import { expect, onTestFinished, test } from 'vitest';
+import { databaseUrlWith, dropDatabase } from '../database/throwaway.ts';
+
+const PATIENT = { timeout: 120_000, interval: 250 };
+
+function runDev(databaseUrl: string, ...options: string[]) {
+  const child = spawn(process.execPath, [join(import.meta.dirname, 'main.ts'), ...options], {
+    env: { ...process.env, NODE_ENV: undefined, DATABASE_URL: databaseUrl, PORT: '0' },
+  });
+  const run = { child, output: '', ended: once(child, 'close') };
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (run.output += text));
+  return run;
+}
+
+async function enter(page: string, role: string) {
+  let reply = await fetch(`${page}enter/${role}`, { redirect: 'manual' });
+  if (!reply.headers.has('set-cookie'))
+    reply = await fetch(reply.headers.get('location')!, { redirect: 'manual' });
+  const { origin } = new URL(reply.url);
+  return { origin, ...sessionWith({ url: origin }, /=([^;]+)/.exec(reply.headers.get('set-cookie')!)![1]) };
+}
+
+test(
+  'npm run dev shows a company at work, from a database of its own, until Ctrl-C',
+  { timeout: 240_000 },
+  async () => {
+    const production = databaseUrlWith(`test_${crypto.randomUUID().slice(0, 8)}`);
+    const dev = runDev(production);
+    onTestFinished(async () => {
+      dev.child.kill();
+      await dev.ended;
+      await dropDatabase(siblingUrl(production, `${databaseName(production)}_demo`));
+    });
+    await expect.poll(() => dev.output.includes('Ctrl-C') || dev.child.exitCode !== null, PATIENT).toBe(true);
+    expect(dev.output).toContain('The demo is at');
+    const [page, ...otherUrls] = dev.output.match(/http:\S+/g)!;
+    expect(otherUrls).toEqual([]);
+    expect(await (await fetch(page)).text()).toContain('Enter as the owner');
+
+    const [owner, driver] = [await enter(page, 'owner'), await enter(page, 'driver')];
+    expect(driver.origin).not.toBe(owner.origin);
+    expect(await (await fetch(owner.origin)).text()).toContain('.bundle?platform=web');
+    expect((await driver.call(getMe)).driver).toMatchObject({ name: 'Demo Driver 13', status: 'available' });
+    expect((await driver.call(listTrips, { query: { state: 'assigned' } })).items).toHaveLength(2);
+
+    const [oldest] = (await owner.call(listTrips, { query: { state: 'completed' } })).items;
+    expect(Date.now() - Date.parse(oldest.scheduledAt)).toBeGreaterThan(30 * DAY);
+    expect(Math.min(oldest.fare!, oldest.distanceKm)).toBeGreaterThan(0);
+    expect((await owner.call(listTripPoints, { params: { id: oldest.id } })).items.length).toBeGreaterThan(5);
+
+    const fleet = async () => (await owner.call(getFleet)).items;
+    expect((await fleet()).filter(({ lastFixAt }) => lastFixAt)).toHaveLength(12);
+    await expect
+      .poll(
+        async () => (await fleet()).some((car) => car.startedTripId && car.lastSpeedKmh && car.lastPlace),
+        PATIENT,
+      )
+      .toBe(true);
+
+    const newcomer = sessionWith({ url: owner.origin }, null);
+    await newcomer.call(requestCode, { body: { email: 'new@example.com' } });
+    const [mail] = await (await fetch(`${page}inbox`)).json();
+    expect(
+      await newcomer.call(signIn, { body: { email: mail.to, code: /\d{8}/.exec(mail.text)![0] } }),
+    ).toHaveProperty('token');
+
+    await expect(connect(production)).rejects.toThrow('does not exist');
+    dev.child.kill('SIGINT');
+    // Metro shares the pipe of errors, which therefore closes only when it has ended too.
+    expect(await dev.ended).toEqual([0, null]);
+  },
+);
+
+test('a missing extract gets one short message, before any database is touched', async () => {
+  const dev = runDev(databaseUrlWith('unused'), '--region', 'nowhere.osm.pbf');
+  expect(await dev.ended).toEqual([1, null]);
+  expect(dev.output).toMatch(/^There is no file .*nowhere\.osm\.pbf\.\nUsage: .*\n$/);
+});
