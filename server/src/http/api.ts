@@ -6,7 +6,9 @@ import { Refusal } from '@cab/core/api/problem';
 import { toInstant } from '@cab/core/time/calendar';
 import type { WebSocket } from '@fastify/websocket';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
+import { CONNECT_WITHIN_MS } from '../db/connection.ts';
 import type { Tx } from '../db/database.ts';
+import { takingTurns } from '../db/turns.ts';
 import { publishing, type Work } from '../live/work.ts';
 import type { Services } from '../services.ts';
 import { accessGuard } from './access.ts';
@@ -71,6 +73,8 @@ export function createApi(app: FastifyInstance, services: Services): Api {
   const { database, clock } = services;
   const guard = accessGuard(services);
   const gate = overloadGate(limits.requestsInFlight);
+  // Every session lookup needs a crossing connection, so no company may hold them all waiting for its own locks.
+  const inTurn = takingTurns(2, CONNECT_WITHIN_MS);
   const endpoints: Endpoint[] = [];
   const handlers = new Map<Endpoint, unknown>();
   const csvHandlers = new Map<Endpoint, unknown>();
@@ -143,12 +147,12 @@ export function createApi(app: FastifyInstance, services: Services): Api {
     userRoute: (endpoint, handler, before) =>
       bareRoute(endpoint, async (asked) => {
         await before?.(asked);
-        return database.acrossCompanies
-          .transaction()
-          .execute((tx) =>
-            writeOnce(tx, { ...asked, caller: asked.caller as Caller }, () => handler(tx, asked)),
-          )
-          .then(settle);
+        const caller = asked.caller as Caller;
+        return inTurn(caller.company?.id ?? caller.userId, () =>
+          database.acrossCompanies
+            .transaction()
+            .execute((tx) => writeOnce(tx, { ...asked, caller }, () => handler(tx, asked))),
+        ).then(settle);
       }),
     socketRoute: (endpoint, handler) =>
       register(endpoint, {

@@ -5,7 +5,7 @@ import type { Work } from '../live/work.ts';
 import { lockPosition } from '../tracking/positions.ts';
 import { storeReports, toPosition } from '../tracking/store-reports.ts';
 import { remeasureTrip } from '../trips/remeasure.ts';
-import { openTripsOf } from '../trips/trip-queries.ts';
+import { tripsOnPhones } from '../trips/trips-on-phone.ts';
 import { attempt } from './attempt.ts';
 import {
   admitFixes,
@@ -98,5 +98,6 @@ export async function writeLocked(work: Work, batch: Batch): Promise<Answer> {
   await flush();
 
   const standing = await readStanding(work, batch, []);
-  return answerTo(batch, standing, standing.hasTrips ? await openTripsOf(work, driverId) : []);
+  const [trips = []] = standing.hasTrips ? await tripsOnPhones(work.tx, [batch]) : [];
+  return answerTo(batch, standing, trips);
 }

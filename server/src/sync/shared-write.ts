@@ -1,11 +1,9 @@
-import type { Trip } from '@cab/core/trips/schema';
-import { sql } from 'kysely';
-import type { Database, Queries } from '../db/database.ts';
+import type { Database } from '../db/database.ts';
 import { grouped } from '../db/grouped.ts';
 import { isBadData, runPrepared } from '../db/statement.ts';
 import { type Envelope, notify } from '../live/notify.ts';
 import { type Report, storeReports, toPosition } from '../tracking/store-reports.ts';
-import { IS_HELD, TRIP_COLUMNS } from '../trips/trip-queries.ts';
+import { tripsOnPhones } from '../trips/trips-on-phone.ts';
 import {
   admitFixes,
   type Answer,
@@ -30,23 +28,6 @@ function toEnvelopes(reports: Report[]): Envelope[] {
   );
 }
 
-async function readOpenTrips(queries: Queries, batches: Batch[]): Promise<Trip[][]> {
-  const [companies, drivers] = [batches.map((one) => one.companyId), batches.map((one) => one.driverId)];
-  const trips = await queries
-    .selectFrom('trips')
-    .select(TRIP_COLUMNS)
-    .where(
-      sql<boolean>`(company_id, driver_id) in (select * from unnest(${companies}::uuid[], ${drivers}::uuid[]))`,
-    )
-    .where(IS_HELD)
-    .orderBy('scheduledAt')
-    .orderBy('id')
-    .$castTo<Trip>()
-    .execute();
-  const byDriver = Map.groupBy(trips, ({ companyId, driverId }) => companyId + driverId);
-  return batches.map(({ companyId, driverId }) => byDriver.get(companyId + driverId) ?? []);
-}
-
 // Whose values they were shows when each request is written by itself.
 function leaveBadData(error: unknown): null {
   if (isBadData(error)) return null;
@@ -64,7 +45,10 @@ export function sharedWriter({
   const run = runPrepared(crossingPool);
   const oneAtATime = { lanes: 1, fullAt: 500 };
   const read = grouped((questions: Question[]) => readStandings(run, questions), oneAtATime);
-  const openTrips = grouped((batches: Batch[]) => readOpenTrips(acrossCompanies, batches), oneAtATime);
+  const openTrips = grouped((batches: Batch[]) => tripsOnPhones(acrossCompanies, batches), {
+    lanes: 1,
+    fullAt: 50,
+  });
   const store = grouped((reports: Report[]) => storeReports(run, reports), {
     lanes: 2,
     fullAt: 1000,
