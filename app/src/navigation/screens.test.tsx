@@ -15,14 +15,18 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-jest.mock('@maplibre/maplibre-react-native', () => ({
-  Map: 'Map',
-  Camera: 'Camera',
-  GeoJSONSource: 'GeoJSONSource',
-  Images: 'Images',
-  Layer: 'Layer',
-  LogManager: { onLog() {} },
-}));
+jest.mock('@maplibre/maplibre-react-native', () => {
+  class MapView extends jest.requireActual('react').Component {
+    fitBounds() {}
+    easeTo() {}
+    getZoom = async () => 12;
+    render() {
+      return this.props.children;
+    }
+  }
+  return { Map: MapView, Camera: MapView, GeoJSONSource: 'Source', Images: 'Images', Layer: 'Layer' };
+});
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
 const { url, tokens, period, car, driverId, invited, place, done } = JSON.parse(process.env.FIRM);
 const PATIENCE = { timeout: 60_000 };
