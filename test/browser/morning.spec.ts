@@ -29,7 +29,8 @@ test('two dispatchers work a morning at a 30-car firm, and no pickup is missed',
   const regulars = await numbered(14, (number) =>
     regular(firm, `Test Regular ${number}.`, drivers[0]!.id, { dropText: `Stand ${number}, Corn Exchange` }),
   );
-  const desks = await numbered(2, async () => signedIn(await firm.addStaff()));
+  // The map is drawn in software here, and its glides would take most of the test's time.
+  const desks = await numbered(2, async () => signedIn(await firm.addStaff(), { reducedMotion: 'reduce' }));
   const [first, second] = desks as [Page, Page];
   const onBoth = (check: (desk: Page, index: number) => Promise<unknown>) => Promise.all(desks.map(check));
   const latest = ({ id }: Trip) => firm.owner.call(getTrip, { params: { id } });

@@ -1,5 +1,5 @@
 import type { FleetDriver } from '@cab/core/tracking/endpoints';
-import type { Trip, TripState } from '@cab/core/trips/schema';
+import type { Trip } from '@cab/core/trips/schema';
 import { useRef, useState, type ReactNode } from 'react';
 import type { TextInputInstance } from 'react-native';
 import { Chips } from '../../ui/choices';
@@ -7,13 +7,14 @@ import { EmptyState } from '../../ui/states';
 import { SearchField } from '../../ui/TextField';
 import { makeStyles } from '../../ui/theme';
 import { useDebounced } from '../../ui/timing';
-import { useTripList } from '../trips/list/trip-list';
+import { useTripList, type Filters } from '../trips/list/trip-list';
 import { TripList } from '../trips/list/TripList';
 import { steppingKeys, useShortcuts } from '../trips/shortcuts';
 import { Pane } from './Pane';
 
 const views = [
   { value: 'open', label: 'Open' },
+  { value: 'waiting', label: 'To start' },
   { value: 'unassigned', label: 'Unassigned' },
   { value: 'started', label: 'Started' },
 ] as const;
@@ -24,7 +25,7 @@ type Props = { selectedId?: string; onlyOf?: FleetDriver; onSelect: (trip: Trip)
 export function TripsPane({ selectedId, onlyOf, onSelect }: Props): ReactNode {
   const styles = useStyles();
   const search = useRef<TextInputInstance>(null);
-  const [state, setState] = useState<TripState | 'open'>('open');
+  const [state, setState] = useState<Filters['state']>('open');
   const [typed, setTyped] = useState('');
   const q = useDebounced(typed.trim(), 200);
   const trips = useTripList(q ? { q } : { state, driverId: onlyOf?.id });

@@ -1,6 +1,5 @@
 import { customers } from '@cab/core/customers/schema';
 import { drivers } from '@cab/core/fleet/drivers';
-import { getTrip } from '@cab/core/trips/endpoints';
 import { useState, type ReactNode } from 'react';
 import { FormScreen } from '../../forms/FormScreen';
 import { useGo, useParams } from '../../navigation/go';
@@ -15,6 +14,7 @@ import { RebookForm } from './form/RebookForm';
 import { RepeatFields } from './form/SeriesFields';
 import { TripFields } from './form/TripFields';
 import { BLANK, callerValues, copyOf, returnOf, type Values } from './form/values';
+import { useTrip } from './read-trip';
 
 function byId(id: string | undefined): { params: { id: string } } | null {
   return id ? { params: { id } } : null;
@@ -25,7 +25,7 @@ export function TripFormScreen(): ReactNode {
   const company = useCompany();
   const go = useGo();
   const tripId = params.tripId ?? params.rebookOf ?? params.copyOf ?? params.returnOf;
-  const trip = useRead(getTrip, byId(tripId));
+  const trip = useTrip(tripId);
   const customer = useRead(customers.get, byId(params.customerId));
   const driver = useRead(drivers.get, byId(params.driverId));
   const typing = useResumed()?.meta.typing as Partial<Values> | undefined;

@@ -68,8 +68,10 @@ export const TripItem = memo(function TripItem({ trip, unsent, selected, onOpen 
       reference={trip.reference}
       pickup={trip.pickupText}
       drop={trip.dropText}
-      customer={trip.customerName}
-      detail={desk ? (trip.driverName ?? undefined) : crewOf(trip)}
+      // A desk's row cuts this line short, and who drives matters more there than who rides.
+      customer={(desk ? [trip.driverName, trip.customerName] : [trip.customerName, crewOf(trip)])
+        .filter(Boolean)
+        .join(' · ')}
       stamp={<TripStamps trip={trip} unsent={unsent} />}
       selected={selected}
       onPress={() => onOpen(trip)}

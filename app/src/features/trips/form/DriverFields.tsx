@@ -23,6 +23,13 @@ import { BLANK, type Values } from './values';
 
 const NOBODY = { driver: '', driverId: null, car: '', carId: null };
 
+const BRIEFLY = {
+  driver_clash: 'Has a trip then',
+  car_clash: 'Car in use then',
+  off_duty: 'Off duty',
+  too_few_seats: 'Too few seats',
+};
+
 function driverValues({ driverId, name, carId, carPlate }: Suggestion): Partial<Values> {
   return { driver: name, driverId, car: carPlate ?? '', carId };
 }
@@ -88,7 +95,7 @@ export function DriverFields({
         options={suggested.items.map((suggestion) => ({
           key: suggestion.driverId,
           title: suggestion.name,
-          detail: [...suggestion.warnings.map(({ message }) => message), suggestion.reason].join(' '),
+          detail: [...suggestion.warnings.map(({ kind }) => BRIEFLY[kind]), suggestion.reason].join(' · '),
           icon: suggestion.warnings.length > 0 ? TriangleAlert : undefined,
           trailing: <Stamp {...driverStamps[suggestion.status]} />,
           suggestion,

@@ -25,12 +25,16 @@ export function EditTripForm({ trip, typing, onDone }: Props): ReactNode {
   const [read] = useWrite(getTrip);
   const [opened] = useState(trip);
   const [base, setBase] = useState(trip);
+  // The form forgets a refusal when its values change, as they do on catching up.
+  const [refusal, setRefusal] = useState<string>();
   const params = { id: trip.id };
 
   const catchUp = async (typed: Values): Promise<void> => {
     const latest = await read({ params });
     if (latest.status !== 'saved') return;
-    form.set(untouchedFrom(valuesOf(latest.data, company), valuesOf(base, company), typed));
+    form.complete([], async () =>
+      untouchedFrom(valuesOf(latest.data, company), valuesOf(base, company), typed),
+    );
     setBase(latest.data);
   };
 
@@ -52,7 +56,9 @@ export function EditTripForm({ trip, typing, onDone }: Props): ReactNode {
           typing: Object.fromEntries(Object.entries(values).filter(([field]) => !(field in untouched))),
         } as const;
         const outcome = await send({ params, body }, { clientId, unsent });
-        if (outcome.status === 'refused' && outcome.problem.code === 'stale_version') await catchUp(values);
+        const stale = outcome.status === 'refused' && outcome.problem.code === 'stale_version';
+        if (stale) await catchUp(values);
+        setRefusal(stale ? outcome.problem.detail : undefined);
         return outcome;
       },
       onDone(outcome) {
@@ -68,7 +74,10 @@ export function EditTripForm({ trip, typing, onDone }: Props): ReactNode {
       title={`Edit trip ${trip.reference}`}
       notice={
         officeMay('edit', trip.state) ? (
-          <ChangedMeanwhile before={opened} after={trip} />
+          <>
+            {!!refusal && !form.problem && <Banner tone="red" title={refusal} />}
+            <ChangedMeanwhile before={opened} after={trip} />
+          </>
         ) : (
           !form.problem && <Banner title={stateProblems[trip.state].detail} />
         )

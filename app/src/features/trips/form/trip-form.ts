@@ -53,22 +53,24 @@ export function useTripForm(initial: Values, saving: Saving): TripForm {
     if (saveWanted && waiting === 0) save();
   }, [saveWanted, waiting]);
 
+  const submitting = form.submitting || saveWanted;
   const noteTyping = (changes: Partial<Values>): void => {
-    setSaveWanted(false);
     for (const fields of typedIn.current) Object.keys(changes).forEach((field) => fields.add(field));
     latest.current = { ...latest.current, ...changes };
   };
   const set = (changes: Partial<Values>): void => {
+    // Keys after Save belong to the next call, and must not get into this trip.
+    if (submitting) return;
     noteTyping(changes);
     form.set(changes);
   };
-  const submit = (): void => setSaveWanted(true);
+  const submit = (): void => setSaveWanted(!form.submitting);
 
   return {
     ...form,
     set,
     submit,
-    submitting: form.submitting || saveWanted,
+    submitting,
     completing: waiting > 0,
     text: (field) => ({
       ...form.text(field),

@@ -3,18 +3,20 @@ import { FINAL_STATES, OPEN_STATES, type Trip, type TripState } from '@cab/core/
 import { useMemo } from 'react';
 import { usePages, type Pages } from '../../../store/read';
 
+const GROUPS: Record<string, TripState[]> = { open: OPEN_STATES, waiting: ['unassigned', 'assigned'] };
+
 export type Filters = Partial<Omit<TripFilters, 'state' | 'order' | 'foldSeries'>> & {
-  state?: TripState | 'open';
+  state?: TripState | 'open' | 'waiting';
 };
 
 /** Open trips, soonest first, and after them finished ones, latest first: what is nearest to now comes first in both. */
 export function useTripList(filters: Filters | null): Pages<Trip> {
   const { state, ...rest } = filters ?? {};
   const among = (states: TripState[]): TripState[] | undefined => {
-    const wanted = states.filter((each) => !state || each === state);
+    const wanted = states.filter((each) => !state || each === state || GROUPS[state]?.includes(each));
     return filters && wanted.length > 0 ? wanted : undefined;
   };
-  const openStates = rest.by === 'finished' ? undefined : state === 'open' ? OPEN_STATES : among(OPEN_STATES);
+  const openStates = rest.by === 'finished' ? undefined : among(OPEN_STATES);
   const finalStates = among(FINAL_STATES);
   const open = usePages(
     listTrips,
