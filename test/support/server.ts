@@ -1,6 +1,7 @@
 import type { GeoService } from '@cab/core/geo/schema';
 import { createThrowawayDatabase, dropDatabase } from '@cab/dev/database/throwaway';
 import { smtpMailer } from '@cab/server/auth/mailer';
+import { connect } from '@cab/server/db/connection';
 import { openDatabase } from '@cab/server/db/database';
 import { migrate } from '@cab/server/db/migrate';
 import { createGazetteer } from '@cab/server/geo/gazetteer';
@@ -27,9 +28,19 @@ export type TestServer = Awaited<ReturnType<typeof startServer>>;
 
 /** The real server in this process, on a free port, with a database and an SMTP server of its own. */
 export async function startServer(
-  options: { geo?: GeoService; log?: Services['log']; environment?: Record<string, string> } = {},
+  options: {
+    geo?: GeoService;
+    log?: Services['log'];
+    environment?: Record<string, string>;
+    /** SQL that fills the database before the migrations run. */
+    restore?: string;
+  } = {},
 ) {
   const [databaseUrl, mailbox] = await Promise.all([createThrowawayDatabase(), startMailbox()]);
+  if (options.restore) {
+    const client = await connect(databaseUrl);
+    await client.query(options.restore).finally(() => client.end());
+  }
   await migrate(databaseUrl);
   const settings = readSettings({ ...environmentFor(databaseUrl, mailbox), ...options.environment });
   const database = openDatabase(databaseUrl);
