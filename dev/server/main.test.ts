@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { getMe, requestCode, signIn } from '@cab/core/auth/schema';
 import { DAY } from '@cab/core/time/calendar';
@@ -85,4 +86,13 @@ test('a missing extract gets one short message, before any database is touched',
   const dev = runDev(databaseUrlWith('unused'), '--region', 'nowhere.osm.pbf');
   expect(await dev.ended).toEqual([1, null]);
   expect(dev.output).toMatch(/^There is no file .*nowhere\.osm\.pbf\.\nUsage: .*\n$/);
+});
+
+test('a database that does not answer gets one short message', async () => {
+  const hangsUp = createServer((socket) => socket.destroy());
+  onTestFinished(() => void hangsUp.close());
+  await once(hangsUp.listen(0, '127.0.0.1'), 'listening');
+  const dev = runDev(`postgres://cab:cab@127.0.0.1:${hangsUp.address().port}/cab`);
+  expect(await dev.ended).toEqual([1, null]);
+  expect(dev.output).toMatch(/^PostgreSQL at .*\n.*DATABASE_URL.*\n$/);
 });

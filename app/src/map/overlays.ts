@@ -20,6 +20,7 @@ const ICON_SCALE = 0.68;
 const ON_TOP = { 'icon-allow-overlap': true, 'icon-size': ICON_SCALE, 'icon-padding': 0 };
 /** With more cars than this, names are written only close up, where there is room for them. */
 const CROWD = 150;
+const LONG_NAME = /^(.{21}).{2,}$/su;
 
 function collection(features: Feature[]): FeatureCollection {
   return { type: 'FeatureCollection', features };
@@ -86,7 +87,14 @@ function carLayers({ colors, font }: Ink, crowded: boolean): OverlayLayer[] {
 export function carsOverlay(cars: Car[], ink: Ink): Overlay {
   const features = cars.map((car) => {
     const { id, tone, headingDeg, name = '', note = '', selected = false } = car;
-    return marker(car, { id, colour: ink.colors[tone], headingDeg, name, note, selected });
+    return marker(car, {
+      id,
+      colour: ink.colors[tone],
+      headingDeg,
+      name: name.replace(LONG_NAME, '$1…'),
+      note,
+      selected,
+    });
   });
   return {
     id: 'cars',

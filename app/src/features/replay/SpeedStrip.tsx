@@ -24,7 +24,7 @@ export const SpeedStrip = memo(function SpeedStrip({ stretches, start, span }: P
       .map(([from, to]) => `M${x(from)} ${HEIGHT}V${y(from)}L${x(to)} ${y(to)}V${HEIGHT}Z`)
       .join('');
   return (
-    <View aria-hidden style={{ marginHorizontal: 8, marginBottom: -10 }}>
+    <View aria-hidden style={{ marginHorizontal: 8 }}>
       <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="none">
         <Path d={outline(false)} fill={colors.green} opacity={0.7} />
         <Path d={outline(true)} fill={colors.blue} opacity={0.7} />

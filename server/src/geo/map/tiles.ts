@@ -6,6 +6,7 @@ import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import type { Feature, Geometry, LineString } from 'geojson';
 import GeoJSONVT from 'geojson-vt';
 import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
 import type pg from 'pg';
 import { seaOf } from './sea.ts';
 
@@ -15,6 +16,8 @@ const EXTENT = 4096;
 const BUFFER = 64;
 const CACHE_BYTES = 48 * 1024 * 1024;
 const CACHE_ENTRIES = 20_000;
+/** Address search shares the pool, and must not wait behind a crawl of tiles. */
+const DRAWN_AT_ONCE = 3;
 
 // One branch for each partial index.
 const SHAPES_IN_TILE = [
@@ -78,6 +81,7 @@ async function drawTile(pool: pg.Pool, tile: Tile, seas: GeoJSONVT): Promise<Buf
 
 /** Gives gzipped tiles. They are kept by the coverage's version, so an import by any process retires them. */
 export function tileCache(pool: pg.Pool): (tile: Tile, coverage: Coverage) => Promise<Buffer> {
+  const inTurn = pLimit(DRAWN_AT_ONCE);
   // Without this, evicting an entry that is still being made would fail the requests that wait for it.
   const patient = { ignoreFetchAbort: true };
   const seas = new LRUCache<string, GeoJSONVT>({ ...patient, max: 2, fetchMethod: () => readSeas(pool) });
@@ -86,8 +90,8 @@ export function tileCache(pool: pg.Pool): (tile: Tile, coverage: Coverage) => Pr
     max: CACHE_ENTRIES,
     maxSize: CACHE_BYTES,
     sizeCalculation: (tile) => tile.length,
-    fetchMethod: async (_key, _stale, { context }) =>
-      drawTile(pool, context.tile, await seas.forceFetch(context.version)),
+    fetchMethod: (_key, _stale, { context }) =>
+      inTurn(async () => drawTile(pool, context.tile, await seas.forceFetch(context.version))),
   });
   return (tile, { version }) =>
     tiles.forceFetch(`${version}/${tile.z}/${tile.x}/${tile.y}`, { context: { tile, version } });
