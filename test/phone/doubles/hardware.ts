@@ -1,11 +1,10 @@
 import type { Permission } from '@cab/core/tracking/schema';
-import type { LocationTaskOptions } from 'expo-location';
 
 export const SYSTEMS = ['android', 'ios'] as const;
 export type System = (typeof SYSTEMS)[number];
 export type Network = 'fine' | 'none' | 'lost replies' | 'captive portal' | 'server error';
 
-export interface Position {
+interface Position {
   lat: number;
   lng: number;
   speedMs?: number;
@@ -32,7 +31,7 @@ export function newHardware(system: System, folder: string, serverUrl: string, t
     position: { lat: 52.6, lng: -0.9 } as Position,
     permission: 'always' as Permission,
     locationOn: true,
-    updates: null as { task: string; options: LocationTaskOptions; alive: boolean } | null,
+    updates: null as { task: string; options: object; alive: boolean } | null,
     lastDelivered: null as (Position & { time: number }) | null,
     /** The app's state at each call to `startLocationUpdatesAsync`. */
     starts: [] as string[],
