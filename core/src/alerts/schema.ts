@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from '../api/endpoint.ts';
-import { id, pageOf, pageQuery, storedId, storedInstant } from '../api/fields.ts';
+import { flag, id, pageOf, pageQuery, storedId, storedInstant } from '../api/fields.ts';
 import { limits } from '../api/limits.ts';
 import { eventType } from '../trips/events.ts';
 
@@ -16,7 +16,7 @@ export const alert = z.object({
 });
 export type Alert = z.infer<typeof alert>;
 
-const ROUTINE: AlertType[] = ['trip_started', 'trip_ended', 'trip_accepted', 'driver_arrived'];
+export const ROUTINE: AlertType[] = ['trip_started', 'trip_ended', 'trip_accepted', 'driver_arrived'];
 
 /** News that all goes to plan, which the office may mute. */
 export function isRoutine({ data }: Alert): boolean {
@@ -28,7 +28,9 @@ export const listAlerts = endpoint({
   path: '/alerts',
   summary: 'Your unread alerts, newest first',
   access: 'member',
-  query: pageQuery,
+  query: pageQuery.extend({
+    routine: flag.optional().describe('Only news that all goes to plan, or only the rest'),
+  }),
   response: pageOf(alert),
   topics: ['alerts'],
 });

@@ -1,5 +1,6 @@
-import type { Alert, AlertType } from '@cab/core/alerts/schema';
-import type { Page, pageQuery } from '@cab/core/api/fields';
+import { type Alert, type AlertType, type listAlerts, ROUTINE } from '@cab/core/alerts/schema';
+import type { Parsed } from '@cab/core/api/endpoint';
+import type { Page } from '@cab/core/api/fields';
 import type { Member } from '@cab/core/staff/schema';
 import { type Selectable, sql } from 'kysely';
 import { z } from 'zod';
@@ -25,7 +26,7 @@ function addressOf({
 
 export async function listUnread(
   { tx, actor }: Work,
-  { cursor, limit }: z.output<typeof pageQuery>,
+  { cursor, limit, routine }: Parsed<typeof listAlerts>['query'],
 ): Promise<Page<Alert>> {
   const [before] = readCursor(cursor, ordinalKey) ?? [Number.MAX_SAFE_INTEGER];
   const rows = await tx
@@ -33,6 +34,7 @@ export async function listUnread(
     .selectAll()
     .where((is) => is.and(addressOf(actor)))
     .where('ordinal', '<', before)
+    .$if(routine !== undefined, (all) => all.where('type', routine ? 'in' : 'not in', ROUTINE))
     .orderBy('ordinal', 'desc')
     .limit(limit + 1)
     .execute();
