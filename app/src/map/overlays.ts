@@ -68,7 +68,15 @@ function carLayers({ colors, font }: Ink, crowded: boolean): OverlayLayer[] {
       type: 'symbol',
       layout: {
         ...ON_TOP,
-        'icon-size': ['interpolate', ['linear'], ['zoom'], 10, crowded ? 0.34 : 0.6, 14, ICON_SCALE],
+        'icon-size': [
+          'interpolate',
+          ['linear'],
+          ['zoom'],
+          10,
+          crowded ? 0.28 : 0.6,
+          crowded ? 17 : 14,
+          ICON_SCALE,
+        ],
         'icon-ignore-placement': true,
         'icon-image': ['case', ['<', ['get', 'headingDeg'], 0], 'cab-disc', 'cab-arrow'],
         'icon-rotate': ['get', 'headingDeg'],
