@@ -1,10 +1,11 @@
 import { drivers } from '@cab/core/fleet/drivers';
 import { savedPlaces } from '@cab/core/places/schema';
-import { createTrip } from '@cab/core/trips/endpoints';
+import { createTrip, listTrips } from '@cab/core/trips/endpoints';
 import { expect } from '@playwright/test';
 import { expectAccessible, PHONE, test } from '../support/browser.ts';
 import { type Firm, newPhone, registerFirm } from '../support/firm.ts';
 import { importSheet } from '../support/sheets.ts';
+import { refusalOf } from '../support/site.ts';
 
 function book(firm: Firm, fields: object) {
   const customer = { name: 'Test Customer A', phone: newPhone() };
@@ -164,4 +165,22 @@ test('a long list loads as it scrolls, and keeps its place behind a record and t
   await expect(page.getByRole('heading', { name: 'Renamed' })).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('button', { name: 'Renamed' })).toBeInViewport();
+});
+
+test('the office clocks a driver off, and a lost phone gets a new invite and loses access', async ({
+  site,
+  signedIn,
+}) => {
+  const firm = await registerFirm(site);
+  const driver = await firm.addDriver();
+  const page = await signedIn(firm.owner, PHONE);
+  await page.goto(`/drivers/${driver.id}`);
+  await page.getByRole('button', { name: 'Clock off' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Clock off' }).click();
+  await expect(page.getByRole('main').getByText('Not Available')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Lost phone' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'New invite' }).click();
+  await expect(page.getByTestId('invite-code')).toHaveText(/^\w{8}$/);
+  expect([401, 403]).toContain((await refusalOf(driver.call(listTrips))).status);
 });
