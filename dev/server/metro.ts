@@ -78,8 +78,10 @@ export async function startMetro(): Promise<Metro> {
       await scope.register(proxy, {
         upstream,
         proxyPayloads: false,
-        // Expo compares a request's origin with its host, so it must see the host that the browser asked for.
-        replyOptions: { rewriteRequestHeaders: ({ host }, headers) => ({ ...headers, host }) },
+        // Expo compares a request's origin with its host, so it is told the one that the browser asked for.
+        replyOptions: {
+          rewriteRequestHeaders: ({ host }, headers) => ({ ...headers, 'x-forwarded-host': host }),
+        },
         undici: { headersTimeout: BUNDLE_PATIENCE_MS },
       });
     },
