@@ -6,7 +6,7 @@ import {
   type Page,
   test as base,
 } from '@playwright/test';
-import { type Firm, registerFirm } from './firm.ts';
+import type { Firm } from './firm.ts';
 import { importTown, type Production, startProduction } from './production.ts';
 import { mailedCode, newEmail } from './site.ts';
 
