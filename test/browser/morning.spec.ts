@@ -4,6 +4,7 @@ import { expect, type Page } from '@playwright/test';
 import { expectAccessible, test } from '../support/browser.ts';
 import { driverOnDuty, field, fromPhone, inUse, keys, openTrips, regular } from '../support/desk.ts';
 import { newPhone, registerFirm } from '../support/firm.ts';
+import { upload } from '../support/road.ts';
 import { rowsOf } from '../support/site.ts';
 
 /** Caller, their last trip, now, the best driver, save. */
@@ -29,8 +30,10 @@ test('two dispatchers work a morning at a 30-car firm, and no pickup is missed',
   const regulars = await numbered(14, (number) =>
     regular(firm, `Test Regular ${number}.`, drivers[0]!.id, { dropText: `Stand ${number}, Corn Exchange` }),
   );
-  // The map is drawn in software here, and its glides would take most of the test's time.
-  const desks = await numbered(2, async () => signedIn(await firm.addStaff(), { reducedMotion: 'reduce' }));
+  // The map is drawn in software here, so it gets fewer pixels and no glides.
+  const desks = await numbered(2, async () =>
+    signedIn(await firm.addStaff(), { reducedMotion: 'reduce', deviceScaleFactor: 0.5 }),
+  );
   const [first, second] = desks as [Page, Page];
   const onBoth = (check: (desk: Page, index: number) => Promise<unknown>) => Promise.all(desks.map(check));
   const latest = ({ id }: Trip) => firm.owner.call(getTrip, { params: { id } });
@@ -111,6 +114,8 @@ test('two dispatchers work a morning at a 30-car firm, and no pickup is missed',
     await keys(first, '⏎');
     await onBoth((desk) => expect(rowOf(desk, 'Gone silent', stranded)).toBeHidden());
     expect(await latest(stranded)).toMatchObject({ state: 'completed', fare: 9.5 });
+    // Both desks may have given the stranded driver a trip, and the other one has a row until the phone is back.
+    await upload(driverOf(stranded), []);
     await expectCallUndisturbed();
   });
 

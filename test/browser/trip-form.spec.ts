@@ -98,7 +98,10 @@ test('a series is booked from a pin with a fare, and is edited or cancelled from
 
   await keys(page, '020 7946 0997⏎Test Pupil⏎Rear gate');
   await page.getByRole('option', { name: 'Drop a pin' }).click();
-  await page.getByRole('button', { name: 'Pin the centre' }).click();
+  await expect(async () => {
+    await page.getByRole('button', { name: 'Pin the centre' }).click();
+    await expect(page.getByRole('button', { name: 'Use this pin' })).toBeEnabled({ timeout: 500 });
+  }).toPass();
   await page.getByRole('button', { name: 'Use this pin' }).click();
   await field(page, 'Drop').fill('wrenford college');
   await keys(page, '⏎8am');
