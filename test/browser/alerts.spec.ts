@@ -1,6 +1,7 @@
 import { listAlerts } from '@cab/core/alerts/schema';
 import { expect } from '@playwright/test';
 import { expectAccessible, test } from '../support/browser.ts';
+import { inUse } from '../support/desk.ts';
 import { registerFirm } from '../support/firm.ts';
 import { assignTrip, roadFrom, upload } from '../support/road.ts';
 
@@ -29,10 +30,32 @@ test('an alert shows once and opens its trip, and a muted one only waits in the 
   await page.getByRole('tab', { name: 'Dashboard' }).click();
   await tap('end');
   await expect(page.getByRole('button', { name: /Ended/ })).toBeVisible();
-  await page.getByRole('button', { name: 'Alerts, 1 unread' }).click();
+  await page.getByRole('button', { name: 'Alerts', exact: true }).click();
   expect(await banners.getByRole('button').count()).toBe(0);
   await expect(page.getByRole('button', { name: 'Trip ended' })).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Mark all read' }).click();
   await expect(page.getByText('No unread alerts')).toBeVisible();
+});
+
+test('the bell counts no routine alert, and the list puts the others first', async ({ site, signedIn }) => {
+  const firm = await registerFirm(site);
+  const driver = await firm.addDriver();
+  const road = roadFrom(Date.now());
+  const declined = await assignTrip(firm, driver.id, road.at(0));
+  const driven = await assignTrip(firm, driver.id, road.at(0));
+  await upload(driver, [
+    road.tap('decline', declined.id, 0),
+    road.tap('start', driven.id, 0),
+    road.tap('end', driven.id, 0),
+  ]);
+  const page = await signedIn(firm.owner);
+  await page.goto('/');
+
+  await page.getByRole('button', { name: 'Alerts, 1 unread' }).click();
+  const rows = inUse(page).getByRole('button', { name: '1 Test Road →' });
+  await expect(rows).toHaveText([/declined/i, /Trip ended/, /Trip started/]);
+  await rows.first().click();
+  await page.getByRole('tab', { name: 'Dashboard' }).click();
+  await expect(page.getByRole('button', { name: 'Alerts, only routine ones unread' })).toBeVisible();
 });

@@ -141,7 +141,7 @@ const useStyles = makeStyles(({ colors, desk, target }) => ({
     borderRadius: CORNER,
   },
   framed: { borderWidth: 1, borderColor: colors.edge, backgroundColor: colors.paper },
-  corner: { position: 'absolute', top: 2, right: 0 },
+  corner: { position: 'absolute', top: desk ? -3 : 2, right: desk ? -5 : 0 },
   count: {
     minWidth: 18,
     paddingHorizontal: 4,

@@ -5,9 +5,11 @@ import { useFormat } from '../../store/member';
 import { usePages } from '../../store/read';
 import { useAction } from '../../store/write';
 import { Button } from '../../ui/Button';
+import { Stack } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
 import { Slip } from '../../ui/Slip';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/Text';
@@ -19,7 +21,12 @@ export function AlertsScreen(): ReactNode {
   const format = useFormat();
   const now = useNow();
   const open = useOpenAlert();
-  const pages = usePages(listAlerts, {});
+  const pressing = usePages(listAlerts, { routine: false });
+  const routine = usePages(listAlerts, { routine: true });
+  const pages =
+    !pressing.items || pressing.hasMore
+      ? pressing
+      : { ...routine, items: routine.items && [...pressing.items, ...routine.items] };
   const [markRead, marking] = useAction(markAlertsRead);
   const { notifications } = useServices();
   // This list now says all that the system's tray did.
@@ -39,16 +46,21 @@ export function AlertsScreen(): ReactNode {
       <List
         source={pages}
         keyOf={({ id }) => id}
-        renderItem={(alert) => (
-          <Slip ruled>
-            <ListRow
-              title={alert.title}
-              detail={alert.body}
-              trailing={<Text variant="label">{format.ago(alert.createdAt, now)}</Text>}
-              chevron={false}
-              onPress={() => open(alert)}
-            />
-          </Slip>
+        renderItem={(alert, index) => (
+          <Stack gap={8}>
+            {index === pressing.items?.length && (
+              <Section title="Routine" style={index > 0 && { marginTop: 12 }} />
+            )}
+            <Slip ruled>
+              <ListRow
+                title={alert.title}
+                detail={alert.body}
+                trailing={<Text variant="label">{format.ago(alert.createdAt, now)}</Text>}
+                chevron={false}
+                onPress={() => open(alert)}
+              />
+            </Slip>
+          </Stack>
         )}
         empty={
           <EmptyState

@@ -7,6 +7,7 @@ import { Button } from '../../../ui/Button';
 import { useConfirm } from '../../../ui/confirm';
 import { Row, Stack } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
+import { useCountedAlerts, useMarkRead } from '../../alerts/unread';
 import { tapNames } from '../status/tap-names';
 import { useTap } from '../tracking/hooks';
 import type { Question } from './TripQuestion';
@@ -31,7 +32,18 @@ export type ActionProps = {
 };
 
 export function TripActions({ trip, main, onAsk }: ActionProps): ReactNode {
-  const tap = useTap();
+  const send = useTap();
+  const alerts = useCountedAlerts();
+  const markRead = useMarkRead();
+  const tap = (type: 'accept' | 'arrived' | 'no_show' | 'start'): Promise<void> => {
+    // Whoever answers a trip knows that it is theirs.
+    markRead(
+      alerts
+        .filter(({ data }) => data.tripId === trip.id && data.type === 'trip_assigned')
+        .map(({ id }) => id),
+    );
+    return send({ type, tripId: trip.id });
+  };
   const confirm = useConfirm();
   const progress = progressOf(trip);
   if (!progress) {
@@ -56,7 +68,7 @@ export function TripActions({ trip, main, onAsk }: ActionProps): ReactNode {
         action: 'Report no-show',
         cancel: 'Keep waiting',
       }));
-    if (agreed) await tap({ type, tripId: trip.id });
+    if (agreed) await tap(type);
   };
 
   return (
@@ -85,7 +97,7 @@ export function TripActions({ trip, main, onAsk }: ActionProps): ReactNode {
         icon={Play}
         kind={main ? 'primary' : 'outline'}
         size={main ? 'large' : 'regular'}
-        onPress={() => tap({ type: 'start', tripId: trip.id })}
+        onPress={() => tap('start')}
       />
     </Stack>
   );
