@@ -16,6 +16,7 @@ import { makeStyles, useTheme } from '../../ui/theme';
 import { AttentionList } from '../attention/AttentionList';
 import { FirstSteps } from './FirstSteps';
 import { LastEvents } from './LastEvents';
+import { NextPickups } from './NextPickups';
 import { Tally } from './Tally';
 
 export function DashboardScreen(): ReactNode {
@@ -43,6 +44,7 @@ export function DashboardScreen(): ReactNode {
           {!desk && <AttentionList />}
           <Loaded read={read}>{(dashboard) => <Counts {...dashboard} />}</Loaded>
           {desk && <AttentionList />}
+          {data && <NextPickups />}
         </Stack>
         <Stack style={styles.side}>{events}</Stack>
       </Stack>
