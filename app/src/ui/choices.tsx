@@ -148,7 +148,8 @@ const useStyles = makeStyles(({ colors, desk, target }) => {
   };
   const inked = { backgroundColor: colors.ink, borderColor: colors.ink };
   return {
-    track: { ...framed, flexDirection: 'row', flexWrap: 'wrap' },
+    // The track shows through the gaps, so that segments read as buttons even while none is on.
+    track: { ...framed, flexDirection: 'row', flexWrap: 'wrap', gap: 1, backgroundColor: colors.rule },
     option: {
       flexDirection: 'row',
       alignItems: 'center',
@@ -156,7 +157,7 @@ const useStyles = makeStyles(({ colors, desk, target }) => {
       gap: 6,
       paddingHorizontal: 12,
     },
-    segment: { flexGrow: 1, minHeight: target, borderRadius: CORNER - 1 },
+    segment: { flexGrow: 1, minHeight: desk ? target : 46, backgroundColor: colors.paper },
     chip: { ...framed, minHeight: desk ? 30 : target, minWidth: target },
     on: inked,
     toggle: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: target },

@@ -38,8 +38,10 @@ export function workFigures(
 ): Figure[] {
   const { completedTrips, onDutyMinutes } = figures;
   const punctual = percentPunctual(figures);
+  // Both times take one unit, so that they can be compared.
+  const long = inHours || Math.max(figures.onTripMinutes, onDutyMinutes ?? 0) >= MANY_MINUTES;
   const time = (minutes: number): string =>
-    inHours || minutes >= MANY_MINUTES ? `${tenths.format(minutes / 60)} h` : format.duration(minutes);
+    long ? `${tenths.format(minutes / 60)} h` : format.duration(minutes);
   return [
     { label: 'Completed', value: format.number(completedTrips) },
     { label: 'Cancelled', value: format.number(figures.cancelledTrips) },

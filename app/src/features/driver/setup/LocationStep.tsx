@@ -33,7 +33,8 @@ function Request({ onDone, onTrouble }: { onDone: () => void; onTrouble: () => v
   // Apple wants one neutral button before its own prompt. Google wants a way to decline.
   const apple = Platform.OS === 'ios';
   const mayDecline = useCondition()?.permission === 'denied' && !apple;
-  const when = Platform.OS === 'web' ? 'and this page is open' : 'even when the app is closed or not in use';
+  const when =
+    Platform.OS === 'web' ? 'as long as this page is open' : 'even when the app is closed or not in use';
 
   const ask = async (): Promise<void> => {
     setBusy(true);
