@@ -7,6 +7,7 @@ import { Resumed } from '../features/unsent/Resumed';
 import { useMe } from '../store/member';
 import { InViewContext } from '../store/read';
 import { Boundary } from '../ui/Boundary';
+import { LeftContext } from '../ui/Dialog';
 import { FrameContext } from '../ui/Screen';
 import { makeStyles, useTheme } from '../ui/theme';
 import { webProps } from '../ui/web-props';
@@ -41,7 +42,9 @@ export function Frame({ name, children }: { name: string; children: ReactNode })
       <View role="main" style={drawer ? styles.drawer : styles.fill}>
         <InViewContext value={focused}>
           <FrameContext value={frame}>
-            <Boundary>{isForm(name) ? <Resumed>{children}</Resumed> : children}</Boundary>
+            <LeftContext value={!focused}>
+              <Boundary>{isForm(name) ? <Resumed>{children}</Resumed> : children}</Boundary>
+            </LeftContext>
           </FrameContext>
         </InViewContext>
       </View>

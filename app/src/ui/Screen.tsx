@@ -1,7 +1,7 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import { createContext, use, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { AboveKeyboard, KeyboardScroll } from './keyboard';
@@ -17,6 +17,7 @@ export const FrameContext = createContext<Frame>({});
 const UNFRAMED: Frame = {};
 
 const LONG_TITLE = 18;
+const LOW_WINDOW = 500;
 const widths = { form: 600, page: 1120, full: undefined };
 
 type Props = {
@@ -42,7 +43,6 @@ export function Screen(props: Props): ReactNode {
     subtitle,
     actions,
     toolbar,
-    footer,
     scroll = true,
     width = scroll ? 'page' : 'full',
     onClose,
@@ -51,6 +51,10 @@ export function Screen(props: Props): ReactNode {
   const { desk, gutter } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  // Zoomed in or turned sideways, a footer above the tabs would leave a list no room.
+  const raised = aboveTabs && window.height < LOW_WINDOW && window.width >= widths.form;
+  const footer = !raised && props.footer;
   const bottom = aboveTabs ? 0 : insets.bottom;
   const column = {
     width: '100%',
@@ -83,7 +87,10 @@ export function Screen(props: Props): ReactNode {
             </Text>
           )}
         </Stack>
-        <Row gap={desk ? 8 : 4}>{actions}</Row>
+        <Row gap={desk ? 8 : 4}>
+          {actions}
+          {raised && props.footer}
+        </Row>
         {headerEnd}
         {onClose && <IconButton icon={X} label="Close" onPress={onClose} />}
       </Row>

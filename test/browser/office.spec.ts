@@ -1,0 +1,47 @@
+import { expect } from '@playwright/test';
+import { expectAccessible, test } from '../support/browser.ts';
+import { book, fromPhone, inMinutes } from '../support/desk.ts';
+import { registerFirm } from '../support/firm.ts';
+
+test('the Dashboard lists pickups soonest first, until they start', async ({ site, signedIn }) => {
+  const firm = await registerFirm(site);
+  const driver = await firm.addDriver();
+  await book(firm, 'Test Customer B', { scheduledAt: inMinutes(180) });
+  const sooner = await book(firm, 'Test Customer A', { driverId: driver.id });
+  const page = await signedIn(firm.owner);
+  await page.goto('/');
+  const pickups = page.getByRole('button', { name: /Corn Exchange/ });
+  await expect(pickups).toHaveText([/Test Customer A/, /Test Customer B/]);
+  await expectAccessible(page);
+  await fromPhone(driver, { type: 'start', tripId: sooner.id });
+  await expect(pickups).toHaveText([/Test Customer B/]);
+});
+
+test('a dialog leaves with its screen on Back, and returns with its typing', async ({ site, signedIn }) => {
+  const firm = await registerFirm(site);
+  await book(firm, 'Test Customer A');
+  const page = await signedIn(firm.owner);
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'Trips' }).click();
+  await page.getByRole('button', { name: 'Test Customer A' }).click();
+  await page.getByRole('button', { name: 'Cancel trip' }).click();
+  const details = page.getByRole('dialog').getByLabel('Details');
+  await details.fill('Flight delayed');
+  await page.goBack();
+  await expect(page).toHaveURL('/dashboard');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.goForward();
+  await expect(details).toHaveValue('Flight delayed');
+});
+
+test('at 200% zoom on a small laptop, the list of trips keeps room for a trip', async ({
+  site,
+  signedIn,
+}) => {
+  const firm = await registerFirm(site);
+  await book(firm, 'Test Customer A');
+  const page = await signedIn(firm.owner, { viewport: { width: 640, height: 360 } });
+  await page.goto('/trips');
+  await expect(page.getByRole('button', { name: 'Test Customer A' })).toBeInViewport({ ratio: 0.7 });
+  await expect(page.getByRole('button', { name: 'New trip' })).toBeInViewport({ ratio: 1 });
+});
