@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { AvoidKeyboard } from './keyboard';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { CORNER, makeStyles, useTheme } from './theme';
 import { webProps } from './web-props';
@@ -26,13 +27,7 @@ export function Sheet({ title, onClose, actions, width = 460, tall, children }: 
   const { desk } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <AvoidKeyboard style={[styles.scrim, { paddingTop: insets.top + 24 }]}>
         <View
           style={StyleSheet.absoluteFill}
@@ -64,7 +59,7 @@ export function Sheet({ title, onClose, actions, width = 460, tall, children }: 
           </View>
         </View>
       </AvoidKeyboard>
-    </Modal>
+    </Overlay>
   );
 }
 

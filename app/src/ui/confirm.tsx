@@ -45,7 +45,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
   );
 }
 
-/** iOS shows a second modal only from inside the first, so the topmost dialog asks the question. */
+/** The topmost dialog asks the question, so that it lies above that dialog on every system. */
 export function ConfirmOutlet(): ReactNode {
   const { asked, top, add } = use(OutletContext);
   const id = useId();
