@@ -1,3 +1,4 @@
+import { eastScaleAt } from '@cab/core/geo/earth';
 import type { LatLng } from '@cab/core/geo/schema';
 import { HOUR } from '@cab/core/time/calendar';
 import { metresBetween } from '@cab/core/tracking/haversine';
@@ -15,7 +16,7 @@ export interface Journey {
 }
 
 function headingOf(from: LatLng, to: LatLng): number {
-  const east = (to.lng - from.lng) * Math.cos((from.lat * Math.PI) / 180);
+  const east = (to.lng - from.lng) * eastScaleAt(from.lat);
   return Math.round((Math.atan2(east, to.lat - from.lat) * 180) / Math.PI + 360) % 360;
 }
 

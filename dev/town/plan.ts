@@ -1,3 +1,4 @@
+import { eastScaleAt, METRES_PER_DEGREE } from '@cab/core/geo/earth';
 import type { Feature, Position } from 'geojson';
 
 /** The town is laid out on squared paper, one unit a block, and then bent so that no street is straight. */
@@ -10,7 +11,6 @@ export const RADIUS = { x: 14, y: 11 };
 
 const CENTRE = { lat: 52.6, lng: -0.9 };
 const BLOCK_METRES = { x: 170, y: 140 };
-const METRES_PER_DEGREE = 111_195;
 
 export const riverY = (x: number): number => -3.5 + 0.9 * Math.sin(x / 2.7) + 0.35 * Math.sin(x / 1.1 + 1);
 export const railY = (x: number): number => 4.5 + 0.00002 * x ** 3 * Math.abs(x);
@@ -21,7 +21,7 @@ function position([x, y]: Spot): Position {
   const bentY = y + 0.8 * Math.sin(x / 3.7 + 2) + 0.28 * Math.sin(y / 1.5 - x / 2.3);
   const east = (bentX * Math.cos(turn) - bentY * Math.sin(turn)) * BLOCK_METRES.x;
   const north = (bentX * Math.sin(turn) + bentY * Math.cos(turn)) * BLOCK_METRES.y;
-  const lng = CENTRE.lng + east / (METRES_PER_DEGREE * Math.cos((CENTRE.lat * Math.PI) / 180));
+  const lng = CENTRE.lng + east / (METRES_PER_DEGREE * eastScaleAt(CENTRE.lat));
   return [Number(lng.toFixed(6)), Number((CENTRE.lat + north / METRES_PER_DEGREE).toFixed(6))];
 }
 

@@ -1,6 +1,7 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { eastScaleAt, METRES_PER_DEGREE } from '@cab/core/geo/earth';
 import type { LatLng } from '@cab/core/geo/schema';
 import { databaseUrlWith, dropDatabase } from '@cab/dev/database/throwaway';
 import { administer } from '@cab/server/db/create-database';
@@ -15,8 +16,8 @@ type Tags = Record<string, string>;
 /** Makes OpenStreetMap features from metres east and north of an origin. */
 export function sketch(origin: LatLng) {
   const at = (east: number, north: number) => ({
-    lat: origin.lat + north / 111_195,
-    lng: origin.lng + east / 111_195 / Math.cos((origin.lat * Math.PI) / 180),
+    lat: origin.lat + north / METRES_PER_DEGREE,
+    lng: origin.lng + east / METRES_PER_DEGREE / eastScaleAt(origin.lat),
   });
   const position = (metres: Metres) => [at(...metres).lng, at(...metres).lat];
   const feature = (type: string, coordinates: unknown, properties: Tags) => ({

@@ -1,4 +1,5 @@
 // What users do on screen, step by step.
+import { eastScaleAt, METRES_PER_DEGREE } from '@cab/core/geo/earth';
 import { expect, type Page } from '@playwright/test';
 import { field, inUse } from './desk.ts';
 import { newEmail, type Site } from './site.ts';
@@ -67,7 +68,7 @@ export const LEG_KM = 0.25;
 /** Drives due east through the browser's own geolocation. It takes real time, since a faster car would be a jump. */
 export async function driveEast(page: Page, from: { latitude: number; longitude: number }, legs: number) {
   const secondsPerLeg = 6;
-  const legDegrees = LEG_KM / (111.195 * Math.cos((from.latitude * Math.PI) / 180));
+  const legDegrees = (LEG_KM * 1000) / (METRES_PER_DEGREE * eastScaleAt(from.latitude));
   const devTools = await page.context().newCDPSession(page);
   for (let leg = 1; leg <= legs; leg++) {
     await page.waitForTimeout(secondsPerLeg * 1000);

@@ -1,7 +1,7 @@
+import { eastScaleAt, METRES_PER_DEGREE } from '../geo/earth.ts';
 import type { LatLng } from '../geo/schema.ts';
 import { boundsOf, type Bounds } from './bounds.ts';
 
-const METRES_PER_DEGREE = 111_195;
 const MERCATOR_LIMIT = 85;
 
 /** A view that holds every point, and is wide enough to show the streets round a lone one. */
@@ -12,7 +12,7 @@ export function frameAround(points: readonly LatLng[], leastMetres = 900): Bound
   );
   const least = leastMetres / METRES_PER_DEGREE;
   const taller = Math.max(0, least - (north - south)) / 2;
-  const wider = Math.max(0, least / Math.cos((south * Math.PI) / 180) - (east - west)) / 2;
+  const wider = Math.max(0, least / eastScaleAt(south) - (east - west)) / 2;
   return [west - wider, south - taller, east + wider, north + taller];
 }
 

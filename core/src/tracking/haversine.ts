@@ -1,7 +1,5 @@
+import { EARTH_RADIUS_M, RADIANS } from '../geo/earth.ts';
 import type { LatLng } from '../geo/schema.ts';
-
-const EARTH_RADIUS_M = 6_371_008.8;
-const RADIANS = Math.PI / 180;
 
 /** The distance over the ground, as the crow flies. */
 export function metresBetween(from: LatLng, to: LatLng): number {

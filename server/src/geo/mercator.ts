@@ -1,7 +1,5 @@
+import { EARTH_RADIUS_M, RADIANS } from '@cab/core/geo/earth';
 import type { LatLng } from '@cab/core/geo/schema';
-
-const EARTH_RADIUS_M = 6_371_008.8;
-const RADIANS = Math.PI / 180;
 
 /** Mercator metres. The projection keeps shapes, so nearby distances need only one scale factor. */
 export type Point = [x: number, y: number];

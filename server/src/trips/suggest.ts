@@ -1,4 +1,5 @@
 import type { DriverStatus } from '@cab/core/fleet/drivers';
+import { eastScaleAt } from '@cab/core/geo/earth';
 import { searchWords } from '@cab/core/text/words';
 import { MINUTE, toInstant } from '@cab/core/time/calendar';
 import { metresBetween } from '@cab/core/tracking/haversine';
@@ -20,7 +21,7 @@ const SPARE_CANDIDATES = 16;
 async function candidatesFor({ tx, companyId, company, now }: Work, wanted: Wanted): Promise<Candidate[]> {
   const { pickupLat = null, pickupLng = null, passengers = 1, q = '' } = wanted;
   const freshSince = toInstant(Date.parse(now) - company.silentAfterMinutes * MINUTE);
-  const eastScale = Math.cos(((pickupLat ?? 0) * Math.PI) / 180);
+  const eastScale = eastScaleAt(pickupLat ?? 0);
   const pickupEast = pickupLng === null ? null : (pickupLng + 180) * eastScale;
   const named = searchWords(q).map((word) => sql`and ${hasWord('d.words', word)}`);
   const eligible = sql`d.company_id = ${companyId} and not d.archived ${sql.join(named, sql` `)}`;

@@ -1,3 +1,4 @@
+import { eastScaleAt } from '@cab/core/geo/earth';
 import type { Feature, Geometry, Position } from 'geojson';
 import { boundsOf, MAX_TILE_ZOOM } from '@cab/core/map/bounds';
 import type { Bounds } from '@cab/core/map/bounds';
@@ -18,7 +19,7 @@ function row(drawing: Drawing, name: string | undefined, bounds: Bounds, geometr
 
 /** The zoom from which an area is more than a speck. */
 function visibleFrom([west, south, east, north]: Bounds): number {
-  const degrees = Math.sqrt(((east - west) * (north - south)) / Math.cos((south * Math.PI) / 180));
+  const degrees = Math.sqrt(((east - west) * (north - south)) / eastScaleAt(south));
   const zoom = Math.ceil(Math.log2((SMALLEST_AREA_PIXELS * 360) / (TILE_PIXELS * degrees)));
   return Math.min(zoom, MAX_TILE_ZOOM);
 }
