@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { endpoint } from '../api/endpoint.ts';
 import { byId, day, pageOf, pageQuery, storedId, storedInstant } from '../api/fields.ts';
 import { limits } from '../api/limits.ts';
-import { DAY } from '../time/calendar.ts';
+import { daysBetween } from '../time/calendar.ts';
 import { trip } from '../trips/schema.ts';
 
 const period = z
@@ -11,7 +11,7 @@ const period = z
 export type Period = z.infer<typeof period>;
 
 export function daysIn({ from, to }: Period): number {
-  return (Date.parse(to) - Date.parse(from)) / DAY + 1;
+  return daysBetween(from, to) + 1;
 }
 
 export const chartPeriod = period.refine((days) => !(daysIn(days) > limits.chartDays), {

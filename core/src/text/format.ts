@@ -1,7 +1,7 @@
 import type { Company } from '../companies/schema.ts';
 import { inUnit } from '../reports/figures.ts';
 import { formatPhone } from './phone.ts';
-import { DAY, dayOf, HOUR, MINUTE, type Moment } from '../time/calendar.ts';
+import { DAY, dayOf, daysBetween, HOUR, MINUTE, type Moment } from '../time/calendar.ts';
 
 const COMPASS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
@@ -56,7 +56,7 @@ export function formatFor({ country, timezone, distanceUnit, currency }: Habits)
       then.slice(0, 4) === now.slice(0, 4)
         ? withWeekday.format(new Date(then)).replace(',', '')
         : withYear.format(new Date(then));
-    return NEAR_DAYS[(Date.parse(then) - Date.parse(now)) / DAY] ?? spelling;
+    return NEAR_DAYS[daysBetween(now, then)] ?? spelling;
   };
   const dateTime = (moment: Moment): string => `${day(moment)} ${time(moment)}`;
 

@@ -35,6 +35,10 @@ export function addDays(day: string, days: number): string {
   return toInstant(calendarDay(day).plus({ days }).toMillis()).slice(0, 10);
 }
 
+export function daysBetween(from: string, to: string): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY;
+}
+
 /** 1 for Monday to 7 for Sunday. */
 export function weekdayOf(day: string): number {
   return calendarDay(day).weekday;

@@ -1,4 +1,4 @@
-import { addDays, dayOf, instantsAt, MINUTE, toInstant } from './calendar.ts';
+import { addDays, DAY, dayOf, HOUR, instantsAt, MINUTE, toInstant } from './calendar.ts';
 
 /** A time as a dispatcher types it. */
 export interface TypedTime {
@@ -18,7 +18,7 @@ export interface TimeReading {
 }
 
 /** A booking entered just after its time is still today's, and not tomorrow's. */
-const HINDSIGHT_MS = 60 * MINUTE;
+const HINDSIGHT_MS = HOUR;
 
 const UNREADABLE = 'Type a time such as 0630, or +20 for in 20 minutes.';
 
@@ -47,7 +47,7 @@ function nearestDay(clockTime: string, zone: string, now: number, leaning: Leani
   const day = dayOf(edge, zone);
   // A time that the clocks skip is placed by the day before, so that it is refused and not moved to another day.
   const instants = instantsAt(day, clockTime, zone).map(Date.parse);
-  const skipped = Date.parse(instantsAt(addDays(day, -1), clockTime, zone)[0] ?? '') + 24 * 60 * MINUTE;
+  const skipped = Date.parse(instantsAt(addDays(day, -1), clockTime, zone)[0] ?? '') + DAY;
   const moments = instants.length > 0 ? instants : [skipped];
   if (leaning === 'ahead') return moments.some((moment) => moment >= edge) ? day : addDays(day, 1);
   return moments.some((moment) => moment <= edge) ? day : addDays(day, -1);

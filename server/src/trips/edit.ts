@@ -1,5 +1,5 @@
 import { refusal } from '@cab/core/api/problem';
-import { addDays, clockTimeOf, DAY, dayOf } from '@cab/core/time/calendar';
+import { addDays, clockTimeOf, dayOf, daysBetween } from '@cab/core/time/calendar';
 import { seriesInstant, stopErrors } from '@cab/core/trips/booking';
 import type { SeriesScope } from '@cab/core/trips/endpoints';
 import type { Trip, TripFields } from '@cab/core/trips/schema';
@@ -25,7 +25,7 @@ function requireAllowed(before: Trip, after: Trip): void {
 /** A later trip of a series takes the edited one's new time of day, and moves by as many days. */
 function movedAlike(later: string, from: string, to: string, zone: string): string {
   if (from === to) return later;
-  const days = (Date.parse(dayOf(to, zone)) - Date.parse(dayOf(from, zone))) / DAY;
+  const days = daysBetween(dayOf(from, zone), dayOf(to, zone));
   return seriesInstant(addDays(dayOf(later, zone), days), clockTimeOf(to, zone), zone);
 }
 
