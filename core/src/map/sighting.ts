@@ -1,3 +1,4 @@
+import { compassPoint } from '../text/format.ts';
 import { MINUTE } from '../time/calendar.ts';
 import type { LastSeen } from '../tracking/schema.ts';
 
@@ -36,10 +37,8 @@ export function troublesOf({
   return Object.entries(TROUBLES).flatMap(([name, trouble]) => (reported.includes(name) ? [trouble] : []));
 }
 
-const COMPASS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
-
 /** `NE 48°`, or a dash when the phone gave no heading. */
 export function headingText(degrees: number | null): string {
-  if (degrees === null || degrees < 0) return '—';
-  return `${COMPASS[Math.round(degrees / 45) % COMPASS.length]} ${Math.round(degrees) % 360}°`;
+  const point = compassPoint(degrees);
+  return degrees === null || degrees < 0 ? point : `${point} ${Math.round(degrees) % 360}°`;
 }

@@ -1,5 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { formatFor } from './format.ts';
+import { compassPoint, formatFor } from './format.ts';
 
 const berlin = formatFor({ country: 'DE', timezone: 'Europe/Berlin', distanceUnit: 'km', currency: 'EUR' });
 const newYork = formatFor({
@@ -28,7 +28,7 @@ test('distances and speeds are in the company’s unit', () => {
 });
 
 test('a missing heading is a dash, and nearly north is north', () => {
-  expect([-1, null, 0, 350, 100].map(berlin.heading)).toEqual(['—', '—', 'N', 'N', 'E']);
+  expect([-1, null, 0, 350, 100].map(compassPoint)).toEqual(['—', '—', 'N', 'N', 'E']);
 });
 
 test('a duration never shows 60 minutes', () => {

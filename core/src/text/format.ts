@@ -6,6 +6,11 @@ import { DAY, dayOf, daysBetween, HOUR, MINUTE, type Moment } from '../time/cale
 const COMPASS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
+/** `NE`, or a dash when the phone gave no heading. */
+export function compassPoint(degrees: number | null): string {
+  return (degrees !== null && degrees >= 0 && COMPASS[Math.round(degrees / 45) % COMPASS.length]) || '—';
+}
+
 /** Values as this company writes them, in its own time zone whatever the device's. */
 export type Format = {
   /** `06:30` or `6:30 AM`. */
@@ -22,8 +27,6 @@ export type Format = {
   duration: (minutes: number) => string;
   distance: (km: number) => string;
   speed: (kmh: number) => string;
-  /** A point of the compass, or `—` when the device gave none. */
-  heading: (degrees: number | null) => string;
   money: (amount: number) => string;
   number: (value: number) => string;
   /** `1 trip`, `1,200 trips`. */
@@ -79,7 +82,6 @@ export function formatFor({ country, timezone, distanceUnit, currency }: Habits)
     },
     distance: (km) => `${tenths.format(inUnit(km, distanceUnit))} ${distanceUnit}`,
     speed: (kmh) => `${whole.format(inUnit(kmh, distanceUnit))} ${distanceUnit === 'mi' ? 'mph' : 'km/h'}`,
-    heading: (degrees) => (degrees !== null && degrees >= 0 && COMPASS[Math.round(degrees / 45) % 8]) || '—',
     money: (amount) => money.format(amount),
     number: (value) => whole.format(value),
     count: (value, one, many = `${one}s`) => `${whole.format(value)} ${value === 1 ? one : many}`,
