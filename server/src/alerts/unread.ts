@@ -2,8 +2,9 @@ import { type Alert, type AlertType, type listAlerts, ROUTINE } from '@cab/core/
 import type { Parsed } from '@cab/core/api/endpoint';
 import type { Page } from '@cab/core/api/fields';
 import type { Member } from '@cab/core/staff/schema';
-import { type Selectable, sql } from 'kysely';
+import type { Selectable } from 'kysely';
 import { z } from 'zod';
+import { anyOf } from '../db/any-of.ts';
 import { readCursor, toPage } from '../db/pages.ts';
 import type { Alerts } from '../db/schema.ts';
 import type { Work } from '../live/work.ts';
@@ -45,6 +46,6 @@ export async function listUnread(
 /** A read alert is deleted: the trip's timeline is the record. */
 export async function markRead({ tx, actor, publish }: Work, ids?: string[]): Promise<void> {
   const own = tx.deleteFrom('alerts').where((is) => is.and(addressOf(actor)));
-  await (ids ? own.where('id', '=', sql<string>`any(${ids})`) : own).execute();
+  await (ids ? own.where('id', '=', anyOf(ids)) : own).execute();
   publish({ memberId: actor.id }, { type: 'changed', topics: ['alerts'] });
 }

@@ -2,7 +2,8 @@ import type { DirectoryQuery, Page } from '@cab/core/api/fields';
 import { notFound } from '@cab/core/api/problem';
 import type { Customer } from '@cab/core/customers/schema';
 import { searchWords } from '@cab/core/text/words';
-import { type SelectQueryBuilder, sql } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
+import { anyOf } from '../db/any-of.ts';
 import type { Scope } from '../db/database.ts';
 import { directoryPage } from '../db/directories.ts';
 import type { DB } from '../db/schema.ts';
@@ -42,5 +43,5 @@ async function candidates({ tx, companyId }: Scope, search: string): Promise<str
 export async function listCustomers(scope: Scope, query: DirectoryQuery): Promise<Page<Customer>> {
   const ids = await candidates(scope, query.q ?? '');
   const all = selectCustomers(scope).select('sortKey');
-  return directoryPage('customers', ids ? all.where('id', '=', sql<string>`any(${ids})`) : all, query);
+  return directoryPage('customers', ids ? all.where('id', '=', anyOf(ids)) : all, query);
 }

@@ -5,6 +5,7 @@ import { sortKeyOf } from '@cab/core/text/words';
 import { MINUTE, toInstant } from '@cab/core/time/calendar';
 import type { Trip } from '@cab/core/trips/schema';
 import { sql } from 'kysely';
+import { anyOf } from '../db/any-of.ts';
 import type { Scope } from '../db/database.ts';
 import { type Journey, tripIdentity } from './drafts/trip-identity.ts';
 
@@ -16,10 +17,6 @@ interface Known {
 }
 
 type Findings = Map<string, Known>;
-
-function anyOf(values: string[]): ReturnType<typeof sql<string>> {
-  return sql<string>`any(${values})`;
-}
 
 function there(archived: boolean): Known {
   return {

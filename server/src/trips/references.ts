@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { sql } from 'kysely';
+import { anyOf } from '../db/any-of.ts';
 import type { Scope } from '../db/database.ts';
 
 // With no vowels, none spells a word or can be taken for a digit.
@@ -19,7 +19,7 @@ export async function newReferences({ tx, companyId }: Scope, count: number): Pr
       .selectFrom('trips')
       .select('reference')
       .where('companyId', '=', companyId)
-      .where('reference', '=', sql<string>`any(${drawn})`)
+      .where('reference', '=', anyOf(drawn))
       .execute();
     for (const reference of drawn) free.add(reference);
     for (const { reference } of taken) free.delete(reference);

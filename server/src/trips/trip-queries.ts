@@ -2,6 +2,7 @@ import { notFound } from '@cab/core/api/problem';
 import { type TripEvent, tripEvent } from '@cab/core/trips/events';
 import { type Trip, trip } from '@cab/core/trips/schema';
 import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import { anyOf } from '../db/any-of.ts';
 import type { Scope } from '../db/database.ts';
 import type { DB } from '../db/schema.ts';
 import type { Work } from '../live/work.ts';
@@ -21,7 +22,7 @@ export function selectTrips({ tx, companyId }: Scope): TripQuery {
 }
 
 export function tripsById(scope: Scope, ids: string[]): TripQuery {
-  return selectTrips(scope).where('id', '=', sql<string>`any(${ids})`);
+  return selectTrips(scope).where('id', '=', anyOf(ids));
 }
 
 /** A driver's assigned and started trips, by time. */

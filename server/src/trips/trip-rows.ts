@@ -1,5 +1,6 @@
 import type { Trip } from '@cab/core/trips/schema';
-import { sql, type Updateable } from 'kysely';
+import type { Updateable } from 'kysely';
+import { anyOf } from '../db/any-of.ts';
 import type { Scope } from '../db/database.ts';
 import type { Trips } from '../db/schema.ts';
 import { TRIP_COLUMNS } from './trip-queries.ts';
@@ -51,7 +52,7 @@ export async function writeRows(scope: Scope, revisions: Revision[]): Promise<vo
       .updateTable('trips')
       .set({ ...alike[0]?.columns })
       .where('companyId', '=', companyId)
-      .where('id', '=', sql<string>`any(${idsOf(alike)})`)
+      .where('id', '=', anyOf(idsOf(alike)))
       .execute();
   }
   await indexTrips(scope, idsOf([...added, ...reworded]));

@@ -3,7 +3,7 @@ import { HOUR, toInstant } from '@cab/core/time/calendar';
 import { clash } from '@cab/core/trips/clashes';
 import type { Trip } from '@cab/core/trips/schema';
 import type { PlannedTrip, Warning } from '@cab/core/trips/suggestions';
-import { sql } from 'kysely';
+import { anyOf } from '../db/any-of.ts';
 import { getCar } from '../fleet/cars.ts';
 import { getDriver } from '../fleet/driver-queries.ts';
 import type { Work } from '../live/work.ts';
@@ -48,8 +48,8 @@ export async function clashingTrips(
       is('state', '=', 'started').or('scheduledAt', '<', toInstant(Date.parse(scheduledAt) + LONGEST_TRIP)),
     );
   const trips = await held
-    .where('driverId', '=', sql<string>`any(${driverIds})`)
-    .unionAll(held.where('carId', '=', sql<string>`any(${carIds})`))
+    .where('driverId', '=', anyOf(driverIds))
+    .unionAll(held.where('carId', '=', anyOf(carIds)))
     .orderBy('scheduledAt')
     .execute();
   return trips.filter((trip) => trip.id !== tripId && clash(trip, { ...planned, scheduledAt }, now));
