@@ -4,6 +4,7 @@ import type { Customer, CustomerFields } from '@cab/core/customers/schema';
 import { phoneWords, requirePhone } from '@cab/core/text/phone';
 import { sortKeyOf, wordsOf } from '@cab/core/text/words';
 import { sql } from 'kysely';
+import { lockByName } from '../db/company-lock.ts';
 import type { Scope } from '../db/database.ts';
 import { hasTrips, wordsColumn } from '../db/directories.ts';
 import type { Work } from '../live/work.ts';
@@ -79,7 +80,7 @@ export async function findOrCreateCustomer(
   { name, phone: typed }: CustomerFields,
 ): Promise<Customer> {
   const phone = requirePhone(typed, work.company.country, 'customer.phone');
-  await sql`select pg_advisory_xact_lock(hashtext(${work.companyId}), hashtext(${phone}))`.execute(work.tx);
+  await lockByName(work, phone);
   const known = await selectCustomers(work)
     .where((is) => is.and({ phone, sortKey: sortKeyOf(name), archived: false }))
     .executeTakeFirst();

@@ -1,13 +1,13 @@
 import { notFound, refusal } from '@cab/core/api/problem';
-import { sql } from 'kysely';
+import { lockByName } from '../db/company-lock.ts';
 import type { Scope } from '../db/database.ts';
 
 /**
  * Drivers and cars name each other, so a change to who has which writes both, from either end. Such changes go one
  * at a time, under this lock, which comes before any driver's or car's.
  */
-export async function lockFleet({ tx, companyId }: Scope): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtext(${companyId}), hashtext('fleet'))`.execute(tx);
+export function lockFleet(scope: Scope): Promise<void> {
+  return lockByName(scope, 'fleet');
 }
 
 export function archivedRefusal(noun: string, recordId: string): Error {

@@ -1,7 +1,7 @@
 import type { Output, Parsed, Topic } from '@cab/core/api/endpoint';
 import { type confirmImport, type ImportRecord, type ImportRecords } from '@cab/core/imports/schema';
-import { sql } from 'kysely';
 import { insertCustomers } from '../customers/customers.ts';
+import { lockByName } from '../db/company-lock.ts';
 import { insertCars } from '../fleet/cars.ts';
 import { insertDrivers } from '../fleet/drivers.ts';
 import { lockFleet, requireInService } from '../fleet/in-service.ts';
@@ -53,7 +53,7 @@ async function alreadyThere(work: Work, { kind, records }: Batch): Promise<Set<s
 
 /** Adds what is not there yet. A company's batches go one at a time, so two people importing one file add it once. */
 export async function addBatch(work: Work, batch: Batch): Promise<Output<typeof confirmImport>> {
-  await sql`select pg_advisory_xact_lock(hashtext(${work.companyId}), hashtext('import'))`.execute(work.tx);
+  await lockByName(work, 'import');
   const there = await alreadyThere(work, batch);
   const fresh = (batch.records as ImportRecord[]).filter(({ id }) => !there.has(id) && there.add(id));
   if (fresh.length > 0) {
