@@ -2,6 +2,7 @@ import type { Company } from '@cab/core/companies/schema';
 import type { Address } from '@cab/core/imports/schema';
 import pLimit from 'p-limit';
 import pMap from 'p-map';
+import { chunksOf } from '../db/chunks.ts';
 import { whereCompanyWorks } from '../places/company-centre.ts';
 import { searchForCompany } from '../places/company-search.ts';
 import type { Services } from '../services.ts';
@@ -24,7 +25,7 @@ export function addressFinder({ database, geo }: Services): AddressFinder {
           found.push({ text, places: await searchForCompany({ tx, companyId }, geo, { q: text, near }) });
         return found;
       });
-    const turns = Map.groupBy(texts, (_, index) => Math.floor(index / PER_TURN)).values();
+    const turns = chunksOf(texts, PER_TURN);
     return (await pMap(turns, (some) => inTurn(lookUp, some), { concurrency: CONNECTIONS })).flat();
   };
 }

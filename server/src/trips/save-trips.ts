@@ -1,10 +1,11 @@
 import type { TripEvent } from '@cab/core/trips/events';
 import type { Trip } from '@cab/core/trips/schema';
 import { sql } from 'kysely';
+import { chunksOf } from '../db/chunks.ts';
 import type { CompanyWork, Work } from '../live/work.ts';
 import { type Happening, raiseAlerts } from './trip-alerts.ts';
 import { concernsDriver } from './trip-queries.ts';
-import { batchesOf, type Revision, writeRows } from './trip-rows.ts';
+import { type Revision, ROWS_PER_INSERT, writeRows } from './trip-rows.ts';
 
 /** A line for the timeline. It is now, by the actor and about the trip's driver, unless it says otherwise. */
 export type NewEvent = Pick<TripEvent, 'type'> &
@@ -64,7 +65,8 @@ async function writeEvents(work: Work, changes: TripChange[]): Promise<Happening
     change.events.map((event) => happeningOf(work, change, event)),
   );
   const rows = happenings.map(({ event }) => ({ ...event, changes: JSON.stringify(event.changes) }));
-  for (const batch of batchesOf(rows)) await work.tx.insertInto('events').values(batch).execute();
+  for (const batch of chunksOf(rows, ROWS_PER_INSERT))
+    await work.tx.insertInto('events').values(batch).execute();
   if (changes.length > MOST_TRIPS_SENT) return happenings;
   for (const { event, trip } of happenings) {
     const { driverId } = trip;

@@ -1,6 +1,7 @@
 import type { Trip } from '@cab/core/trips/schema';
 import type { Updateable } from 'kysely';
 import { anyOf } from '../db/any-of.ts';
+import { chunksOf } from '../db/chunks.ts';
 import type { Scope } from '../db/database.ts';
 import type { Trips } from '../db/schema.ts';
 import { TRIP_COLUMNS } from './trip-queries.ts';
@@ -18,11 +19,7 @@ interface Update {
 }
 
 // A statement takes 65,535 parameters.
-const ROWS_PER_INSERT = 250;
-
-export function batchesOf<T>(rows: T[]): Iterable<T[]> {
-  return Map.groupBy(rows, (_, index) => Math.floor(index / ROWS_PER_INSERT)).values();
-}
+export const ROWS_PER_INSERT = 250;
 
 function idsOf(rows: { id: string }[]): string[] {
   return rows.map(({ id }) => id);
@@ -46,7 +43,7 @@ export async function writeRows(scope: Scope, revisions: Revision[]): Promise<vo
   const reworded = updates.filter(({ columns }) => columns.words ?? columns.scheduledAt);
 
   await unindexTrips(scope, idsOf(reworded));
-  for (const batch of batchesOf(added)) await tx.insertInto('trips').values(batch).execute();
+  for (const batch of chunksOf(added, ROWS_PER_INSERT)) await tx.insertInto('trips').values(batch).execute();
   for (const alike of Map.groupBy(updates, ({ columns }) => JSON.stringify(columns)).values()) {
     await tx
       .updateTable('trips')
