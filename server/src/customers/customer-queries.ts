@@ -5,7 +5,7 @@ import { searchWords } from '@cab/core/text/words';
 import type { SelectQueryBuilder } from 'kysely';
 import { anyOf } from '../db/any-of.ts';
 import type { Scope } from '../db/database.ts';
-import { directoryPage } from '../db/directories.ts';
+import { directoryPage, endOfPrefix } from '../db/directories.ts';
 import type { DB } from '../db/schema.ts';
 
 const FEW = 400;
@@ -31,7 +31,7 @@ async function candidates({ tx, companyId }: Scope, search: string): Promise<str
       .selectFrom('customerWords')
       .select('customerId')
       .where('companyId', '=', companyId)
-      .where((is) => is.between('word', word, `${word}\u{10ffff}`))
+      .where((is) => is.between('word', word, endOfPrefix(word)))
       .orderBy('word')
       .limit(FEW)
       .execute();

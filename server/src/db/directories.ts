@@ -1,4 +1,4 @@
-// What the lists of drivers, cars and customers have in common.
+// What the lists of drivers, cars, customers and saved places have in common.
 import { type DirectoryQuery, id, type Page, text } from '@cab/core/api/fields';
 import { searchWords } from '@cab/core/text/words';
 import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
@@ -18,27 +18,43 @@ export function hasWord(column: string, prefix: string): Expression<SqlBool> {
   return sql`strpos(${sql.ref(column)}, ${` ${prefix}`}) > 0`;
 }
 
-/** One page of a table's rows in alphabetical order, narrowed by a search. */
-export async function directoryPage<
-  Tables,
-  From extends keyof Tables,
-  Row extends { id: string; sortKey: string },
->(
-  table: 'drivers' | 'cars' | 'customers',
+/** Every word that begins with the prefix sorts between it and this. */
+export function endOfPrefix(prefix: string): string {
+  return `${prefix}\u{10ffff}`;
+}
+
+interface Sorted {
+  id: string;
+  sortKey: string;
+}
+
+/** One page of the rows that meet the conditions, in alphabetical order. */
+export async function alphabeticalPage<Tables, From extends keyof Tables, Row extends Sorted>(
+  table: string,
   all: SelectQueryBuilder<Tables, From, Row>,
-  { q = '', archived, cursor, limit }: DirectoryQuery,
+  conditions: Expression<SqlBool>[],
+  { cursor, limit }: Pick<DirectoryQuery, 'cursor' | 'limit'>,
 ): Promise<Page<Row>> {
   const order = sql`${sql.ref(`${table}.sortKey`)}, ${sql.ref(`${table}.id`)}`;
-  const conditions = searchWords(q).map((word) => hasWord(`${table}.words`, word));
-  conditions.push(sql`${sql.ref(`${table}.archived`)} = ${archived}`);
   const after = readCursor(cursor, sortKeyAndId);
-  if (after) conditions.push(sql`(${order}) > (${after[0]}, ${after[1]}::uuid)`);
+  const pastCursor = after ? [sql<SqlBool>`(${order}) > (${after[0]}, ${after[1]}::uuid)`] : [];
   const rows = await all
-    .where((is) => is.and(conditions))
+    .where((is) => is.and([...conditions, ...pastCursor]))
     .orderBy(order)
     .limit(limit + 1)
     .execute();
   return toPage(rows as Row[], limit, (row) => [row.sortKey, row.id]);
+}
+
+/** One page of those in service or of the archived ones, narrowed by a search. */
+export function directoryPage<Tables, From extends keyof Tables, Row extends Sorted>(
+  table: 'drivers' | 'cars' | 'customers',
+  all: SelectQueryBuilder<Tables, From, Row>,
+  { q = '', archived, ...page }: DirectoryQuery,
+): Promise<Page<Row>> {
+  const conditions = searchWords(q).map((word) => hasWord(`${table}.words`, word));
+  conditions.push(sql`${sql.ref(`${table}.archived`)} = ${archived}`);
+  return alphabeticalPage(table, all, conditions, page);
 }
 
 /** Whether any trip names this record, in which case it is archived and not deleted. */

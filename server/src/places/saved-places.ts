@@ -1,18 +1,14 @@
-import { id as anId, text, type Page } from '@cab/core/api/fields';
+import type { DirectoryQuery, Page } from '@cab/core/api/fields';
 import { notFound } from '@cab/core/api/problem';
 import type { SavedPlace, SavedPlaceFields } from '@cab/core/places/schema';
 import { sortKeyOf } from '@cab/core/text/words';
-import { sql, type SelectQueryBuilder } from 'kysely';
-import { z } from 'zod';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Scope } from '../db/database.ts';
-import { hasWord, wordsColumn } from '../db/directories.ts';
-import { readCursor, toPage } from '../db/pages.ts';
+import { alphabeticalPage, hasWord, wordsColumn } from '../db/directories.ts';
 import type { DB } from '../db/schema.ts';
 import { spelledWords } from '../geo/language/spellings.ts';
 import { plainWords } from '../geo/language/words.ts';
 import type { Work } from '../live/work.ts';
-
-const cursorKey = z.tuple([text(2000), anId]);
 
 export function selectSavedPlaces({
   tx,
@@ -30,21 +26,12 @@ export function getSavedPlace(scope: Scope, id: string): Promise<SavedPlace> {
     .executeTakeFirstOrThrow(() => notFound('place'));
 }
 
-export async function listSavedPlaces(
+export function listSavedPlaces(
   scope: Scope,
-  { q = '', cursor, limit }: { q?: string; cursor?: string; limit: number },
+  { q = '', ...page }: Omit<DirectoryQuery, 'archived'>,
 ): Promise<Page<SavedPlace>> {
   const conditions = plainWords(q).map((word) => hasWord('words', word));
-  const after = readCursor(cursor, cursorKey);
-  if (after) conditions.push(sql`(sort_key, id) > (${after[0]}, ${after[1]}::uuid)`);
-  const rows = await selectSavedPlaces(scope)
-    .select('sortKey')
-    .where((is) => is.and(conditions))
-    .orderBy('sortKey')
-    .orderBy('id')
-    .limit(limit + 1)
-    .execute();
-  return toPage(rows, limit, (row) => [row.sortKey, row.id]);
+  return alphabeticalPage('savedPlaces', selectSavedPlaces(scope).select('sortKey'), conditions, page);
 }
 
 function columnsOf({

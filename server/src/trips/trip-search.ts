@@ -1,7 +1,7 @@
 import { searchWords } from '@cab/core/text/words';
 import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Scope } from '../db/database.ts';
-import { hasWord } from '../db/directories.ts';
+import { endOfPrefix, hasWord } from '../db/directories.ts';
 import { withoutLeadingZeros } from './trip-words.ts';
 
 /** One word of a search, as the range of stored words that it matches. */
@@ -21,7 +21,7 @@ const MARKED_LETTERS = 3;
 export function termsOf(query = ''): Term[] {
   const words = searchWords(query).map(withoutLeadingZeros);
   // "12 High Street" means number 12: not 120, nor any phone number with 12 in it.
-  return words.map((word) => ({ low: word, high: /^\d{1,3}$/.test(word) ? word : `${word}\u{10ffff}` }));
+  return words.map((word) => ({ low: word, high: /^\d{1,3}$/.test(word) ? word : endOfPrefix(word) }));
 }
 
 /** Whether a row of trips has the term. */
