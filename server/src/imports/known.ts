@@ -1,12 +1,12 @@
 import { plateKey } from '@cab/core/fleet/cars';
 import type { ImportKind } from '@cab/core/imports/columns';
 import type { ImportRecord, ImportRecords } from '@cab/core/imports/schema';
-import { sortKeyOf } from '@cab/core/text/words';
 import { MINUTE, toInstant } from '@cab/core/time/calendar';
 import type { Trip } from '@cab/core/trips/schema';
 import { sql } from 'kysely';
 import { anyOf } from '../db/any-of.ts';
 import type { Scope } from '../db/database.ts';
+import { personKey } from './customers.ts';
 import { type Journey, tripIdentity } from './drafts/trip-identity.ts';
 
 /** What the company has already that bears on a record. */
@@ -49,16 +49,16 @@ async function knownPeople(
 ): Promise<Findings> {
   const rows = await tx
     .selectFrom(table)
-    .select(['name', 'phone', 'sortKey', 'archived'])
+    .select(['name', 'phone', 'archived'])
     .where('companyId', '=', companyId)
     .where('phone', '=', anyOf(people.map(({ phone }) => phone)))
     .orderBy('archived', 'desc')
     .execute();
-  const byPerson = new Map(rows.map((row) => [`${row.phone} ${row.sortKey}`, row]));
+  const byPerson = new Map(rows.map((row) => [personKey(row), row]));
   const byPhone = new Map(rows.map((row) => [row.phone, row]));
   const findings: Findings = new Map();
   for (const { id, name, phone } of people) {
-    const [same, other] = [byPerson.get(`${phone} ${sortKeyOf(name)}`), byPhone.get(phone)];
+    const [same, other] = [byPerson.get(personKey({ name, phone })), byPhone.get(phone)];
     if (same) findings.set(id, there(same.archived));
     else if (other) findings.set(id, { same: false, message: `${other.name} has this number too.` });
   }
