@@ -1,6 +1,6 @@
 import type { LatLng } from '@cab/core/geo/schema';
 import type { Reading } from '@cab/core/tracking/cadence';
-import { journeyAlong, type Sighting } from './journey.ts';
+import { journeyAlong, type Whereabouts } from './journey.ts';
 import type { Roads } from './roads.ts';
 
 export interface SimulatedCar {
@@ -12,7 +12,7 @@ export interface SimulatedCar {
 export function parkCar(roads: Roads, at: LatLng): SimulatedCar {
   let journey = journeyAlong(roads.route(at, at), Date.now());
   let bound: LatLng | null = null;
-  const where = (): Sighting => journey.at(Date.now());
+  const where = (): Whereabouts => journey.at(Date.now());
   return {
     reading() {
       const { lat, lng, speedKmh, headingDeg } = where();

@@ -4,7 +4,7 @@ import { HOUR } from '@cab/core/time/calendar';
 import { metresBetween } from '@cab/core/tracking/haversine';
 import type { Waypoint } from './roads.ts';
 
-export interface Sighting extends Waypoint {
+export interface Whereabouts extends Waypoint {
   /** −1 while standing. */
   headingDeg: number;
 }
@@ -12,7 +12,7 @@ export interface Sighting extends Waypoint {
 export interface Journey {
   endsAt: number;
   /** Before the journey the car stands at its start, and after it at its end. */
-  at(time: number): Sighting;
+  at(time: number): Whereabouts;
 }
 
 function headingOf(from: LatLng, to: LatLng): number {

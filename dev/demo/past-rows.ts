@@ -20,8 +20,15 @@ function fixesAlong(
   tripId: string | null,
 ): Point[] {
   const fixAt = (time: number): Point => {
-    const { street, ...sighting } = journey.at(time);
-    const fix = { ...sighting, driverId, tripId, clientId: crypto.randomUUID(), accuracyM: 6, place: street };
+    const { street, ...whereabouts } = journey.at(time);
+    const fix = {
+      ...whereabouts,
+      driverId,
+      tripId,
+      clientId: crypto.randomUUID(),
+      accuracyM: 6,
+      place: street,
+    };
     return { ...fix, recordedAt: toInstant(time) };
   };
   const fixes: Point[] = [];

@@ -8,7 +8,7 @@ export function isStale({ lastFixAt }: Pick<LastSeen, 'lastFixAt'>, now: number)
   return lastFixAt === null || now - Date.parse(lastFixAt) > STALE_AFTER_MS;
 }
 
-interface Trouble {
+interface PhoneTrouble {
   title: string;
   cause: string;
   stopsTracking?: boolean;
@@ -16,7 +16,7 @@ interface Trouble {
 
 const OFF = { title: 'Tracking off', stopsTracking: true };
 
-const TROUBLES: Record<string, Trouble> = {
+const TROUBLES: Record<string, PhoneTrouble> = {
   denied: { ...OFF, cause: 'The phone doesn’t let the app use its location.' },
   approximate: { ...OFF, cause: 'The phone gives the app only its approximate location.' },
   location_services_off: { ...OFF, cause: 'Location is switched off on the phone.' },
@@ -32,7 +32,7 @@ const TROUBLES: Record<string, Trouble> = {
 export function troublesOf({
   permission,
   hindrances,
-}: Pick<LastSeen, 'permission' | 'hindrances'>): Trouble[] {
+}: Pick<LastSeen, 'permission' | 'hindrances'>): PhoneTrouble[] {
   const reported: (string | null)[] = [permission, ...hindrances];
   return Object.entries(TROUBLES).flatMap(([name, trouble]) => (reported.includes(name) ? [trouble] : []));
 }

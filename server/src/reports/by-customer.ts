@@ -4,7 +4,7 @@ import type { PayerFigures, reportCustomers, Takings } from '@cab/core/reports/s
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { readCursor, toPage } from '../db/pages.ts';
-import { CHARGED, finishedTrips, TAKINGS, type Reading } from './trip-figures.ts';
+import { CHARGED, finishedTrips, TAKINGS, type ReportScope } from './trip-figures.ts';
 
 const amountsAndId = z.tuple([z.number(), z.number(), id]);
 const PAYER = sql<string>`coalesce(bill_to_id, customer_id)`;
@@ -13,7 +13,7 @@ const LARGEST_FIRST = sql`account desc, total desc, customer_id desc`;
 
 /** By who pays: the "Bill to" customer if there is one, else the passenger. */
 export async function figuresByCustomer(
-  work: Reading,
+  work: ReportScope,
   { cursor, limit, ...period }: Parsed<typeof reportCustomers>['query'],
 ): Promise<Page<PayerFigures>> {
   const after = readCursor(cursor, amountsAndId);

@@ -2,10 +2,10 @@ import type { Page } from '@cab/core/api/fields';
 import { type DayFigures, daysIn, type Period } from '@cab/core/reports/schema';
 import { addDays, startOfDay } from '@cab/core/time/calendar';
 import { sql } from 'kysely';
-import { figuresOf, finishedTrips, NO_TRIPS, type Reading } from './trip-figures.ts';
+import { figuresOf, finishedTrips, NO_TRIPS, type ReportScope } from './trip-figures.ts';
 
 /** Every day of the period, those with no trips too. */
-export async function figuresByDay(work: Reading, period: Period): Promise<Page<DayFigures>> {
+export async function figuresByDay(work: ReportScope, period: Period): Promise<Page<DayFigures>> {
   const dates = Array.from({ length: daysIn(period) }, (_, index) => addDays(period.from, index));
   // The days' bounds come from here, since PostgreSQL's time zone data may differ from Node's.
   const starts = dates.map((date) => startOfDay(date, work.company.timezone));

@@ -3,12 +3,12 @@ import type { DriverFigures, Period, reportDrivers, TripFigures } from '@cab/cor
 import { sql } from 'kysely';
 import type { Database } from '../db/database.ts';
 import { dutyMinutes } from './duty-minutes.ts';
-import { figuresOf, finishedTrips, NO_TRIPS, type Reading } from './trip-figures.ts';
+import { figuresOf, finishedTrips, NO_TRIPS, type ReportScope } from './trip-figures.ts';
 
-type Duty = Omit<DriverFigures, keyof TripFigures>;
+type DutyFigures = Omit<DriverFigures, keyof TripFigures>;
 
 /** By driver id, with null for the trips that had none and `all` for the total. */
-async function tripsByDriver(work: Reading, period: Period): Promise<Map<string | null, TripFigures>> {
+async function tripsByDriver(work: ReportScope, period: Period): Promise<Map<string | null, TripFigures>> {
   const groups = await figuresOf(work, finishedTrips(work, period))
     .select(sql<string | null>`case grouping(driver_id) when 1 then 'all' else driver_id::text end`.as('of'))
     .groupBy(sql`rollup (driver_id)`)
@@ -16,7 +16,7 @@ async function tripsByDriver(work: Reading, period: Period): Promise<Map<string 
   return new Map(groups.map(({ of, ...figures }) => [of, figures]));
 }
 
-function dutyByDriver(work: Reading, period: Period): Promise<Duty[]> {
+function dutyByDriver(work: ReportScope, period: Period): Promise<DutyFigures[]> {
   return work.tx
     .selectFrom('drivers')
     .select(['id as driverId', 'name as driverName', 'archived'])
@@ -30,11 +30,11 @@ function dutyByDriver(work: Reading, period: Period): Promise<Duty[]> {
 /** Each driver who had a trip or was on duty, by name, archived or not; then the trips that had no driver. */
 export async function figuresByDriver(
   database: Database,
-  { company, now }: Pick<Reading, 'company' | 'now'>,
+  { company, now }: Pick<ReportScope, 'company' | 'now'>,
   period: Period,
 ): Promise<Output<typeof reportDrivers>> {
   // In a large firm the two halves take about as long, so each gets a connection.
-  const read = <T>(half: (work: Reading, days: Period) => Promise<T>): Promise<T> =>
+  const read = <T>(half: (work: ReportScope, days: Period) => Promise<T>): Promise<T> =>
     database.inCompany(company.id, (tx) => half({ tx, companyId: company.id, company, now }, period));
   const [trips, drivers] = await Promise.all([read(tripsByDriver), read(dutyByDriver)]);
 

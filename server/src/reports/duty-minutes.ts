@@ -1,10 +1,13 @@
 import type { Period } from '@cab/core/reports/schema';
 import { endOfDay, startOfDay } from '@cab/core/time/calendar';
 import { type RawBuilder, sql } from 'kysely';
-import type { Reading } from './trip-figures.ts';
+import type { ReportScope } from './trip-figures.ts';
 
 /** For a query on `drivers`: the minutes that each was Available or On Trip on these days, up to now. */
-export function dutyMinutes({ companyId, company, now }: Reading, { from, to }: Period): RawBuilder<number> {
+export function dutyMinutes(
+  { companyId, company, now }: ReportScope,
+  { from, to }: Period,
+): RawBuilder<number> {
   const opens = startOfDay(from, company.timezone);
   const nowWithinPeriod = [opens, now, endOfDay(to, company.timezone)].sort()[1];
   const [start, end] = [opens, nowWithinPeriod].map((instant) => sql`${instant}::timestamptz`);

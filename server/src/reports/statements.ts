@@ -4,7 +4,7 @@ import type { Period, Statement, StatementLine, Takings } from '@cab/core/report
 import { sql } from 'kysely';
 import { getCustomer } from '../customers/customer-queries.ts';
 import { dutyMinutes } from './duty-minutes.ts';
-import { CHARGED, figuresOf, finishedTrips, NO_TRIPS, type Reading } from './trip-figures.ts';
+import { CHARGED, figuresOf, finishedTrips, NO_TRIPS, type ReportScope } from './trip-figures.ts';
 
 /** From the lines themselves, so that a statement adds up even if a fare is corrected while it is read. */
 function takingsOf(lines: StatementLine[]): Takings {
@@ -18,7 +18,7 @@ function takingsOf(lines: StatementLine[]): Takings {
 }
 
 async function linesAndTotals(
-  work: Reading,
+  work: ReportScope,
   trips: ReturnType<typeof finishedTrips>,
 ): Promise<Pick<Statement, 'items' | 'totals'>> {
   const items = await trips
@@ -38,7 +38,7 @@ async function linesAndTotals(
   return { items, totals: { ...figures, takings: takingsOf(items) } };
 }
 
-export async function driverStatement(work: Reading, id: string, period: Period): Promise<Statement> {
+export async function driverStatement(work: ReportScope, id: string, period: Period): Promise<Statement> {
   const { name, phone, onDutyMinutes } = await work.tx
     .selectFrom('drivers')
     .select(['name', 'phone', dutyMinutes(work, period).as('onDutyMinutes')])
@@ -51,7 +51,7 @@ export async function driverStatement(work: Reading, id: string, period: Period)
   return { name, phone, items, totals: { ...totals, onDutyMinutes } };
 }
 
-export async function customerStatement(work: Reading, id: string, period: Period): Promise<Statement> {
+export async function customerStatement(work: ReportScope, id: string, period: Period): Promise<Statement> {
   const { name, phone } = await getCustomer(work, id);
   const paidFor = sql<boolean>`(bill_to_id = ${id} or bill_to_id is null and customer_id = ${id})`;
   return { name, phone, ...(await linesAndTotals(work, finishedTrips(work, period).where(paidFor))) };

@@ -6,7 +6,7 @@ import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { DB } from '../db/schema.ts';
 import type { Work } from '../live/work.ts';
 
-export type Reading = Pick<Work, 'tx' | 'companyId' | 'company' | 'now'>;
+export type ReportScope = Pick<Work, 'tx' | 'companyId' | 'company' | 'now'>;
 type Trips<Row> = SelectQueryBuilder<DB, 'trips', Row>;
 
 export const NO_TRIPS: TripFigures = {
@@ -38,7 +38,7 @@ export const TAKINGS: Record<keyof Takings, RawBuilder<number>> = {
 };
 
 /** The trips that ended or were cancelled on these days of the company's calendar. */
-export function finishedTrips({ tx, companyId, company }: Reading, { from, to }: Period): Trips<object> {
+export function finishedTrips({ tx, companyId, company }: ReportScope, { from, to }: Period): Trips<object> {
   return tx
     .selectFrom('trips')
     .where('companyId', '=', companyId)
@@ -47,7 +47,7 @@ export function finishedTrips({ tx, companyId, company }: Reading, { from, to }:
 }
 
 /** The figures of these trips, to be grouped or not. */
-export function figuresOf({ company }: Reading, trips: Trips<object>): Trips<TripFigures> {
+export function figuresOf({ company }: ReportScope, trips: Trips<object>): Trips<TripFigures> {
   const completed = sql<number>`count(*) filter (where ${COMPLETED})`;
   const minutes = sql`extract(epoch from sum(finished_at - started_at) filter (where ${COMPLETED})) / 60`;
   const punctual = sql`least(arrived_at, started_at) - scheduled_at <= make_interval(mins => ${company.lateAfterMinutes})`;

@@ -5,7 +5,7 @@ import { Tinypool } from 'tinypool';
 import { takingTurns } from '../../db/turns.ts';
 import type { Services } from '../../services.ts';
 import type { SheetJob } from './draft-sheet.ts';
-import type { PackedSheet, Verdict } from './worker.ts';
+import type { PackedSheet, SheetOutcome } from './worker.ts';
 
 export interface SheetReaders {
   draft(job: SheetJob): Promise<PackedSheet>;
@@ -38,7 +38,7 @@ export function sheetReaders({ log }: Services): SheetReaders {
   // A file's time starts when it has a process, so that none is blamed for the wait behind another.
   const withProcess = pLimit(PROCESSES);
 
-  function read(job: SheetJob): Promise<Verdict> {
+  function read(job: SheetJob): Promise<SheetOutcome> {
     return pool.run(job, { signal: AbortSignal.timeout(30 * SECOND) }).catch((error: Error) => {
       const outOfTimeOrMemory = error.name === 'AbortError' || error.message.includes('exited');
       throw outOfTimeOrMemory ? refusal(422, 'too_large', TOO_MUCH) : error;
@@ -53,9 +53,9 @@ export function sheetReaders({ log }: Services): SheetReaders {
         throw refusal(429, 'too_many_files', 'Many files are being read just now. Try again shortly.');
       }
       held.add(job);
-      const verdict = await inTurn(id, () => withProcess(read, job)).finally(() => held.delete(job));
-      if ('problem' in verdict) throw new Refusal(verdict.problem);
-      return verdict;
+      const outcome = await inTurn(id, () => withProcess(read, job)).finally(() => held.delete(job));
+      if ('problem' in outcome) throw new Refusal(outcome.problem);
+      return outcome;
     },
     close: () => pool.destroy(),
   };

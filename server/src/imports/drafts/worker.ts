@@ -4,9 +4,9 @@ import { draftSheet, type DraftSheet, type SheetJob } from './draft-sheet.ts';
 
 /** The rows travel as JSON, a batch in each string, so that the server unpacks a little at a time. */
 export type PackedSheet = Omit<DraftSheet, 'rows'> & { batches: string[] };
-export type Verdict = PackedSheet | { problem: Problem };
+export type SheetOutcome = PackedSheet | { problem: Problem };
 
-export default async function draftAndPack(job: SheetJob): Promise<Verdict> {
+export default async function draftAndPack(job: SheetJob): Promise<SheetOutcome> {
   try {
     const { rows, ...sheet } = await draftSheet(job);
     const batches = [];
