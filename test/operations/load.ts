@@ -3,6 +3,7 @@ import { Unreachable } from '@cab/client/api/caller';
 import { sync } from '@cab/core/sync/schema';
 import { createTrip } from '@cab/core/trips/endpoints';
 import { type Firm, newPhone } from '../support/firm.ts';
+import { fixAt, stamped } from '../support/road.ts';
 import { sessionWith } from '../support/site.ts';
 
 /** A dispatcher and a driver, several times over, who book and drive trips and repeat whatever gets no answer. */
@@ -39,9 +40,9 @@ export async function startLoad(firm: Firm, urls: string[], pairs: number) {
       };
       await insist(dispatcher, createTrip, { body }, tripId);
       acknowledged.trips.push(tripId);
-      const fix = { type: 'fix', lat: 52.6, lng: -0.9, speedKmh: 30, headingDeg: 0, accuracyM: 5 };
+      const fix = fixAt({ lat: 52.6, lng: -0.9 }, { tripId, speedKmh: 30 });
       for (const step of [{ type: 'start' }, fix, fix, fix, { type: 'end' }]) {
-        const item = { clientId: crypto.randomUUID(), at: new Date().toISOString(), tripId, ...step };
+        const item = stamped({ tripId, ...step });
         const { results } = await insist(driver, sync, { body: { permission: 'always', items: [item] } });
         if (results[0].outcome === 'refused') throw new Error(JSON.stringify([item, results]));
         if (step === fix) acknowledged.fixes.push(item.clientId);

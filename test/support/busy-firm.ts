@@ -1,9 +1,8 @@
 import { drivers } from '@cab/core/fleet/drivers';
 import { savedPlaces } from '@cab/core/places/schema';
-import { sync } from '@cab/core/sync/schema';
-import { createTrip } from '@cab/core/trips/endpoints';
 import { companyTables } from '@cab/server/db/wall';
 import { newPhone, registerFirm } from './firm.ts';
+import { fixAt, stamped, upload } from './road.ts';
 import { rowsOf, type Site } from './site.ts';
 
 export type BusyFirm = Awaited<ReturnType<typeof busyFirm>>;
@@ -23,38 +22,21 @@ export async function busyFirm(site: Site, mark: string) {
   });
 
   const book = (fields = {}) =>
-    owner.call(createTrip, {
-      body: {
-        customer: { name: `${mark} Passenger`, phone: newPhone() },
-        ...{ pickupText: `${mark} Depot`, pickupLat: 52.6, pickupLng: -0.9, dropText: `${mark} Airport` },
-        ...{
-          scheduledAt: new Date().toISOString(),
-          driverId: driver.id,
-          fare: 12.5,
-          payment: 'cash' as const,
-        },
-        ...fields,
-      },
+    firm.bookTrip({
+      customer: { name: `${mark} Passenger`, phone: newPhone() },
+      ...{ pickupText: `${mark} Depot`, pickupLat: 52.6, pickupLng: -0.9, dropText: `${mark} Airport` },
+      ...{ driverId: driver.id, fare: 12.5, payment: 'cash' },
+      ...fields,
     });
 
   /** Sends these items from the first driver's phone, a millisecond apart. */
-  const send = (...items: object[]) => {
-    const stamped = items.map((item, index) => ({
-      clientId: crypto.randomUUID(),
-      at: new Date(Date.now() + index).toISOString(),
-      ...item,
-    }));
-    return driver.call(sync, { body: { permission: 'always', items: stamped } });
-  };
-  const fix = (tripId: string | null) => ({
-    type: 'fix',
-    tripId,
-    lat: 52.612345,
-    lng: -0.912345,
-    speedKmh: 30,
-    headingDeg: 90,
-    accuracyM: 5,
-  });
+  const send = (...items: object[]) =>
+    upload(
+      driver,
+      items.map((item, index) => stamped(item, Date.now() + index)),
+    );
+  const fix = (tripId: string | null) =>
+    fixAt({ lat: 52.612345, lng: -0.912345 }, { tripId, speedKmh: 30, headingDeg: 90 });
 
   const done = await book();
   await send({ type: 'start', tripId: done.id }, fix(done.id), { type: 'end', tripId: done.id });

@@ -1,9 +1,9 @@
 import { MINUTE, toInstant } from '@cab/core/time/calendar';
-import { createTrip, listTrips } from '@cab/core/trips/endpoints';
+import { listTrips } from '@cab/core/trips/endpoints';
 import { recordAsDone } from '@cab/core/trips/repairs';
 import { expect, type Page } from '@playwright/test';
 import { type Firm, newPhone } from './firm.ts';
-import { verdictsOn } from './road.ts';
+import { fixAt, stamped, verdictsOn } from './road.ts';
 import type { Session } from './site.ts';
 
 export const HIGH_STREET = { lat: 52.599898, lng: -0.908296 };
@@ -12,14 +12,13 @@ export const inMinutes = (minutes: number) => toInstant(Date.now() + minutes * M
 
 /** A trip across the made-up town, booked through the API. */
 export function book(firm: Firm, name: string, fields = {}) {
-  const body = {
+  return firm.bookTrip({
     customer: { name, phone: newPhone() },
     ...{ pickupText: '12 High Street', pickupLat: HIGH_STREET.lat, pickupLng: HIGH_STREET.lng },
     ...{ dropText: 'Corn Exchange', dropLat: 52.600332, dropLng: -0.903772 },
     scheduledAt: inMinutes(120),
     ...fields,
-  };
-  return firm.owner.call(createTrip, { body });
+  });
 }
 
 /** A customer who travelled two days ago. */
@@ -38,8 +37,7 @@ export async function openTrips(firm: Firm) {
 
 /** One tap or fix from a driver's phone. */
 export async function fromPhone(driver: Session, item: object) {
-  const items = [{ clientId: crypto.randomUUID(), at: inMinutes(0), ...item }];
-  expect(await verdictsOn(driver, items)).toEqual(['applied']);
+  expect(await verdictsOn(driver, [stamped(item)])).toEqual(['applied']);
 }
 
 /** An Available driver with a car. A higher number stands further from the High Street. */
@@ -51,7 +49,7 @@ export async function driverOnDuty(firm: Firm, number: number) {
     lat: HIGH_STREET.lat + 0.0004 * number * Math.sin(number),
     lng: HIGH_STREET.lng + 0.00066 * number * Math.cos(number),
   };
-  await fromPhone(driver, { type: 'fix', tripId: null, ...place, speedKmh: 0, headingDeg: -1, accuracyM: 5 });
+  await fromPhone(driver, fixAt(place, { speedKmh: 0, headingDeg: -1 }));
   return driver;
 }
 

@@ -1,16 +1,9 @@
 import { listAlerts, markAlertsRead } from '@cab/core/alerts/schema';
 import { drivers } from '@cab/core/fleet/drivers';
 import { MINUTE } from '@cab/core/time/calendar';
-import {
-  cancelTrip,
-  createTrip,
-  getTimeline,
-  getTrip,
-  listTrips,
-  updateTrip,
-} from '@cab/core/trips/endpoints';
+import { cancelTrip, getTimeline, getTrip, listTrips, updateTrip } from '@cab/core/trips/endpoints';
 import { registerFirm } from './firm.ts';
-import { upload } from './road.ts';
+import { stamped, verdictsOn } from './road.ts';
 import type { TestServer } from './server.ts';
 import type { Session } from './site.ts';
 
@@ -25,8 +18,7 @@ export async function startMorning(server: TestServer, company = {}) {
   const read = ({ id }: WithId) => call(getTrip, { params: { id } });
 
   async function send(driver: Session, item: object) {
-    const { results } = await upload(driver, [{ clientId: crypto.randomUUID(), at: inMinutes(0), ...item }]);
-    return results[0]!.problem?.code ?? results[0]!.outcome;
+    return (await verdictsOn(driver, [stamped(item, inMinutes(0))]))[0];
   }
 
   return {
@@ -34,16 +26,8 @@ export async function startMorning(server: TestServer, company = {}) {
     inMinutes,
     wait: (minutes: number) => server.clock.advance(minutes * MINUTE),
     read,
-    book(fields = {}, clientId?: string) {
-      const customer = { name: 'Test Customer A', phone: '020 7946 0999' };
-      const usual = {
-        customer,
-        pickupText: '12 High Street',
-        dropText: 'Airport',
-        scheduledAt: inMinutes(60),
-      };
-      return call(createTrip, { body: { ...usual, ...fields } }, clientId);
-    },
+    book: (fields = {}, clientId?: string) =>
+      firm.bookTrip({ scheduledAt: inMinutes(60), ...fields }, clientId),
     /** Edits the trip as it stands now, unless the fields name a version. */
     edit: async ({ id }: WithId, fields: object) =>
       call(updateTrip, { params: { id }, body: { version: (await read({ id })).version, ...fields } }),

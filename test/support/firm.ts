@@ -3,6 +3,7 @@ import { registerCompany } from '@cab/core/companies/schema';
 import { cars } from '@cab/core/fleet/cars';
 import { drivers } from '@cab/core/fleet/drivers';
 import { inviteStaff } from '@cab/core/staff/schema';
+import { createTrip } from '@cab/core/trips/endpoints';
 import { type Site, signIn } from './site.ts';
 
 let serial = 0;
@@ -42,6 +43,16 @@ export async function registerFirm(site: Site, fields = {}) {
     async addStaff(role: 'owner' | 'dispatcher' = 'dispatcher', name = `Test Dispatcher ${serial++}`) {
       const { id, inviteCode } = await owner.call(inviteStaff, { body: { name, role } });
       return { ...(await joinWith(inviteCode)), id, name };
+    },
+    /** Unassigned and due now unless told otherwise. */
+    bookTrip(trip = {}, clientId?: string) {
+      const usual = {
+        customer: { name: 'Test Customer A', phone: '020 7946 0999' },
+        pickupText: '12 High Street',
+        dropText: 'Airport',
+        scheduledAt: new Date().toISOString(),
+      };
+      return owner.call(createTrip, { body: { ...usual, ...trip } }, clientId);
     },
     addCar: (car = {}) =>
       owner.call(cars.create, {

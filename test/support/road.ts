@@ -1,5 +1,6 @@
+import type { LatLng } from '@cab/core/geo/schema';
 import { sync } from '@cab/core/sync/schema';
-import { createTrip } from '@cab/core/trips/endpoints';
+import { type Moment, SECOND, toInstant } from '@cab/core/time/calendar';
 import { type Firm, newPhone } from './firm.ts';
 import type { Session } from './site.ts';
 
@@ -10,22 +11,25 @@ export function latitudeAt(metres: number) {
   return 52 + metres / METRES_PER_DEGREE;
 }
 
-/** Sync items on that road, timed in seconds after an instant. */
+/** A tap or fix as a sync item. Its own `clientId` and `at` stand, if it has them. */
+export function stamped<Item extends object>(item: Item, at: Moment = Date.now()) {
+  return { clientId: crypto.randomUUID(), at: toInstant(at), ...item };
+}
+
+/** An accurate fix on no trip, of a car that drives north unless told otherwise. */
+export function fixAt(position: LatLng, fields = {}) {
+  return { type: 'fix', tripId: null, ...position, speedKmh: 36, headingDeg: 0, accuracyM: 5, ...fields };
+}
+
+/** Sync items on the straight road, timed in seconds after an instant. */
 export function roadFrom(zero: number) {
-  const at = (seconds: number) => new Date(zero + seconds * 1000).toISOString();
-  const item = (type: string, seconds: number, fields: object) => ({
-    clientId: crypto.randomUUID(),
-    at: at(seconds),
-    type,
-    ...fields,
-  });
-  const moving = { tripId: null, lng: -1, speedKmh: 36, headingDeg: 0, accuracyM: 5 };
+  const at = (seconds: number) => toInstant(zero + seconds * SECOND);
   return {
     at,
     fix: (metres: number, seconds: number, fields = {}) =>
-      item('fix', seconds, { ...moving, lat: latitudeAt(metres), ...fields }),
-    status: (status: string, seconds: number) => item('status', seconds, { status }),
-    tap: (type: string, tripId: string, seconds: number) => item(type, seconds, { tripId }),
+      stamped(fixAt({ lat: latitudeAt(metres), lng: -1 }, fields), at(seconds)),
+    status: (status: string, seconds: number) => stamped({ type: 'status', status }, at(seconds)),
+    tap: (type: string, tripId: string, seconds: number) => stamped({ type, tripId }, at(seconds)),
   };
 }
 
@@ -39,9 +43,13 @@ export async function verdictsOn(driver: Session, items: unknown[]) {
   return results.map(({ outcome, problem }) => problem?.code ?? outcome);
 }
 
-export function assignTrip({ owner }: Firm, driverId: string, scheduledAt: string) {
+export function assignTrip(firm: Firm, driverId: string, scheduledAt: string) {
   const customer = { name: 'Test Customer A', phone: newPhone() };
-  return owner.call(createTrip, {
-    body: { customer, driverId, scheduledAt, pickupText: '1 Test Road', dropText: '99 Test Road' },
+  return firm.bookTrip({
+    customer,
+    driverId,
+    scheduledAt,
+    pickupText: '1 Test Road',
+    dropText: '99 Test Road',
   });
 }
