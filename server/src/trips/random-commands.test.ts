@@ -70,7 +70,7 @@ const rounds = fc.array(fc.array(fc.oneof(officeMove, batch), { minLength: 2, ma
 
 type Generated<A> = A extends fc.Arbitrary<infer Value> ? Value : never;
 
-/** The specification's moves and the office's repairs: from which states, and to which. */
+/** The ordinary moves and the office's repairs: from which states, and to which. */
 const MOVES: Partial<Record<TripEvent['type'], [TripState[], TripState]>> = {
   trip_assigned: [['unassigned', 'assigned'], 'assigned'],
   trip_unassigned: [['assigned'], 'unassigned'],
