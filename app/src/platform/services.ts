@@ -11,6 +11,7 @@ import { createGps } from './phone/gps';
 import { networkOf } from './phone/network';
 import { createNotifications } from './phone/notifications';
 import { sqliteOutbox } from './phone/outbox-storage';
+import './phone/polyfills';
 import { phoneSetup } from './phone/setup';
 import { createSound } from './phone/sound';
 import type { Services, Slot } from './types';
