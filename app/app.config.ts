@@ -36,6 +36,7 @@ const UNUSED_PERMISSIONS = [
 ];
 
 const plugins: ExpoConfig['plugins'] = [
+  '@maplibre/maplibre-react-native',
   [
     'expo-location',
     {

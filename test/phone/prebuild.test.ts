@@ -73,6 +73,10 @@ test('iOS runs in the background for location alone, says why, and has no remote
   expect(await written('ios/*/*.entitlements')).not.toContain('aps-environment');
 });
 
+test('the iOS project fetches MapLibre, without which it does not compile', async () => {
+  expect(await written('ios/Podfile')).toContain('$MLRN.post_install(installer)');
+});
+
 test('an invite link opens the app on both systems', () => {
   const filters = application.activity.flatMap((activity) => activity['intent-filter']);
   expect(filters.flatMap(({ data = [] }) => data.map(({ $ }) => $['android:scheme']))).toContain('cabfleet');
