@@ -30,9 +30,11 @@ export function Canvas({
   const map = useRef<MapRef>(null);
   const camera = useRef<CameraRef>(null);
   const [initialViewState] = useState({ bounds: initialBounds, padding: FIT_PADDING });
+  const [loaded, setLoaded] = useState(false);
 
+  // Until it has its style, the native map drops a move and throws at a question.
   useImperativeHandle(
-    ref,
+    loaded ? ref : null,
     () => ({
       fit: (bounds) => camera.current?.fitBounds(bounds, { ...glide, padding: FIT_PADDING }),
       centreOn: ({ lat, lng }, covered, leastZoom) =>
@@ -54,7 +56,7 @@ export function Canvas({
   return (
     <Map
       ref={map}
-      aria-label={label}
+      accessibilityLabel={label}
       // The two libraries pin different releases of the style's types.
       mapStyle={mapStyle as MapProps['mapStyle']}
       // A surface view would show through dialogs and screen transitions.
@@ -64,6 +66,8 @@ export function Canvas({
       compass={false}
       touchRotate={false}
       touchPitch={false}
+      onDidFinishLoadingStyle={() => setLoaded(true)}
+      onDidFinishLoadingMap={() => setLoaded(true)}
       onDidFailLoadingMap={onFail}
       onRegionWillChange={({ nativeEvent }) => nativeEvent.userInteraction && onUserMove?.()}
       onPress={({ nativeEvent: { lngLat } }) => onPress?.({ lat: lngLat[1], lng: lngLat[0] }, null)}
