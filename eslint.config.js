@@ -27,11 +27,38 @@ export default defineConfig(
     files: ['{core,client,app}/src/**'],
     ignores: tests,
     rules: {
-      'no-restricted-globals': ['error', { name: 'Temporal', message: notOnHermes }],
+      'no-restricted-globals': [
+        'error',
+        ...['Temporal', 'Iterator', 'DisposableStack', 'AsyncDisposableStack'].map((name) => ({
+          name,
+          message: notOnHermes,
+        })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          'Literal[regex.flags=/v/]',
+          'VariableDeclaration[kind=/using/]',
+          // The helpers of iterators, as in `map.values().filter(…)`.
+          "MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!='Object'][property.name!='next']",
+        ].map((selector) => ({ selector, message: notOnHermes })),
+      ],
       'no-restricted-properties': [
         'error',
         { object: 'crypto', property: 'randomUUID', message: notOnHermes },
+        { object: 'Array', property: 'fromAsync', message: notOnHermes },
+        { object: 'RegExp', property: 'escape', message: notOnHermes },
+        ...['toSorted', 'getOrInsert', 'getOrInsertComputed', 'formatRange'].map((property) => ({
+          property,
+          message: notOnHermes,
+        })),
+        {
+          property: 'formatToParts',
+          message: 'On iOS, Hermes lacks this for numbers and guesses it for dates.',
+        },
         ...[
+          'Locale',
+          'DurationFormat',
           'DisplayNames',
           'supportedValuesOf',
           'RelativeTimeFormat',
