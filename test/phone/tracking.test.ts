@@ -140,6 +140,44 @@ describe.each(SYSTEMS)('on %s', (system) => {
     },
   );
 
+  test('a removed driver’s GPS stays off when the app is opened with no network', async () => {
+    const { driver, phone, pass } = await hire(system);
+    await firm.owner.call(drivers.remove, { params: { id: driver.id } });
+    await pass(SECOND);
+    expect(phone.updates).toBeNull();
+    phone.network = 'none';
+    const stop = await phone.inApp(({ tracker }) => tracker.run({ onView() {}, onAlert() {} }));
+    await phone.open();
+    await phone.open();
+    stop!();
+    expect(phone.updates).toBeNull();
+  });
+
+  test('a pause ends as soon as the server takes the session again', async () => {
+    const { driver, phone, pass } = await hire(system);
+    phone.keychain.clear();
+    await pass(SECOND);
+    expect(phone.updates).toBeNull();
+    await phone.inApp(({ services }) => services.token!.write(driver.token));
+    await phone.open();
+    expect(phone.updates).not.toBeNull();
+  });
+
+  test('Not Available stops the GPS on a phone whose clock is a little slow', async () => {
+    const { phone, pass, marker } = await hire(system, { clockErrorMs: -90 * SECOND });
+    await pass(10 * SECOND);
+    await phone.tap({ type: 'status', status: 'not_available' });
+    expect([(await marker()).status, phone.updates]).toEqual(['not_available', null]);
+  });
+
+  test('a battery that cannot be read holds up no fix', async () => {
+    const { phone, pass, points } = await hire(system);
+    for (const setting of ['batteryLevel', 'batteryOptimised'])
+      Object.defineProperty(phone, setting, { get: () => Promise.reject(new Error('Unavailable.')) });
+    await pass(SECOND);
+    expect(await points()).toHaveLength(1);
+  });
+
   test('when a newer phone signs in, the old one empties its outbox and stops', async () => {
     const { driver, phone, pass, points } = await hire(system);
     phone.network = 'none';

@@ -41,6 +41,8 @@ export interface Queue<Item, State> {
   drainNow(): Promise<number>;
   /** Lifts the pause of a 401. */
   resume(): Promise<void>;
+  /** Makes one request if the queue is paused, and lifts the pause only if that gets its verdicts. */
+  probe(): Promise<void>;
   /** Resolves once no request is on its way. */
   settled(): Promise<void>;
   /** Drains by the clock, until the function that it returns is called. */
@@ -73,12 +75,15 @@ export function openQueue<Item, State extends object>(
       const settle = await plan.send(await read(plan.rows));
       await change((snapshot) => {
         const settled = settle(snapshot);
-        return { ...settled, state: { ...settled.state, failed: null } };
+        return { ...settled, state: { ...settled.state, failed: null, paused: false } };
       }, plan.rows);
     } catch (error) {
-      const paused = error instanceof Refusal && [401, 403].includes(error.problem.status);
+      const shutOut = error instanceof Refusal && [401, 403].includes(error.problem.status);
       await change(({ state }) => ({
-        state: { paused, failed: { times: (state.failed?.times ?? 0) + 1, at: now() } },
+        state: {
+          paused: state.paused || shutOut,
+          failed: { times: (state.failed?.times ?? 0) + 1, at: now() },
+        },
       }));
       if (!(error instanceof Refusal || error instanceof Unreachable)) throw error;
     }
@@ -115,6 +120,10 @@ export function openQueue<Item, State extends object>(
     },
     // In its turn, or the 401 of a request that the last session made could pause the queue again.
     resume: () => storage.alone(name, () => change(() => ({ state: { paused: false, failed: null } }))),
+    probe: () =>
+      storage.alone(name, async () => {
+        if ((await read()).state.paused) await attempt();
+      }),
     settled: () => storage.alone(name, async () => {}),
     keepDraining() {
       let timer: ReturnType<typeof setTimeout> | undefined;

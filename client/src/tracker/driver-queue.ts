@@ -97,6 +97,7 @@ export function openDriverQueue(
             server: { status, tracks, revision },
             clockOffsetMs: learnOffset(state.clockOffsetMs, reply.serverTime, left, back),
             syncedAt: left,
+            serverTime: reply.serverTime,
             asked: state.asked + (more ? 1 : 0),
             answered: before.asked,
             unconfirmedAlertIds: alertIds,

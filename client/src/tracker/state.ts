@@ -25,6 +25,8 @@ export interface DriverState {
   clockOffsetMs: number;
   /** When the last answered request left, by the device's clock. */
   syncedAt: number | null;
+  /** When its reply was made, by the server's. */
+  serverTime: string | null;
   /** A request is wanted soon while `asked` is past `answered`. A tap holds it briefly, for its fix. */
   asked: number;
   answered: number;
@@ -42,6 +44,7 @@ export const blankState: DriverState = {
   lastFixAt: null,
   clockOffsetMs: 0,
   syncedAt: null,
+  serverTime: null,
   asked: 0,
   answered: 0,
   heldSince: null,

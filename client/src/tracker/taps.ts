@@ -1,11 +1,11 @@
 import type { Problem } from '@cab/core/api/problem';
 import type { DriverCommand } from '@cab/core/duty/commands';
-import { applyToDuty } from '@cab/core/duty/duty';
+import { applyToDuty, notBefore } from '@cab/core/duty/duty';
 import { toInstant } from '@cab/core/time/calendar';
 import type { Device } from './device.ts';
 import type { DriverQueue } from './driver-queue.ts';
 import { queueFixOfTap } from './fixes.ts';
-import { dutyOf, paceOf } from './state.ts';
+import { type DriverState, dutyOf, paceOf } from './state.ts';
 
 type Unstamped<Command> = Command extends unknown ? Omit<Command, 'clientId' | 'at'> : never;
 export type Tap = Unstamped<DriverCommand>;
@@ -14,13 +14,19 @@ function takesFix(command: DriverCommand): command is Extract<DriverCommand, { t
   return command.type === 'start' || command.type === 'end';
 }
 
+/** The newest status stands, so on a slow clock a status would lose to one that the driver had already seen. */
+function timeOf({ type }: Tap, { clockOffsetMs, serverTime, taps }: DriverState, now: number): string {
+  const at = toInstant(now + clockOffsetMs);
+  return type === 'status' ? notBefore(notBefore(at, serverTime), taps.at(-1)?.at) : at;
+}
+
 /** Puts a tap on disk, unless the rules that the server runs refuse it. */
 export async function queueTap(
   queue: DriverQueue,
   tap: Tap & { clientId: string },
   now: number,
 ): Promise<{ command: DriverCommand; problem: Problem | null }> {
-  const command = { ...tap, at: toInstant(now + (await queue.read()).state.clockOffsetMs) };
+  const command = { ...tap, at: timeOf(tap, (await queue.read()).state, now) };
   let problem: Problem | null = null;
   await queue.change(({ state }) => {
     const duty = dutyOf(state);

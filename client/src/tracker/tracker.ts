@@ -36,7 +36,7 @@ export interface Tracker {
   takeReadings(readings: Reading[]): Promise<void>;
   /** Resolves once the tap is on disk, or with why it isn't allowed. `sent` follows the attempt to upload it. */
   tap(tap: Tap): Promise<{ problem: Problem | null; sent: Promise<void> }>;
-  /** Makes a request now, whatever the cadence and the last failure say. */
+  /** Makes a request now, whatever the cadence, the last failure or a pause say. */
   syncNow(): Promise<void>;
   /** An alert came by another way, so no sync reply is to show it again. */
   markShown(alertId: string): Promise<void>;
@@ -83,7 +83,10 @@ export function createTracker(world: World): Tracker {
 
   async function syncNow(): Promise<void> {
     await update(({ asked }) => ({ asked: asked + 1, heldSince: null }));
-    await (await signedIn())?.queue.drainNow();
+    const queue = (await signedIn())?.queue;
+    // Simply lifting a pause would turn a removed driver's GPS on again for as long as they are offline.
+    await queue?.probe();
+    await queue?.drainNow();
     await steerGps();
   }
 
@@ -142,7 +145,6 @@ export function createTracker(world: World): Tracker {
         if (screens !== mine) return;
         if (queue !== draining.queue) {
           draining.stop?.();
-          void queue?.resume();
           draining = { queue, stop: queue?.keepDraining() };
         }
         mine.onView(current);

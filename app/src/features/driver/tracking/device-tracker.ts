@@ -4,12 +4,15 @@ import { createTracker, type Tracker } from '@cab/client/tracker/tracker';
 import { hindrance } from '@cab/core/tracking/schema';
 import type { Services } from '../../../platform/types';
 
+/** This goes with every upload, so a setting that the system won't tell of is left out and holds nothing up. */
 export async function conditionOf({ gps, setup }: Services): Promise<Condition> {
-  const found = await Promise.all(hindrance.options.map(async (name) => setup.checks[name]?.()));
+  const found = await Promise.all(
+    hindrance.options.map(async (name) => setup.checks[name]?.().catch(() => false)),
+  );
   return {
     permission: await gps.permission(),
     hindrances: hindrance.options.filter((_, index) => found[index]),
-    batteryPct: await setup.batteryPct(),
+    batteryPct: await setup.batteryPct().catch(() => null),
   };
 }
 
