@@ -26,13 +26,15 @@ const NativeSocket = WebSocket as unknown as new (
   options: object,
 ) => object;
 
-const storedToken: Slot = {
-  read: () => SecureStore.getItemAsync('token', keychain),
-  write: (token) =>
-    token === null
-      ? SecureStore.deleteItemAsync('token', keychain)
-      : SecureStore.setItemAsync('token', token, keychain),
-};
+function secretSlot(name: string): Slot {
+  return {
+    read: () => SecureStore.getItemAsync(name, keychain),
+    write: (secret) =>
+      secret === null
+        ? SecureStore.deleteItemAsync(name, keychain)
+        : SecureStore.setItemAsync(name, secret, keychain),
+  };
+}
 
 export function createServices(): Services {
   const { serverUrl, mapTilerKey } = Constants.expoConfig?.extra as {
@@ -42,10 +44,12 @@ export function createServices(): Services {
   if (!serverUrl) throw new Error('This app was built without an https:// PUBLIC_URL. See docs/phones.md.');
   const database = openDatabase();
   const notifications = createNotifications();
+  const token = secretSlot('token');
   return {
     serverUrl,
     mapTilerKey: mapTilerKey ?? null,
-    token: storedToken,
+    token,
+    tokenToEnd: secretSlot('token-to-end'),
     lastData: slotIn(database, 'lastData'),
     outbox: sqliteOutbox(database),
     navigateTo: (destination) => Linking.openURL(directionsLink(Platform.OS, destination)),
@@ -54,7 +58,7 @@ export function createServices(): Services {
     notifications,
     gps: createGps(),
     setup: phoneSetup(notifications),
-    files: createFiles(serverUrl, storedToken),
+    files: createFiles(serverUrl, token),
     now: Date.now,
     newId: randomUUID,
     locale,

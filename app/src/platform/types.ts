@@ -53,6 +53,8 @@ export type Services = {
   mapTilerKey: string | null;
   /** Null in a browser, whose session is an HttpOnly cookie. */
   token: Slot | null;
+  /** The token of a sign-out that the server has not yet heard of. It is used for nothing else. */
+  tokenToEnd?: Slot;
   /** The last data loaded, for opening with no network. */
   lastData: Slot;
   outbox: OutboxStorage;

@@ -1,3 +1,4 @@
+import { createCaller } from '@cab/client/api/caller';
 import type { Topic } from '@cab/core/api/endpoint';
 import {
   getMe,
@@ -72,6 +73,7 @@ export function changed(topics: readonly (Topic | typeof EVERYTHING)[]): Thunk<P
 export function signIn(email: string, code: string): Thunk<Promise<void>> {
   return async (dispatch, _, { call, lastData, services }) => {
     if (lastData.get(COOKIE_LEFT)) await dispatch(endSession());
+    await dispatch(finishSignOut());
     const { token } = await call(signInCall, { body: { email, code, cookie: services.token === null } });
     lastData.drop(COOKIE_LEFT);
     await services.token?.write(token ?? null);
@@ -82,6 +84,8 @@ export function signIn(email: string, code: string): Thunk<Promise<void>> {
 export function signOut(): Thunk<Promise<void>> {
   return async (dispatch, _, { lastData, services }) => {
     const ended = await dispatch(endSession());
+    if (!ended && services.token)
+      await services.tokenToEnd?.write(await services.token.read().catch(() => null));
     await services.token?.write(null);
     await dispatch(become(null));
     if (ended || services.token) return;
@@ -91,13 +95,27 @@ export function signOut(): Thunk<Promise<void>> {
   };
 }
 
+function isEnded(signingOut: Promise<unknown>): Promise<boolean> {
+  return signingOut.then(
+    () => true,
+    (error: unknown) => problemFrom(error).status === 401,
+  );
+}
+
+/** Until the server hears of a phone's sign-out, the driver is on duty and that phone is the one that tracks. */
+export function finishSignOut(): Thunk<Promise<void>> {
+  return async (_dispatch, _getState, { services: { serverUrl, tokenToEnd } }) => {
+    const token = await tokenToEnd?.read().catch(() => null);
+    if (!token) return;
+    const call = createCaller({ serverUrl, token: () => token });
+    if (await isEnded(call(signOutCall, {}))) await tokenToEnd?.write(null);
+  };
+}
+
 /** Says whether the server has let the session go. */
 function endSession(): Thunk<Promise<boolean>> {
   return async (dispatch, _, { call, lastData }) => {
-    const ended = await call(signOutCall, {}).then(
-      () => true,
-      (error: unknown) => problemFrom(error).status === 401,
-    );
+    const ended = await isEnded(call(signOutCall, {}));
     if (ended) lastData.drop(COOKIE_LEFT);
     dispatch(offlineChanged(!ended));
     return ended;

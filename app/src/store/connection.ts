@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useAwake } from '../platform/awake';
-import { openSession, refreshSession } from './account';
+import { finishSignOut, openSession, refreshSession } from './account';
 import { useAppDispatch, useAppSelector, useOffline, useServices } from './hooks';
 import { listen } from './live';
 import { officeOutbox, runOutbox } from './outbox';
@@ -19,6 +19,12 @@ export function useConnection(): void {
   useEffect(() => void dispatch(openSession()), [dispatch]);
 
   useEffect(() => (memberId && awake ? dispatch(runOutbox()) : undefined), [dispatch, memberId, awake]);
+
+  // A phone tells of its network as soon as it is asked, so this also runs at each launch and foreground.
+  useEffect(
+    () => (awake ? onNetwork((online) => void (online && dispatch(finishSignOut()))) : undefined),
+    [dispatch, onNetwork, awake],
+  );
 
   // The device's word is only a hint. A network may have no internet, and a server may need none.
   useEffect(

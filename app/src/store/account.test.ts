@@ -1,0 +1,34 @@
+import { memoryStorage } from '../../../dev/phone/memory-storage';
+import { finishSignOut, signOut } from './account';
+import { createStore } from './store';
+
+function slot(text = null) {
+  return { read: async () => text, write: async (next) => void (text = next) };
+}
+
+test('a phone’s sign-out with no network reaches the server later, once', async () => {
+  const token = slot('secret');
+  const store = createStore({
+    serverUrl: 'https://cabs.example.com',
+    token,
+    tokenToEnd: slot(),
+    lastData: slot(),
+    outbox: memoryStorage(),
+    notifications: {},
+    gps: { onReadings() {} },
+  });
+  const send = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('No network.'));
+  await store.dispatch(signOut());
+  await store.dispatch(finishSignOut());
+  expect([await token.read(), store.getState().session.me]).toEqual([null, null]);
+
+  send.mockReset().mockResolvedValue({ ok: true, status: 204 });
+  await store.dispatch(finishSignOut());
+  await store.dispatch(finishSignOut());
+  expect(send.mock.calls).toMatchObject([
+    [
+      'https://cabs.example.com/api/v1/auth/session',
+      { method: 'DELETE', headers: { authorization: 'Bearer secret' } },
+    ],
+  ]);
+});
