@@ -45,7 +45,8 @@ export function Sheet({ title, onClose, actions, width = 460, tall, children }: 
             variant="title"
             size={19}
             role="heading"
-            {...webProps({ 'aria-level': 2 })}
+            // A browser focuses the first thing that it can. On a phone a field would raise the keyboard unasked.
+            {...webProps({ 'aria-level': 2, tabIndex: desk ? undefined : -1 })}
             style={styles.title}
           >
             {title}

@@ -18,7 +18,15 @@ export function Legend(): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const now = useNow(5000);
-  const tones = useLiveFleet().data?.map((driver) => markerTone(driver, now)) ?? [];
+  const drivers = useLiveFleet().data;
+  if (drivers?.length === 0) {
+    return (
+      <Text variant="small" style={styles.legend}>
+        No driver has joined yet. Give one an invite code under Manage, and they show here.
+      </Text>
+    );
+  }
+  const tones = drivers?.map((driver) => markerTone(driver, now)) ?? [];
   return (
     <Row wrap style={styles.legend}>
       {KEYS.map(({ label, tone }) => (
