@@ -59,3 +59,5 @@ export type Parsed<E extends Endpoint> = {
 export type Output<E extends Endpoint> = E extends { response: infer S extends z.ZodType }
   ? z.output<S>
   : void;
+
+export type ItemOf<E extends Endpoint> = Output<E> extends { items: (infer Item)[] } ? Item : never;

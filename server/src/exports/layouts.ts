@@ -1,5 +1,5 @@
 // The columns of each list and report. The import knows the headers of drivers, cars, customers and trips.
-import type { Endpoint, Output } from '@cab/core/api/endpoint';
+import type { Endpoint, ItemOf } from '@cab/core/api/endpoint';
 import type { Company } from '@cab/core/companies/schema';
 import { customers } from '@cab/core/customers/schema';
 import { cars } from '@cab/core/fleet/cars';
@@ -14,8 +14,6 @@ import { wallClock } from './wall-clock.ts';
 
 /** Each column's header, and what it holds for an item. */
 export type Layout<Item = never> = Record<string, (item: Item) => Cell>;
-type ItemOf<E extends Endpoint> = Output<E> extends { items: (infer Item)[] } ? Item : never;
-
 function of<E extends Endpoint>(list: E, layout: Layout<ItemOf<E>>): [Endpoint, Layout] {
   return [list, layout];
 }
