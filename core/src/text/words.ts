@@ -21,9 +21,14 @@ export function wordsOf(text: string): string[] {
   return [...new Set(words.map((word) => Array.from(word).slice(0, LONGEST_WORD).join('')))];
 }
 
+/** A search can't tell a postcode's leading zero from a phone number's, so no word of a trip keeps one. */
+export function withoutLeadingZeros(word: string): string {
+  return word.replace(/^0+(?=\d)/, '');
+}
+
 /** The word prefixes that a search asks for. A phone number is one word, however it is spaced or prefixed. */
 export function searchWords(query: string): string[] {
   if (!/^[+(]*\d[\d\s()./-]*$/.test(query.trim())) return wordsOf(query);
   const digits = query.replace('(0)', '').replace(/\D/g, '');
-  return [digits.replace(/^0+(?=\d)/, '')];
+  return [withoutLeadingZeros(digits)];
 }

@@ -1,8 +1,7 @@
-import { searchWords } from '@cab/core/text/words';
+import { searchWords, withoutLeadingZeros } from '@cab/core/text/words';
 import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Scope } from '../db/database.ts';
 import { endOfPrefix, hasWord } from '../db/directories.ts';
-import { withoutLeadingZeros } from './trip-words.ts';
 
 /** One word of a search, as the range of stored words that it matches. */
 interface Term {

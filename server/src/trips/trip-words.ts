@@ -1,5 +1,5 @@
 import { phoneWords } from '@cab/core/text/phone';
-import { wordsOf } from '@cab/core/text/words';
+import { withoutLeadingZeros, wordsOf } from '@cab/core/text/words';
 import type { Trip } from '@cab/core/trips/schema';
 import { type RawBuilder, sql } from 'kysely';
 import type { Scope } from '../db/database.ts';
@@ -7,11 +7,6 @@ import { wordsColumn } from '../db/directories.ts';
 
 type Searched = Pick<Trip, 'reference' | 'customerName' | 'customerPhone' | 'pickupText' | 'dropText'> &
   Partial<Pick<Trip, 'flightNumber' | 'billToName'>>;
-
-/** A search can't tell a postcode's leading zero from a phone number's, so no word keeps one. */
-export function withoutLeadingZeros(word: string): string {
-  return word.replace(/^0+(?=\d)/, '');
-}
 
 /** The value of a trip's `words` column. */
 export function wordsOfTrip(trip: Searched): string {
