@@ -1,6 +1,5 @@
 import type { PlaceKind } from '@cab/core/geo/schema';
-
-export type Tags = Record<string, string | undefined>;
+import type { Tags } from '../tags.ts';
 
 export interface Class {
   kind: PlaceKind;

@@ -1,7 +1,8 @@
 import type { Feature, Geometry, Position } from 'geojson';
+import type { Tags } from '../tags.ts';
 import { countryCode } from './countries.ts';
 import { middleOf, toPoint, type Point } from '../mercator.ts';
-import { classify, type Class, type Tags } from './classify.ts';
+import { classify, type Class } from './classify.ts';
 
 /** One feature's share of a place: a stretch of a street, a house on it, or a named point or area. */
 export interface Piece extends Class {

@@ -1,8 +1,8 @@
 import type { Geometry } from 'geojson';
 import { LRUCache } from 'lru-cache';
 import { middleOf, nearestOf, type Point } from '../mercator.ts';
+import type { Tags } from '../tags.ts';
 import { emptyBox, toOutline, widen, type Box, type Outline } from './areas.ts';
-import type { Tags } from './classify.ts';
 import { linesOf, type Piece } from './pieces.ts';
 
 export interface Locality {

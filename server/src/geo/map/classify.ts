@@ -1,4 +1,4 @@
-export type Tags = Record<string, string | undefined>;
+import type { Tags } from '../tags.ts';
 
 /** Where a feature is drawn, and the widest zoom at which it is. */
 export interface Drawing {

@@ -2,8 +2,9 @@ import { eastScaleAt } from '@cab/core/geo/earth';
 import type { Feature, Geometry, Position } from 'geojson';
 import { boundsOf, MAX_TILE_ZOOM } from '@cab/core/map/bounds';
 import type { Bounds } from '@cab/core/map/bounds';
+import type { Tags } from '../tags.ts';
 import { classifyArea, classifyLabel, classifyLine } from './classify.ts';
-import type { Drawing, Tags } from './classify.ts';
+import type { Drawing } from './classify.ts';
 
 type Row = (string | number | null)[];
 

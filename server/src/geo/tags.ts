@@ -1,0 +1,2 @@
+/** An OpenStreetMap feature's. */
+export type Tags = Record<string, string | undefined>;
