@@ -1,22 +1,35 @@
-/** Every limit on input. docs/security.md explains them to operators. */
+/** The limits on size and rate. docs/security.md explains them to operators. */
 export const limits = {
   bodyBytes: 256 * 1024,
   uploadBytes: 10 * 1024 * 1024,
   nesting: 8,
   text: { name: 120, short: 40, address: 300, notes: 500, search: 200, email: 254 },
   page: { usual: 50, most: 500 },
+  seats: 20,
+  // Staff are listed whole, and each of them gets every alert.
+  staff: 500,
+  /** How far past its first trip a series may run. */
+  seriesDays: 366,
+  // No real trip comes near this, but a program that taps in a loop would make each reading cost everyone.
+  timelineLines: 500,
+  attentionRows: 100,
+  addressSearch: { words: 16, results: 5 },
+  tripsOnPhone: { toCome: 500, overdue: 100 },
   syncItems: 500,
   syncItemsInFlight: 100_000,
   pointsPerRoute: 100_000,
   importRows: { drivers: 20_000, cars: 20_000, customers: 20_000, trips: 2000 },
   importColumns: 200,
   importBatch: 500,
+  importAddresses: 100,
+  importReaders: { processes: 2, seconds: 30, heapMegabytes: 300, filesHeld: 24 },
   unpackedBytes: 64 * 1024 * 1024,
   statementLines: 10_000,
   chartDays: 366,
   socketsPerSession: 20,
   socketBacklogBytes: 2 * 1024 * 1024,
   requestsInFlight: 2000,
+  connections: { shared: 10, perCompany: 6 },
   requestsPerMinute: { session: 600, uploads: 120, signedOutClient: 12_000 },
   signInCodes: { perMinute: 1, perHour: 5, perAddressDaily: 200, perClientHourly: 600, attempts: 5 },
   inviteGuesses: { perUserHourly: 10, perClientHourly: 300 },

@@ -12,12 +12,12 @@ export function plateKey(plate: string): string {
 }
 
 const NO_PLATE = "Enter the car's plate.";
-const SEATS = 'Enter 1 to 20 seats.';
+const SEATS = `Enter 1 to ${limits.seats} seats.`;
 
 export const carFields = z.object({
   plate: requiredText(limits.text.short, NO_PLATE).refine((plate) => plateKey(plate) !== '', NO_PLATE),
   model: requiredText(limits.text.name, "Enter the car's model."),
-  seats: z.int(SEATS).min(1, SEATS).max(20, SEATS),
+  seats: z.int(SEATS).min(1, SEATS).max(limits.seats, SEATS),
   defaultDriverId: id.nullish(),
 });
 export type CarFields = z.output<typeof carFields>;

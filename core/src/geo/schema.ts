@@ -3,8 +3,6 @@ import { endpoint } from '../api/endpoint.ts';
 import { id, itemsOf, latitude, longitude, text } from '../api/fields.ts';
 import { limits } from '../api/limits.ts';
 
-export const MOST_PLACES_FOUND = 5;
-
 const placeKind = z.enum([
   'address',
   'street',

@@ -109,14 +109,14 @@ export const previewImport = endpoint({
   response: preview,
 });
 
-export const ADDRESSES_AT_ONCE = 100;
+export const ADDRESSES_AT_ONCE = limits.importAddresses;
 
 export const lookUpAddresses = endpoint({
   ...call,
   path: '/imports/addresses',
   summary: "Look up some of a preview's addresses, to show progress through a long sheet",
   body: z.object({
-    texts: z.array(requiredText(limits.text.address, 'Enter an address.')).max(ADDRESSES_AT_ONCE),
+    texts: z.array(requiredText(limits.text.address, 'Enter an address.')).max(limits.importAddresses),
   }),
   response: itemsOf(address),
 });

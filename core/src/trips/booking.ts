@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { day } from '../api/fields.ts';
+import { limits } from '../api/limits.ts';
 import { addDays, clockTimeOf, DAY, dayOf, instantsAt, toInstant, weekdayOf } from '../time/calendar.ts';
 import { tripFields } from './schema.ts';
 
-/** How far past its first trip a series may run. */
-export const LONGEST_SERIES_DAYS = 366;
+export const LONGEST_SERIES_DAYS = limits.seriesDays;
 
 const WEEKDAYS = 'Choose at least one day of the week.';
 
@@ -46,7 +46,7 @@ export function seriesTimes(scheduledAt: string, pattern: Repeat, zone: string):
 
 function repeatErrors(first: string, pattern: Repeat): Record<string, string> {
   if (pattern.until < first) return { 'repeat.until': "The last day can't be before the first trip." };
-  if (pattern.until > addDays(first, LONGEST_SERIES_DAYS)) {
+  if (pattern.until > addDays(first, limits.seriesDays)) {
     return { 'repeat.until': 'A trip can repeat for a year at most.' };
   }
   if (seriesDays(first, pattern).length > 0) return {};

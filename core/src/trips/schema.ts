@@ -39,7 +39,7 @@ export const fare = z
   // No currency has more than three decimals, and neither has the column.
   .overwrite((amount) => Math.round(amount * 1000) / 1000);
 
-const PASSENGERS = 'Enter 1 to 20 passengers.';
+const PASSENGERS = `Enter 1 to ${limits.seats} passengers.`;
 
 export const tripFields = z.object({
   customerId: id.optional(),
@@ -54,7 +54,7 @@ export const tripFields = z.object({
   driverId: id.nullish(),
   carId: id.nullish(),
   notes: text(limits.text.notes).optional(),
-  passengers: z.int(PASSENGERS).min(1, PASSENGERS).max(20, PASSENGERS).nullish(),
+  passengers: z.int(PASSENGERS).min(1, PASSENGERS).max(limits.seats, PASSENGERS).nullish(),
   flightNumber: text(limits.text.short).nullish(),
   fare: fare.nullish(),
   payment: payment.nullish(),

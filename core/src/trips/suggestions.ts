@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { endpoint } from '../api/endpoint.ts';
 import { id, instant, itemsOf, latitude, longitude, searchText, storedId } from '../api/fields.ts';
+import { limits } from '../api/limits.ts';
 import { driverStatus } from '../fleet/drivers.ts';
 
 const number = z.coerce.number<number>();
@@ -12,7 +13,7 @@ const plannedTrip = z.object({
   pickupLng: number.pipe(longitude).optional(),
   dropLat: number.pipe(latitude).optional(),
   dropLng: number.pipe(longitude).optional(),
-  passengers: number.int().min(1).max(20).optional(),
+  passengers: number.int().min(1).max(limits.seats).optional(),
   tripId: id.optional().describe('The trip being edited, which does not clash with itself'),
 });
 export type PlannedTrip = z.output<typeof plannedTrip>;

@@ -1,10 +1,9 @@
+import { limits } from '@cab/core/api/limits';
 import type { Trouble } from '@cab/core/attention/rows';
 import { MINUTE, toInstant } from '@cab/core/time/calendar';
 import { type RawBuilder, sql } from 'kysely';
 import type { Work } from '../live/work.ts';
 import { tripsById } from '../trips/trip-queries.ts';
-
-const MOST_ROWS = 100;
 
 type Found = Omit<Trouble, 'trip'> & { tripId: string; total: number };
 
@@ -67,7 +66,7 @@ async function findTroubles(work: Work): Promise<Found[]> {
     ) as driver
     from folded where place = 1
     order by urgent desc, missed, case when urgent then scheduled_at end, distance, trip_id, kind
-    limit ${MOST_ROWS}`.execute(tx);
+    limit ${limits.attentionRows}`.execute(tx);
   return rows;
 }
 

@@ -1,4 +1,5 @@
 import { Socket } from 'node:net';
+import { limits } from '@cab/core/api/limits';
 import { CamelCasePlugin, Kysely, PostgresDialect, sql, type Transaction } from 'kysely';
 import pg from 'pg';
 import Cursor from 'pg-cursor';
@@ -66,11 +67,11 @@ function queriesOn(pool: pg.Pool): Queries {
 }
 
 export function openDatabase(url: string): Database {
-  const companyPool = openPool(url, 10);
+  const companyPool = openPool(url, limits.connections.shared);
   const crossingPool = openPool(url, 6, ALL_COMPANIES);
   const geoPool = openPool(url, 6);
   const companies = queriesOn(companyPool);
-  const inTurn = takingTurns(6, CONNECT_WITHIN_MS);
+  const inTurn = takingTurns(limits.connections.perCompany, CONNECT_WITHIN_MS);
   return {
     url,
     inCompany: (companyId, work) =>

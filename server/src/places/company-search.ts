@@ -1,4 +1,5 @@
-import { MOST_PLACES_FOUND, type GeoService, type LatLng, type Place } from '@cab/core/geo/schema';
+import { limits } from '@cab/core/api/limits';
+import type { GeoService, LatLng, Place } from '@cab/core/geo/schema';
 import { metresBetween } from '@cab/core/tracking/haversine';
 import type { Scope } from '../db/database.ts';
 import { formsOf, nameKey } from '../geo/language/abbreviations.ts';
@@ -48,12 +49,12 @@ export async function searchForCompany(
   const named = distinct(fitting.filter(({ name, label }) => isTypedInFull(name) || isTypedInFull(label)));
   const own = distinct([...named, ...fitting]).slice(
     0,
-    MOST_PLACES_FOUND - Math.min(found.length, KEPT_FOR_GAZETTEER),
+    limits.addressSearch.results - Math.min(found.length, KEPT_FOR_GAZETTEER),
   );
 
   const sure = named.length === 1 ? named[0] : found.find(({ exact }) => exact && named.length === 0);
   return distinct([...own, ...found])
-    .slice(0, MOST_PLACES_FOUND)
+    .slice(0, limits.addressSearch.results)
     .map((place, index) => ({ ...place, exact: index === 0 && sure !== undefined && isAt(place, sure) }));
 }
 

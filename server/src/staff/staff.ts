@@ -1,10 +1,8 @@
+import { limits } from '@cab/core/api/limits';
 import { notFound, refusal } from '@cab/core/api/problem';
 import type { Member, StaffMember } from '@cab/core/staff/schema';
 import { newInvite } from '../fleet/invites.ts';
 import type { CompanyWork } from '../live/work.ts';
-
-// Staff are listed whole, and each of them gets every alert.
-const MOST_STAFF = 500;
 
 const gone = (): Error => notFound('member of staff');
 
@@ -53,8 +51,12 @@ export async function inviteStaffMember(
   work: CompanyWork,
   fields: Pick<Member, 'id' | 'name' | 'role'>,
 ): Promise<StaffMember> {
-  if ((await readStaff(work)).length >= MOST_STAFF)
-    throw refusal(409, 'too_many_staff', `A company can have ${MOST_STAFF} owners and dispatchers at most.`);
+  if ((await readStaff(work)).length >= limits.staff)
+    throw refusal(
+      409,
+      'too_many_staff',
+      `A company can have ${limits.staff} owners and dispatchers at most.`,
+    );
   await work.tx
     .insertInto('members')
     .values({ companyId: work.companyId, ...fields, ...newInvite(work.now) })

@@ -1,3 +1,4 @@
+import { limits } from '@cab/core/api/limits';
 import { notFound } from '@cab/core/api/problem';
 import { type TripEvent, tripEvent } from '@cab/core/trips/events';
 import { type Trip, trip } from '@cab/core/trips/schema';
@@ -9,9 +10,6 @@ import type { Work } from '../live/work.ts';
 
 export const TRIP_COLUMNS = trip.keyof().options;
 export type TripQuery = SelectQueryBuilder<DB, 'trips', Trip>;
-
-// No real trip comes near this, but a program that taps in a loop would make each reading cost everyone.
-const LONGEST_TIMELINE = 500;
 
 /** A trip that a driver has yet to finish. */
 export const IS_HELD = sql<SqlBool>`trips.state in ('assigned', 'started')`;
@@ -61,7 +59,7 @@ export async function readTimeline(work: Work, id: string): Promise<TripEvent[]>
   const latest = await selectEvents(work)
     .where('tripId', '=', id)
     .orderBy('ordinal', 'desc')
-    .limit(LONGEST_TIMELINE)
+    .limit(limits.timelineLines)
     .execute();
   const events = latest.reverse().sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
   const { driverId } = work.actor;

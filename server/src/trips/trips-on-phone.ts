@@ -1,10 +1,8 @@
+import { limits } from '@cab/core/api/limits';
 import type { Trip } from '@cab/core/trips/schema';
 import { sql } from 'kysely';
 import type { Queries } from '../db/database.ts';
 import { IS_HELD, TRIP_COLUMNS } from './trip-queries.ts';
-
-const MOST_TO_COME = 500;
-const MOST_OVERDUE = 100;
 
 /**
  * Each driver's assigned and started trips, by time. Of very many, as year-long series make, a phone gets those
@@ -26,8 +24,8 @@ export async function tripsOnPhones(
     from json_to_recordset(${JSON.stringify([...asked.values()])}) asked (company uuid, driver uuid, at timestamptz),
     lateral (
       (${held} and state = 'started' limit 1)
-      union (${held} and scheduled_at >= at order by scheduled_at, id limit ${MOST_TO_COME})
-      union (${held} and scheduled_at < at order by scheduled_at desc, id desc limit ${MOST_OVERDUE})
+      union (${held} and scheduled_at >= at order by scheduled_at, id limit ${limits.tripsOnPhone.toCome})
+      union (${held} and scheduled_at < at order by scheduled_at desc, id desc limit ${limits.tripsOnPhone.overdue})
     ) near
     order by scheduled_at, id`.execute(queries);
   const byDriver = Map.groupBy(rows, ({ companyId, driverId }) => companyId + driverId);

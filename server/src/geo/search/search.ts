@@ -1,4 +1,5 @@
-import { MOST_PLACES_FOUND, type LatLng, type Place, type PlaceKind } from '@cab/core/geo/schema';
+import { limits } from '@cab/core/api/limits';
+import type { LatLng, Place, PlaceKind } from '@cab/core/geo/schema';
 import { metresBetween } from '@cab/core/tracking/haversine';
 import type pg from 'pg';
 import { describePlace } from '../describe.ts';
@@ -48,7 +49,7 @@ function isExact(first: Ranked, matches: Ranked[]): boolean {
 function present(matches: Ranked[], unit?: string): Place[] {
   const shown: (Ranked & { label: string })[] = [];
   for (const match of matches) {
-    if (shown.length === MOST_PLACES_FOUND) break;
+    if (shown.length === limits.addressSearch.results) break;
     const { label } = describePlace({ ...match.place, district: null }, false);
     const isRepeat = shown.some((other) => other.label === label && repeats(match, other));
     if (!isRepeat && textScore(match) > textScore(matches[0]!) - FAR_WORSE) shown.push({ ...match, label });

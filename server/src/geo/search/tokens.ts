@@ -1,3 +1,4 @@
+import { limits } from '@cab/core/api/limits';
 import type { PlaceKind } from '@cab/core/geo/schema';
 import type pg from 'pg';
 import { formsOf, isMinor, splitStreetType } from '../language/abbreviations.ts';
@@ -22,7 +23,6 @@ export interface Token extends Word {
 
 export const MINOR_WEIGHT = 0.3;
 const NUMBER_WEIGHT = 0.6;
-const MOST_TOKENS = 16;
 const MOST_CORRECTIONS = 12;
 const SHORTEST_LISTED_PREFIX = 3;
 const NO_COMPLETIONS: Completions = { commonest: [], inOtherNames: 0 };
@@ -125,7 +125,7 @@ async function mend(pool: pg.Pool, token: Token): Promise<Token[]> {
 /** Reads typed text, trusting each word that the gazetteer knows and mending the others. */
 export async function readTokens(pool: pg.Pool, text: string): Promise<Token[]> {
   const tokens: Token[] = [];
-  for (const token of await toTokens(pool, splitWords(text).slice(0, MOST_TOKENS), true)) {
+  for (const token of await toTokens(pool, splitWords(text).slice(0, limits.addressSearch.words), true)) {
     const isSuspect = !isKnown(token) && /[a-z]{2}/.test(token.plain);
     tokens.push(...(isSuspect ? await mend(pool, token) : [token]));
   }

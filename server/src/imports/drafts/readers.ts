@@ -1,3 +1,4 @@
+import { limits } from '@cab/core/api/limits';
 import { Refusal, refusal } from '@cab/core/api/problem';
 import { MINUTE, SECOND } from '@cab/core/time/calendar';
 import pLimit from 'p-limit';
@@ -12,8 +13,7 @@ export interface SheetReaders {
   close(): Promise<void>;
 }
 
-const PROCESSES = 2;
-const MOST_HELD = 24;
+const { processes, seconds, heapMegabytes, filesHeld } = limits.importReaders;
 const TOO_MUCH =
   'This file is too much to read at once. Copy the rows and columns that you need into a new one.';
 
@@ -26,20 +26,20 @@ export function sheetReaders({ log }: Services): SheetReaders {
     filename: new URL('./worker.ts', import.meta.url).href,
     runtime: 'child_process',
     serialization: 'advanced',
-    execArgv: ['--max-old-space-size=300'],
+    execArgv: [`--max-old-space-size=${heapMegabytes}`],
     env: {},
     minThreads: 0,
-    maxThreads: PROCESSES,
+    maxThreads: processes,
     idleTimeout: 5 * MINUTE,
   });
   pool.on('error', (err) => log.warn({ err }, 'sheet_reader_lost'));
   const held = new Set<SheetJob>();
-  const inTurn = takingTurns(PROCESSES - 1, MINUTE);
+  const inTurn = takingTurns(processes - 1, MINUTE);
   // A file's time starts when it has a process, so that none is blamed for the wait behind another.
-  const withProcess = pLimit(PROCESSES);
+  const withProcess = pLimit(processes);
 
   function read(job: SheetJob): Promise<SheetOutcome> {
-    return pool.run(job, { signal: AbortSignal.timeout(30 * SECOND) }).catch((error: Error) => {
+    return pool.run(job, { signal: AbortSignal.timeout(seconds * SECOND) }).catch((error: Error) => {
       const outOfTimeOrMemory = error.name === 'AbortError' || error.message.includes('exited');
       throw outOfTimeOrMemory ? refusal(422, 'too_large', TOO_MUCH) : error;
     });
@@ -49,7 +49,7 @@ export function sheetReaders({ log }: Services): SheetReaders {
     async draft(job) {
       const { id } = job.company;
       const own = [...held].filter(({ company }) => company.id === id);
-      if (held.size >= MOST_HELD || own.length >= MOST_HELD / 2) {
+      if (held.size >= filesHeld || own.length >= filesHeld / 2) {
         throw refusal(429, 'too_many_files', 'Many files are being read just now. Try again shortly.');
       }
       held.add(job);
