@@ -56,7 +56,6 @@ export function SelectedTrip({
           text={format.phone(trip.customerPhone)}
           name={trip.customerName}
         />
-        <Button label="Open" shortcut="O" size="small" kind="outline" onPress={open} />
         <IconButton icon={X} label="Close" onPress={onClose} />
       </Row>
       <Text variant="small" numberOfLines={2}>
@@ -76,6 +75,7 @@ export function SelectedTrip({
             onPress={() => act(action, trip)}
           />
         ))}
+        <Button label="Open" shortcut="O" size="small" kind="outline" onPress={open} />
       </Row>
     </Stack>
   );

@@ -5,6 +5,11 @@ import { useFormat } from '../../store/member';
 import { Banner } from '../../ui/Banner';
 import { Text } from '../../ui/Text';
 
+/** An old text this long would fill both lines, and hide the new one that is about to be overwritten. */
+function crowdsOut({ from, to }: { from: unknown; to: unknown }): boolean {
+  return from !== to && String(from).length > 40;
+}
+
 export function ChangedMeanwhile({ before, after }: { before: Trip; after: Trip }): ReactNode {
   const format = useFormat();
   const changes = after.version > before.version ? changesBetween(before, after) : [];
@@ -13,7 +18,7 @@ export function ChangedMeanwhile({ before, after }: { before: Trip; after: Trip 
     <Banner title="Changed since you opened it">
       {changes.map((change) => (
         <Text key={change.field} variant="small" numberOfLines={2}>
-          {describeChange(change, format)}
+          {describeChange(crowdsOut(change) ? { ...change, from: null } : change, format)}
         </Text>
       ))}
     </Banner>
