@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
-import { expectAccessible, test } from '../support/browser.ts';
-import { book, fromPhone, inMinutes } from '../support/desk.ts';
-import { registerFirm } from '../support/firm.ts';
+import { expectAccessible, PHONE, test } from '../support/browser.ts';
+import { book, field, fromPhone, inMinutes } from '../support/desk.ts';
+import { newPhone, registerFirm } from '../support/firm.ts';
 
 test('the Dashboard lists pickups soonest first, until they start', async ({ site, signedIn }) => {
   const firm = await registerFirm(site);
@@ -44,4 +44,31 @@ test('at 200% zoom on a small laptop, the list of trips keeps room for a trip', 
   await page.goto('/trips');
   await expect(page.getByRole('button', { name: 'Test Customer A' })).toBeInViewport({ ratio: 0.7 });
   await expect(page.getByRole('button', { name: 'New trip' })).toBeInViewport({ ratio: 1 });
+});
+
+test('the second tap of a double tap presses nothing that the first uncovered', async ({
+  site,
+  signedIn,
+}) => {
+  const page = await signedIn((await registerFirm(site)).owner, PHONE);
+  await page.goto('/manage/customers');
+  await page.getByRole('button', { name: 'Add customer' }).last().click();
+  await field(page, 'Name').fill('Test Customer A');
+  await field(page, 'Phone').fill(newPhone());
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('button', { name: 'Test Customer A' })).toBeVisible();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await page.getByRole('radio', { name: 'Cars' }).click();
+  await expect(page).toHaveURL('/manage/cars');
+});
+
+test('a form that closes gives the focus back to the button that opened it', async ({ site, signedIn }) => {
+  const page = await signedIn((await registerFirm(site)).owner);
+  await page.goto('/');
+  const opener = page.getByRole('button', { name: 'New trip' });
+  await opener.press('Enter');
+  await expect(field(page, 'Phone')).toBeFocused();
+  await page.getByRole('button', { name: 'Cancel', exact: true }).press('Enter');
+  await expect(opener).toBeFocused();
 });

@@ -11,6 +11,7 @@ import { LeftContext } from '../ui/Dialog';
 import { FrameContext } from '../ui/Screen';
 import { makeStyles, useTheme } from '../ui/theme';
 import { webProps } from '../ui/web-props';
+import { useFocusReturn } from './focus-return';
 import { useGo } from './go';
 import { isForm, isTab } from './routes';
 
@@ -19,6 +20,7 @@ export function Frame({ name, children }: { name: string; children: ReactNode })
   const styles = useStyles();
   const { back } = useGo();
   const focused = useIsFocused();
+  const focusReturn = useFocusReturn(focused);
   const tab = isTab(name);
   const drawer = useTheme().desk && isForm(name);
   const joined = useMe().member !== null;
@@ -35,7 +37,7 @@ export function Frame({ name, children }: { name: string; children: ReactNode })
 
   return (
     // A browser keeps a covered screen in the page, where the keyboard would still reach it.
-    <View {...webProps({ inert: !focused })} style={styles.frame}>
+    <View {...webProps({ inert: !focused })} {...focusReturn} style={styles.frame}>
       {drawer && (
         <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={back} />
       )}

@@ -1,5 +1,11 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { Pressable, type PressableInstance, type PressableProps, type ViewProps } from 'react-native';
+import { useId, useState, type ReactNode, type Ref } from 'react';
+import {
+  Pressable,
+  type GestureResponderEvent,
+  type PressableInstance,
+  type PressableProps,
+  type ViewProps,
+} from 'react-native';
 import { useTheme } from './theme';
 import { webProps, type KeyEvent } from './web-props';
 
@@ -13,9 +19,20 @@ type Props = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
   ref?: Ref<PressableInstance>;
 };
 
+let lastPressed: string | undefined;
+
+/** The second tap of a double tap can land on whatever the first one uncovered. Browsers count taps in `detail`. */
+function isStray(id: string, event?: GestureResponderEvent): boolean {
+  const second = !!event?.nativeEvent && 'detail' in event.nativeEvent && event.nativeEvent.detail === 2;
+  const stray = second && lastPressed !== id;
+  lastPressed = id;
+  return stray;
+}
+
 /** Anything that can be pressed, and shows it. */
 export function Press({ style, selected, filled, role = 'button', onPress, ...props }: Props): ReactNode {
   const { colors } = useTheme();
+  const id = useId();
   const [hovered, setHovered] = useState(false);
 
   // react-native-web takes Space for buttons alone, but it is also the key of radios, check boxes and switches.
@@ -28,7 +45,7 @@ export function Press({ style, selected, filled, role = 'button', onPress, ...pr
   return (
     <Pressable
       role={role}
-      onPress={() => onPress?.()}
+      onPress={(event) => isStray(id, event) || onPress?.()}
       onHoverIn={() => setHovered(true)}
       onHoverOut={() => setHovered(false)}
       {...webProps({ onKeyDown })}

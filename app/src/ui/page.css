@@ -48,3 +48,10 @@ body {
 #root {
   display: flex;
 }
+
+[role='tab'],
+[role='radio'],
+[role='checkbox'],
+[role='switch'] {
+  user-select: none;
+}
