@@ -19,5 +19,6 @@ export function useKeepInSight<T extends { id: string }>(
       animated: false,
     });
   });
-  useEffect(() => reveal(), [selectedId]);
+  const loaded = !!items?.length;
+  useEffect(() => reveal(), [selectedId, loaded]);
 }
