@@ -24,7 +24,14 @@ jest.mock('@maplibre/maplibre-react-native', () => {
       return this.props.children;
     }
   }
-  return { Map: MapView, Camera: MapView, GeoJSONSource: 'Source', Images: 'Images', Layer: 'Layer' };
+  return {
+    Map: MapView,
+    Camera: MapView,
+    GeoJSONSource: 'Source',
+    Images: 'Images',
+    Layer: 'Layer',
+    LogManager: { onLog() {} },
+  };
 });
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
