@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { getMe } from '@cab/core/auth/schema';
 import { drivers } from '@cab/core/fleet/drivers';
+import { METRES_PER_DEGREE } from '@cab/core/geo/earth';
 import { SECOND } from '@cab/core/time/calendar';
 import { createTrip, getTimeline, getTrip } from '@cab/core/trips/endpoints';
 import { afterAll } from 'vitest';
@@ -11,8 +12,6 @@ import { startServer } from '../support/server.ts';
 import { rowsOf } from '../support/site.ts';
 import { newHardware, type System } from './doubles/hardware.ts';
 import { type Phone, phoneWith } from './phone.ts';
-
-const METRES_PER_DEGREE = 111_195;
 
 /** Moves a phone north. */
 export function drive(phone: Phone, ms: number, speedMs: number) {

@@ -25,6 +25,7 @@ describe.each(readdirSync(RELEASES))('what release %s stored', async (release) =
     file.exec(kept('phone.sql').replaceAll(SERVER_URL, site.url));
     file.close();
     await phone.inApp(({ services }) => services.token.write(driverToken));
+    expect(await phone.view()).toMatchObject({ ended: [{ id: unsent.tripId, fare: 9.5 }] });
     await phone.open();
     await phone.inApp(({ services }) => officeOutboxOn(services, owner.memberId, owner.token).drainNow());
 
