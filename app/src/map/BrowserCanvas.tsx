@@ -2,11 +2,17 @@ import { Layer, Map, Source, type LayerProps, type MapRef } from '@vis.gl/react-
 import { Asset } from 'expo-asset';
 import type { Map as MapLibre, MapMouseEvent } from 'maplibre-gl';
 import { useImperativeHandle, useRef, useState, type ReactNode } from 'react';
-import { FIT_PADDING, GLIDE_MS, icons, ZOOM_RANGE, type CanvasProps } from './canvas-contract';
+import {
+  FAILURES_IN_A_ROW,
+  FIT_PADDING,
+  GLIDE_MS,
+  icons,
+  ZOOM_RANGE,
+  type CanvasProps,
+} from './canvas-contract';
 import './canvas.css';
 
 const REACH_PX = 22;
-const FAILURES_IN_A_ROW = 4;
 
 async function addIcon(map: MapLibre, name: string): Promise<void> {
   if (!(name in icons)) return;

@@ -3,19 +3,35 @@ import {
   GeoJSONSource,
   Images,
   Layer,
+  LogManager,
   Map,
   type CameraRef,
   type LayerProps,
   type MapProps,
   type MapRef,
 } from '@maplibre/maplibre-react-native';
-import { useImperativeHandle, useRef, useState, type ReactNode } from 'react';
-import { FIT_PADDING, GLIDE_MS, icons, ZOOM_RANGE, type CanvasProps } from './canvas-contract';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
+import {
+  FAILURES_IN_A_ROW,
+  FIT_PADDING,
+  GLIDE_MS,
+  icons,
+  ZOOM_RANGE,
+  type CanvasProps,
+} from './canvas-contract';
 
 const images = Object.fromEntries(
   Object.entries(icons).map(([name, source]) => [name, { source, sdf: true }]),
 );
 const glide = { duration: GLIDE_MS, easing: 'ease' } as const;
+
+// A failed tile raises no event, only a line in the one log that all maps share.
+const onTileFailure = new Set<() => void>();
+LogManager.onLog(({ message }) => {
+  const failed = message.includes('Failed to load tile');
+  if (failed) for (const listener of onTileFailure) listener();
+  return failed;
+});
 
 export function Canvas({
   label,
@@ -31,6 +47,13 @@ export function Canvas({
   const camera = useRef<CameraRef>(null);
   const [initialViewState] = useState({ bounds: initialBounds, padding: FIT_PADDING });
   const [loaded, setLoaded] = useState(false);
+  const failuresLeft = useRef(FAILURES_IN_A_ROW);
+
+  useEffect(() => {
+    const count = (): void => void (--failuresLeft.current === 0 && onFail());
+    onTileFailure.add(count);
+    return () => void onTileFailure.delete(count);
+  }, [onFail]);
 
   // Until it has its style, the native map drops a move and throws at a question.
   useImperativeHandle(
@@ -69,7 +92,10 @@ export function Canvas({
       onDidFinishLoadingStyle={() => setLoaded(true)}
       onDidFinishLoadingMap={() => setLoaded(true)}
       onDidFailLoadingMap={onFail}
-      onRegionWillChange={({ nativeEvent }) => nativeEvent.userInteraction && onUserMove?.()}
+      onRegionWillChange={({ nativeEvent }) => {
+        failuresLeft.current = FAILURES_IN_A_ROW;
+        if (nativeEvent.userInteraction) onUserMove?.();
+      }}
       onPress={({ nativeEvent: { lngLat } }) => onPress?.({ lat: lngLat[1], lng: lngLat[0] }, null)}
     >
       <Camera ref={camera} initialViewState={initialViewState} {...ZOOM_RANGE} />

@@ -13,6 +13,7 @@ export const icons = { 'cab-arrow': arrow, 'cab-disc': disc, 'cab-square': squar
 export const ZOOM_RANGE = { minZoom: 1, maxZoom: 19 };
 export const FIT_PADDING = { top: 44, right: 68, bottom: 52, left: 52 };
 export const GLIDE_MS = 400;
+export const FAILURES_IN_A_ROW = 4;
 
 export type Overlay = {
   id: string;
