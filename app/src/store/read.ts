@@ -1,5 +1,5 @@
 import { pathOf } from '@cab/client/api/caller';
-import type { Endpoint, Input, Output } from '@cab/core/api/endpoint';
+import type { Endpoint, Input, ItemOf, Output } from '@cab/core/api/endpoint';
 import type { Page } from '@cab/core/api/fields';
 import type { Problem } from '@cab/core/api/problem';
 import type { SerializedError } from '@reduxjs/toolkit';
@@ -73,8 +73,6 @@ export function useRead<E extends Endpoint>(
     (query.data?.path === pathOf(endpoint, input) || (options.keepPrevious && !status.error));
   return { ...status, data: answers ? (query.data?.value as Output<E>) : undefined };
 }
-
-type ItemOf<E extends Endpoint> = Output<E> extends { items: (infer T)[] } ? T : never;
 
 /** Reads a list page by page. While another filter loads, the last list stays. */
 export function usePages<E extends Endpoint & { query: z.ZodObject }>(
