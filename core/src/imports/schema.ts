@@ -109,8 +109,6 @@ export const previewImport = endpoint({
   response: preview,
 });
 
-export const ADDRESSES_AT_ONCE = limits.importAddresses;
-
 export const lookUpAddresses = endpoint({
   ...call,
   path: '/imports/addresses',

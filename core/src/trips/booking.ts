@@ -4,8 +4,6 @@ import { limits } from '../api/limits.ts';
 import { addDays, clockTimeOf, DAY, dayOf, instantsAt, toInstant, weekdayOf } from '../time/calendar.ts';
 import { tripFields } from './schema.ts';
 
-export const LONGEST_SERIES_DAYS = limits.seriesDays;
-
 const WEEKDAYS = 'Choose at least one day of the week.';
 
 const repeat = z.object({

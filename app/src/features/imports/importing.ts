@@ -6,7 +6,6 @@ import { placeRows } from '@cab/core/imports/addresses';
 import { batchesOf } from '@cab/core/imports/batches';
 import type { ImportField, ImportKind } from '@cab/core/imports/columns';
 import {
-  ADDRESSES_AT_ONCE,
   confirmImport,
   lookUpAddresses,
   previewImport,
@@ -120,10 +119,10 @@ export function useImporting(kind: ImportKind): Importing {
       run('looking up', async (call) => {
         const known = new Map(found);
         const texts = addresses.filter(({ places }) => !places).map(({ text }) => text);
-        for (let done = 0; done < texts.length; done += ADDRESSES_AT_ONCE) {
+        for (let done = 0; done < texts.length; done += limits.importAddresses) {
           set({ progress: { doing: 'looking up', done, total: texts.length } });
           const { items } = await call(lookUpAddresses, {
-            body: { texts: texts.slice(done, done + ADDRESSES_AT_ONCE) },
+            body: { texts: texts.slice(done, done + limits.importAddresses) },
           });
           for (const address of items) known.set(address.text, address);
           set({ found: new Map(known) });

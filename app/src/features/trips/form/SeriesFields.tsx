@@ -1,6 +1,7 @@
+import { limits } from '@cab/core/api/limits';
 import { addDays } from '@cab/core/time/calendar';
 import { readTypedTime } from '@cab/core/time/typed-time';
-import { LONGEST_SERIES_DAYS, seriesTimes } from '@cab/core/trips/booking';
+import { seriesTimes } from '@cab/core/trips/booking';
 import type { SeriesScope } from '@cab/core/trips/endpoints';
 import { useMemo, type ReactNode } from 'react';
 import { useCompany, useFormat } from '../../../store/member';
@@ -31,7 +32,7 @@ function Pattern({ form }: { form: TripForm }): ReactNode {
   const { instant, day } = readTypedTime(form.values, timezone, useNow());
   const times = useMemo(
     () =>
-      instant && until <= addDays(day, LONGEST_SERIES_DAYS)
+      instant && until <= addDays(day, limits.seriesDays)
         ? seriesTimes(instant, { weekdays, until }, timezone)
         : [],
     [instant, day, weekdays, until, timezone],
