@@ -1,12 +1,10 @@
 import { pathOf } from '@cab/client/api/caller';
-import type { Endpoint, Input, Output } from '@cab/core/api/endpoint';
+import type { Endpoint, Input, ItemOf } from '@cab/core/api/endpoint';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useAppDispatch } from '../../../store/hooks';
 
 /** With a caller on the line, going on without suggestions beats waiting for them. */
 const PATIENCE_MS = 6000;
-
-type ItemOf<E extends Endpoint> = Output<E> extends { items: (infer T)[] } ? T : never;
 
 /** Gives null when the server did not answer. */
 export type Find = <E extends Endpoint>(endpoint: E, input: Input<E>) => Promise<ItemOf<E>[] | null>;
