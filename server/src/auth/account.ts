@@ -1,6 +1,6 @@
 import type { Me } from '@cab/core/auth/schema';
 import { refusal } from '@cab/core/api/problem';
-import { lockUser } from '../companies/companies.ts';
+import { lockUser } from '../companies/user-lock.ts';
 import type { Tx } from '../db/database.ts';
 import { getCar } from '../fleet/cars.ts';
 import { endDriverAccess } from '../fleet/driver-access.ts';

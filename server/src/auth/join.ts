@@ -1,5 +1,5 @@
 import { refusal } from '@cab/core/api/problem';
-import { requireNoMembership } from '../companies/companies.ts';
+import { requireNoMembership } from '../companies/user-lock.ts';
 import type { Queries, Tx } from '../db/database.ts';
 import { assumeAvailable, setDriverStatus, startedTripOf } from '../fleet/driver-status.ts';
 import { NO_INVITE } from '../fleet/invites.ts';

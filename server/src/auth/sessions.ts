@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { toInstant } from '@cab/core/time/calendar';
 import { sql } from 'kysely';
-import { lockUser } from '../companies/companies.ts';
+import { lockUser } from '../companies/user-lock.ts';
 import type { Tx } from '../db/database.ts';
 import { lockDriver } from '../fleet/driver-queries.ts';
 import { setDriverStatus, startedTripOf } from '../fleet/driver-status.ts';
