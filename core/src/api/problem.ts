@@ -50,6 +50,14 @@ export function notFound(what: string): Refusal {
   return refusal(404, 'not_found', `This ${what} was not found.`);
 }
 
+export function signedOut(): Refusal {
+  return refusal(401, 'signed_out', 'Sign in to go on.');
+}
+
+export function overloaded(): Refusal {
+  return refusal(503, 'overloaded', 'The server is busy. Try again shortly.');
+}
+
 export function invalid(errors: Record<string, string>): Refusal {
   return refusal(400, 'invalid', Object.values(errors)[0] ?? 'Check what you entered.', { errors });
 }

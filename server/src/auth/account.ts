@@ -1,5 +1,5 @@
 import type { Me } from '@cab/core/auth/schema';
-import { refusal } from '@cab/core/api/problem';
+import { signedOut } from '@cab/core/api/problem';
 import { lockUser } from '../companies/user-lock.ts';
 import type { Tx } from '../db/database.ts';
 import { getCar } from '../fleet/cars.ts';
@@ -14,7 +14,7 @@ export async function readMe(tx: Tx, userId: string): Promise<Me> {
     .selectFrom('users')
     .select(['id', 'email'])
     .where('id', '=', userId)
-    .executeTakeFirstOrThrow(() => refusal(401, 'signed_out', 'Sign in to go on.'));
+    .executeTakeFirstOrThrow(signedOut);
   const member = await tx.selectFrom('members').selectAll().where('userId', '=', userId).executeTakeFirst();
   const company =
     member &&

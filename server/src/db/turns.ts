@@ -1,4 +1,4 @@
-import { refusal } from '@cab/core/api/problem';
+import { overloaded } from '@cab/core/api/problem';
 
 interface Line {
   running: number;
@@ -9,7 +9,7 @@ function turnIn({ waiting }: Line, patienceMs: number): Promise<void> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => {
       waiting.delete(begin);
-      reject(refusal(503, 'overloaded', 'The server is busy. Try again shortly.'));
+      reject(overloaded());
     }, patienceMs);
     function begin(): void {
       waiting.delete(begin);

@@ -1,6 +1,6 @@
 import type { Access, Endpoint } from '@cab/core/api/endpoint';
 import { limits } from '@cab/core/api/limits';
-import { refusal } from '@cab/core/api/problem';
+import { refusal, signedOut } from '@cab/core/api/problem';
 import type { Role } from '@cab/core/staff/schema';
 import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
@@ -42,7 +42,7 @@ export function accessGuard(
     const caller = token ? await findCaller(token) : undefined;
     if (caller) return caller;
     await spend(byClient, clientOf(request), TOO_MANY);
-    throw refusal(401, 'signed_out', 'Sign in to go on.');
+    throw signedOut();
   }
 
   return async (request, { access, upload }) => {

@@ -1,4 +1,4 @@
-import { refusal } from '@cab/core/api/problem';
+import { overloaded } from '@cab/core/api/problem';
 
 /**
  * Runs jobs while few enough are under way, and refuses the rest at once, so that memory stays bounded when the
@@ -7,7 +7,7 @@ import { refusal } from '@cab/core/api/problem';
 export function overloadGate(most: number): <T>(job: () => Promise<T>, weight?: number) => Promise<T> {
   let underWay = 0;
   return async (job, weight = 1) => {
-    if (underWay + weight > most) throw refusal(503, 'overloaded', 'The server is busy. Try again shortly.');
+    if (underWay + weight > most) throw overloaded();
     underWay += weight;
     try {
       return await job();
