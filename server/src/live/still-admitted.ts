@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { anyOf } from '../db/any-of.ts';
 import type { Database } from '../db/database.ts';
 import { grouped } from '../db/grouped.ts';
 
@@ -16,7 +16,7 @@ export function admissionChecker(database: Database): (admission: Admission) => 
         .selectFrom('sessions')
         .innerJoin('members', 'members.userId', 'sessions.userId')
         .select(['sessions.id as sessionId', 'members.id as memberId'])
-        .where('sessions.id', '=', sql<string>`any(${admissions.map(({ sessionId }) => sessionId)})`)
+        .where('sessions.id', '=', anyOf(admissions.map(({ sessionId }) => sessionId)))
         .execute();
       const memberOf = new Map(rows.map(({ sessionId, memberId }) => [sessionId, memberId]));
       return admissions.map(({ sessionId, memberId }) => memberOf.get(sessionId) === memberId);
