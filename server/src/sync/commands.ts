@@ -13,7 +13,7 @@ import type { Work } from '../live/work.ts';
 import { measured } from '../trips/remeasure.ts';
 import { saveTrips, storeTrips } from '../trips/save-trips.ts';
 import { IS_HELD, selectTrips } from '../trips/trip-queries.ts';
-import { explainRefusal } from './commands-conflicts.ts';
+import { explainRefusal } from './conflicts.ts';
 
 const eventTypes: Record<TripCommand['type'], EventType> = {
   accept: 'trip_accepted',
