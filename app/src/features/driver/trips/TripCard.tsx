@@ -18,6 +18,9 @@ import { destinationOf, fareOf } from './particulars';
 import { TripActions, type ActionProps } from './TripActions';
 import { TripDocket } from './TripDocket';
 
+/** Longer notes would push Start and End off a phone's screen, so they stand under them. */
+const SHORT_NOTES = 140;
+
 /** An assigned or started trip, with all that the driver needs to work it. */
 export function TripCard({ onOpen, ...props }: ActionProps & { onOpen?: () => void }): ReactNode {
   const styles = useStyles();
@@ -27,11 +30,13 @@ export function TripCard({ onOpen, ...props }: ActionProps & { onOpen?: () => vo
   const { trip } = props;
   const navigate = (): Promise<unknown> =>
     navigateTo(destinationOf(trip)).catch(() => toast('This device has no maps app.', { tone: 'amber' }));
+  const notes = !!trip.notes && <Text style={styles.notes}>{trip.notes}</Text>;
+  const notesLast = trip.notes.length > SHORT_NOTES;
 
   return (
     <TripDocket trip={trip} large onPress={onOpen}>
       <Particulars trip={trip} />
-      {!!trip.notes && <Text style={styles.notes}>{trip.notes}</Text>}
+      {notesLast ? <Text variant="strong">Read the notes below.</Text> : notes}
       <Row wrap justify="space-between">
         <PhoneLink
           phone={trip.customerPhone}
@@ -48,6 +53,7 @@ export function TripCard({ onOpen, ...props }: ActionProps & { onOpen?: () => vo
         />
       </Row>
       <TripActions {...props} />
+      {notesLast && notes}
     </TripDocket>
   );
 }
