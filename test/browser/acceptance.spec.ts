@@ -35,6 +35,7 @@ const test = base.extend<{ firm: Firm; owner: Page; newDriver(): Promise<OnDuty>
       const driver = await browserDriver(firm);
       await driver.page.goto('/');
       await button(driver.page, 'Allow location').click();
+      await expect(driver.page.getByRole('tab', { name: 'Status' })).toBeVisible();
       return driver;
     }),
   driver: async ({ newDriver }, use) => use(await newDriver()),
