@@ -14,6 +14,7 @@ const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter
 async function enter(page: Page) {
   await page.goto('/');
   await button(page, 'Allow location').click();
+  await expect(page.getByRole('tab', { name: 'Status' })).toBeVisible();
 }
 
 async function assign({ owner }: Firm, driverId: string, fields = {}) {
