@@ -16,8 +16,8 @@ export const ROOT = join(import.meta.dirname, '../..');
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 
 /** What `npm start` runs, as a child process that takes no settings but these. */
-export async function startServerProcess(environment: Record<string, string>, nodeOptions: string[] = []) {
-  const child = spawn(process.execPath, [...nodeOptions, 'server/src/main.ts'], {
+export async function startServerProcess(environment: Record<string, string>) {
+  const child = spawn(process.execPath, ['server/src/main.ts'], {
     cwd: ROOT,
     env: environment,
   });
@@ -49,10 +49,10 @@ export async function startServerProcess(environment: Record<string, string>, no
 export type Production = Awaited<ReturnType<typeof startProduction>>;
 
 /** The production server, with a database and an SMTP server of its own. */
-export async function startProduction(settings: Record<string, string> = {}, nodeOptions: string[] = []) {
+export async function startProduction(settings: Record<string, string> = {}) {
   const [databaseUrl, mailbox] = await Promise.all([createThrowawayDatabase(), startMailbox()]);
   const environment = { ...environmentFor(databaseUrl, mailbox), ...settings };
-  const server = await startServerProcess(environment, nodeOptions);
+  const server = await startServerProcess(environment);
   const database = openDatabase(databaseUrl);
   return {
     ...server,

@@ -88,6 +88,8 @@ export function BrowserCanvas({
       style={{ position: 'absolute' }}
       locale={{ 'Map.Title': label }}
       attributionControl={false}
+      // Cars move each second, so fading their labels would have the map drawn again on every frame, all day.
+      fadeDuration={0}
       dragRotate={false}
       touchPitch={false}
       interactiveLayerIds={pressable}
