@@ -58,6 +58,29 @@ test('sign-in says when it is unavailable, and sends another code after a minute
   await expect.poll(() => site.mailbox.codeFor(email)).not.toBe(first);
 });
 
+test('a reload keeps the code step for as long as the code is awaited', async ({ site, newDevice }) => {
+  const page = await newDevice(PHONE);
+  const email = newEmail();
+  const afterReload = async (heading: string) => {
+    await page.reload();
+    await expect(page.getByRole('heading', { name: heading })).toBeVisible();
+  };
+  await page.clock.install();
+  await page.goto('/');
+  await askForCode(page, site, email);
+  await page.getByRole('button', { name: 'Change email' }).click();
+  await afterReload('Sign in');
+  await askForCode(page, site, email);
+  await page.clock.fastForward('10:01');
+  await afterReload('Sign in');
+
+  await askForCode(page, site, email);
+  await afterReload('Check your email');
+  await enterCode(page, site.mailbox.codeFor(email));
+  await expect(page).toHaveURL('/welcome');
+  expect(await page.evaluate('JSON.stringify(history.state)')).not.toContain(email);
+});
+
 test('an invite link leads through sign-in into the company, and removal shuts the dispatcher out at once', async ({
   site,
   newDevice,

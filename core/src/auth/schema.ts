@@ -19,6 +19,8 @@ function typedCode(pattern: RegExp, message: string): z.ZodString {
     .regex(pattern, message);
 }
 
+export const CODE_LIFE_MINUTES = 10;
+
 /** No I, O, 0 or 1, which are taken for each other. */
 export const INVITE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 

@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { limits } from '@cab/core/api/limits';
 import { refusal } from '@cab/core/api/problem';
+import { CODE_LIFE_MINUTES } from '@cab/core/auth/schema';
 import { DAY, HOUR, MINUTE, toInstant } from '@cab/core/time/calendar';
 import { sql } from 'kysely';
 import { spend } from '../http/rate-limit.ts';
@@ -8,7 +9,6 @@ import type { Services } from '../services.ts';
 import type { Mail } from './mailer.ts';
 import { keyedHash, sharedLimit } from './shared-limits.ts';
 
-const LIFE_MINUTES = 10;
 const { attempts: ATTEMPTS, perMinute, perHour, perAddressDaily, perClientHourly } = limits.signInCodes;
 // A phone may change network between asking and typing, so other clients get tries too, but never the last ones.
 const ATTEMPTS_FROM_ELSEWHERE = 2;
@@ -27,7 +27,7 @@ function mailWith(code: string, to: string): Mail {
     to,
     subject: 'Your Cab Fleet Dispatch sign-in code',
     text:
-      `Your sign-in code is ${code}\n\nIt works once, for ${LIFE_MINUTES} minutes.\n` +
+      `Your sign-in code is ${code}\n\nIt works once, for ${CODE_LIFE_MINUTES} minutes.\n` +
       'If you did not ask for it, you can ignore this email.\n',
   };
 }
@@ -52,7 +52,7 @@ export function signInCodes(services: Services): SignInCodes {
 
       const code = String(randomInt(1e8)).padStart(8, '0');
       const codeHash = keyedHash(services, email, code);
-      const expiresAt = toInstant(clock() + LIFE_MINUTES * MINUTE);
+      const expiresAt = toInstant(clock() + CODE_LIFE_MINUTES * MINUTE);
       // Stored first, since a program can have the mail and use it before the mail server has answered.
       await queries
         .insertInto('signInCodes')

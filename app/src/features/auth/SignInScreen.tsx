@@ -1,4 +1,4 @@
-import { requestCode, signIn as signInCall } from '@cab/core/auth/schema';
+import { CODE_LIFE_MINUTES, requestCode, signIn as signInCall } from '@cab/core/auth/schema';
 import { MINUTE, SECOND } from '@cab/core/time/calendar';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,19 +13,27 @@ import { TextField } from '../../ui/TextField';
 import { useNow } from '../../ui/timing';
 import { AppLinks, inviteCodeIn } from './AppLinks';
 import { AuthPage } from './AuthPage';
+import { awaitedCode, type AwaitedCode } from './awaited-code';
+
+type ResendProps = AwaitedCode & { onSent: (email: string) => void };
 
 export function SignInScreen({ url }: { url: string | null }): ReactNode {
-  const [{ email, sent }, setStep] = useState({ email: '', sent: false });
+  const [{ email, sentAt }, setStep] = useState(() => awaitedCode.recall() ?? { email: '', sentAt: null });
+  const onSent = (to: string): void => {
+    const awaited = { email: to, sentAt: Date.now() };
+    awaitedCode.keep(awaited);
+    setStep(awaited);
+  };
+  const onBack = (): void => {
+    awaitedCode.keep(null);
+    setStep({ email, sentAt: null });
+  };
   return (
     <View role="main" style={{ flex: 1 }}>
-      {sent ? (
-        <CodeStep email={email} onBack={() => setStep({ email, sent: false })} />
+      {sentAt ? (
+        <CodeStep email={email} sentAt={sentAt} onSent={onSent} onBack={onBack} />
       ) : (
-        <EmailStep
-          email={email}
-          invite={inviteCodeIn(url)}
-          onSent={(to) => setStep({ email: to, sent: true })}
-        />
+        <EmailStep email={email} invite={inviteCodeIn(url)} onSent={onSent} />
       )}
     </View>
   );
@@ -75,7 +83,7 @@ function EmailStep({
   );
 }
 
-function CodeStep({ email, onBack }: { email: string; onBack: () => void }): ReactNode {
+function CodeStep({ email, sentAt, onSent, onBack }: ResendProps & { onBack: () => void }): ReactNode {
   const dispatch = useAppDispatch();
   const form = useForm({
     schema: signInCall.body,
@@ -83,7 +91,10 @@ function CodeStep({ email, onBack }: { email: string; onBack: () => void }): Rea
     submit: (body) => outcomeOf(dispatch(signIn(body.email, body.code))),
   });
   return (
-    <AuthPage title="Check your email" lead={`We sent an 8-digit code to ${email}. It works for 10 minutes.`}>
+    <AuthPage
+      title="Check your email"
+      lead={`We sent an 8-digit code to ${email}. It works for ${CODE_LIFE_MINUTES} minutes.`}
+    >
       <TextField
         label="Code"
         {...form.text('code')}
@@ -95,21 +106,20 @@ function CodeStep({ email, onBack }: { email: string; onBack: () => void }): Rea
       <Trouble form={form} />
       <Button label="Sign in" onPress={form.submit} busy={form.submitting} />
       <Row wrap justify="space-between">
-        <Resend email={email} />
+        <Resend email={email} sentAt={sentAt} onSent={onSent} />
         <Button label="Change email" kind="quiet" size="small" onPress={onBack} />
       </Row>
     </AuthPage>
   );
 }
 
-function Resend({ email }: { email: string }): ReactNode {
+function Resend({ email, sentAt, onSent }: ResendProps): ReactNode {
   const [send, sending] = useAction(requestCode);
-  const now = useNow(SECOND);
-  const [sentAt, setSentAt] = useState(now);
+  const now = Math.max(useNow(SECOND), sentAt);
   const seconds = Math.ceil((sentAt + MINUTE - now) / SECOND);
   const resend = async (): Promise<void> => {
     const { status } = await send({ body: { email } }, { done: 'A new code is on its way.' });
-    if (status === 'saved') setSentAt(Date.now());
+    if (status === 'saved') onSent(email);
   };
   return (
     <Button
