@@ -213,6 +213,24 @@ test.each([
   expect(await refusalOf(draft('customers', file))).toMatchObject({ status: 422, code });
 });
 
+test.each([
+  ['a PDF', '%PDF-1.7\n%\xe2\xe3\xcf\xd3\n'],
+  ['a picture', '\x89PNG\r\n'],
+  ['a web page', '<html><table><tr><td>Name</td></tr></table></html>'],
+])('%s is refused as what it is', async (what, start) => {
+  expect((await refusalOf(draft('customers', Buffer.from(start, 'latin1')))).detail).toContain(`is ${what}`);
+});
+
+test("a formula's error rejects its row, unless its column is not imported", async () => {
+  expect(await recordsOf('trips', CLEAN.replace('48.50', '#N/A').replace('Station', '#DIV/0!'))).toEqual([
+    [expect.stringContaining(`Fare: "#N/A" is a formula's error`)],
+    [expect.stringContaining(`"#DIV/0!" is a formula's error`)],
+  ]);
+  expect(await recordsOf('customers', 'Name,Phone,Margin\nTest A,020 7946 0123,#REF!')).toMatchObject([
+    { name: 'Test A' },
+  ]);
+});
+
 test('a workbook that unpacks to too much is refused, whatever size it declares', async () => {
   const honest = Buffer.from(zipSync({ 'xl/sharedStrings.xml': new Uint8Array(65 * 2 ** 20) }, { level: 1 }));
   const lying = Buffer.from(honest);

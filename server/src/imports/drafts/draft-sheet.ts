@@ -90,6 +90,8 @@ export async function draftSheet({ file, kind, company, corrections, now }: Shee
       ? 'Archived, so it is not added.'
       : pastStates[readState(row.text('state')) ?? 'open'];
     if (past) return { ...base, outcome: 'skipped', messages: [past] };
+    const errors = row.formulaErrors();
+    if (errors.length > 0) return { ...base, outcome: 'rejected', messages: errors };
     const { identity, fields: values, links } = draft(row);
     if (row.faults.length > 0) return { ...base, outcome: 'rejected', messages: row.faults };
 

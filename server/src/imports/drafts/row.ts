@@ -4,9 +4,10 @@ import { Fault, quoted } from '../values/fault.ts';
 import { readPhones } from '../values/phones.ts';
 
 /** What programs put in a cell that is empty. */
-const NOTHING = /^(#n\/a|NULL|\\N)$/i;
+const NOTHING = /^(NULL|\\N)$/i;
 /** What people put there. Where a form wants some text, they type the same, and it stays. */
 const DASH = /^([-–—?]+|n\/a)$/i;
+const FORMULA_ERROR = /^#(N\/A|NV|[\p{Lu}/0]{3,}[!?])$/u;
 const KEEPS_DASH: ImportField[] = ['name', 'model', 'pickup', 'drop'];
 
 /** A record as far as the sheet alone can tell. */
@@ -36,6 +37,15 @@ export class Row {
       !cell || NOTHING.test(cell) || (DASH.test(cell) && !KEEPS_DASH.includes(field));
     const cells = this.#cells.filter((cell, at) => this.#fields[at] === field && !isEmpty(cell));
     return cells.join('\n').replace(/ ?\n ?/g, between);
+  }
+
+  /** A formula that failed hides a value that somebody meant to be there. */
+  formulaErrors(): string[] {
+    return this.#cells.flatMap((cell, at) => {
+      const field = this.#fields[at];
+      if (!field || !FORMULA_ERROR.test(cell)) return [];
+      return `${fieldNames[field]}: ${quoted(cell)} is a formula's error. Mend the cell, or empty it.`;
+    });
   }
 
   take<T>(value: T | Fault): T | undefined {

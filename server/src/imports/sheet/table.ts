@@ -18,6 +18,13 @@ export interface Table extends Pick<Grid, 'tab' | 'delimiter'> {
 
 const SAMPLED = 30;
 const SUM = /^((sub|grand) ?)?(total[es]?|totaal|sum(m[ae])?|gesamt|yhteensä|razem|toplam|итого):?$/i;
+/** How the files begin that people most often pick by mistake. */
+const NO_SHEETS = {
+  'a PDF': /^%PDF-/,
+  'a picture': /^(\x89PNG|\xff\xd8\xff|GIF8[79]a|RIFF.{4}WEBP|.{4}ftyphei)/s,
+  'a text document': /^\{\\rtf/,
+  'a web page or XML': /^\s*<(!doctype|html|table|\?xml)/i,
+};
 const tabConcepts = { drivers: 'driver', cars: 'car', customers: 'customer', trips: 'booking' } as const;
 
 function filled({ cells }: GridRow): number {
@@ -89,12 +96,24 @@ function fit(kind: ImportKind, { top, tab = '' }: Grid): number {
   );
 }
 
+function refuseIfNoSheet(file: Buffer): void {
+  const start = file.toString('latin1', 0, 64);
+  for (const [what, signature] of Object.entries(NO_SHEETS)) {
+    if (!signature.test(start)) continue;
+    throw unreadableFile(
+      'unreadable_file',
+      `This file is ${what}, not a spreadsheet. Save the table as .xlsx or CSV.`,
+    );
+  }
+}
+
 /** Finds the table in a file: its tab or separator, its header and its rows. */
 export async function readTable(
   file: Buffer,
   kind: ImportKind,
   { encoding, sheet }: Corrections,
 ): Promise<Table> {
+  refuseIfNoSheet(file);
   const grids = isWorkbook(file) ? await workbookGrids(file) : csvGrids(file, encoding);
   const tabs = grids.flatMap(({ tab, top }) => (tab !== undefined && top.length > 0 ? [tab] : []));
   const grid = sheet ? grids.find(({ tab }) => tab?.trim() === sheet) : best(grids, (one) => fit(kind, one));

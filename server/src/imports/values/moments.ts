@@ -1,7 +1,7 @@
 import { day } from '@cab/core/api/fields';
 import type { DateOrder } from '@cab/core/imports/schema';
 import { fold } from '@cab/core/text/words';
-import { DAY, instantsAt, MINUTE, toInstant } from '@cab/core/time/calendar';
+import { addDays, DAY, instantsAt, MINUTE, toInstant } from '@cab/core/time/calendar';
 import { wallClock } from '../../exports/wall-clock.ts';
 import { isIdleInDate, monthNamed } from './calendar-words.ts';
 import { Fault, quoted } from './fault.ts';
@@ -15,6 +15,7 @@ const SPAN = /^[^t\d]*\d+(?:[:. h]+\d+)?[^t\d]*-/;
 /** A spreadsheet's own count of days, which shows when a cell loses its format. */
 const SERIAL = /^(?:[3-7]\d{4}(?:[.,]\d+)?|0[.,](?:\d|\d{3,}))$/;
 const SERIAL_ZERO = Date.UTC(1899, 11, 30);
+const END_OF_DAY = /^(\D*)24(?=(?:[:.]| ?h ?)?00(?![\d:. ]*[ap]))/;
 
 const longDate = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
 
@@ -120,10 +121,11 @@ export function readMoment(
   order: DateOrder | undefined,
   zone: string,
 ): string | Fault {
-  const date = readDay(typed.date, order);
-  if (date instanceof Fault) return date;
+  const written = readDay(typed.date, order);
+  if (written instanceof Fault) return written;
   const timeText = (typed.time ? split(typed.time) : splitDate(typed.date)).time;
-  const time = timeOf(timeText);
+  const date = END_OF_DAY.test(timeText) ? addDays(written, 1) : written;
+  const time = timeOf(timeText.replace(END_OF_DAY, (_, before: string) => `${before}00`));
   if (!time) {
     const shown = typed.time || timeText;
     return new Fault(

@@ -104,6 +104,12 @@ describe('dates and times', () => {
     await fc.assert(property, { seed: 1, numRuns: 60 });
   });
 
+  test('24:00 is the midnight that ends the day', () => {
+    for (const time of ['24:00', '24:00:00', '2400', '24.00 Uhr'])
+      expect(read('2031-07-31', time)).toBe('2031-08-01T00:00:00.000Z');
+    expect(read('31/07/2031 24:00', '', 'Europe/London')).toBe('2031-07-31T23:00:00.000Z');
+  });
+
   test('12:05 AM is just after midnight, and 12:30 PM just after noon', () => {
     expect(read('2031-07-14', '12:05 AM')).toBe('2031-07-14T00:05:00.000Z');
     expect(read('2031-07-14', '12:30 PM')).toBe('2031-07-14T12:30:00.000Z');
@@ -115,6 +121,8 @@ describe('dates and times', () => {
     ['14/07', '07:15', /not a date/],
     ['2031-07-14', '', /no time/],
     ['14.07.31', '', /no time/],
+    ['2031-07-14', '24:30', /not a time/],
+    ['2031-07-14', '24:00 pm', /not a time/],
     ['2031-07-14', '25:00', /not a time/],
     ['2031-07-14', '7.5', /not a time/],
     ['2031-07-14', '07:00-08:00', /not a time/],
