@@ -70,6 +70,8 @@ beforeAll(async () => {
       [0, 1200],
       [500, 1200],
     ]),
+    de.house('Flughafenallee', '59', [20, 1220]),
+    de.house('Flughafenallee', '59', [420, 1220]),
     ...de.area([30, 110], [70, 130], {
       tourism: 'hotel',
       name: 'The Regent',
@@ -203,6 +205,10 @@ test('places of one name in one town are told apart by their district', async ()
     'Kaufgut, Westend, Altstadt',
     'Kaufgut, Ostend, Altstadt',
   ]);
+});
+
+test('a campus with one address on several buildings is one result', async () => {
+  expect(await geo.labels('Flughafenallee 59')).toEqual(['Flughafenallee 59, Altstadt']);
 });
 
 test('an unknown house number gives the street and stays in the label', async () => {

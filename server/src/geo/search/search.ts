@@ -18,6 +18,8 @@ interface Ranked extends Match {
 /** A station, its forecourt and its tram stop are one destination to a driver. */
 const EXTENT_M: Partial<Record<PlaceKind, number>> = { airport: 2500, locality: 1500, station: 600 };
 const USUAL_EXTENT_M = 200;
+/** A campus or a works has one address, on buildings this far apart. */
+const CAMPUS_M = 1000;
 /** A match that fits the text this much worse than the first would only be noise under it. */
 const FAR_WORSE = 0.45;
 /** What matches only further away than this may be a slip for something near. */
@@ -33,7 +35,10 @@ function isApart(a: Match, b: Match): boolean {
 
 /** Of two neighbours with one label, the first stands for both; but no station stands for its street. */
 function repeats(later: Match, earlier: Match): boolean {
-  return !isApart(later, earlier) && (later.place.kind !== 'street' || earlier.place.kind === 'street');
+  const [a, b] = [later.place, earlier.place];
+  if (a.kind === 'address' && b.kind === 'address' && a.district === b.district)
+    return metresBetween(a, b) <= CAMPUS_M;
+  return !isApart(later, earlier) && (a.kind !== 'street' || b.kind === 'street');
 }
 
 function isExact(first: Ranked, matches: Ranked[]): boolean {
