@@ -1,6 +1,6 @@
 import { listAlerts } from '@cab/core/alerts/schema';
 import { expect } from '@playwright/test';
-import { expectAccessible, test } from '../support/browser.ts';
+import { expectAccessible, PHONE, test } from '../support/browser.ts';
 import { inUse } from '../support/desk.ts';
 import { registerFirm } from '../support/firm.ts';
 import { assignTrip, roadFrom, upload } from '../support/road.ts';
@@ -36,6 +36,22 @@ test('an alert shows once and opens its trip, and a muted one only waits in the 
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Mark all read' }).click();
   await expect(page.getByText('No unread alerts')).toBeVisible();
+});
+
+test('on a phone a banner leaves Back free', async ({ site, signedIn }) => {
+  const firm = await registerFirm(site);
+  const driver = await firm.addDriver();
+  const trip = await assignTrip(firm, driver.id, new Date().toISOString());
+  const page = await signedIn(firm.owner, PHONE);
+  const listening = page.waitForEvent('websocket').then((socket) => socket.waitForEvent('framereceived'));
+  await page.goto('/settings');
+  await listening;
+  await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
+  const back = (await page.getByRole('button', { name: 'Back', exact: true }).boundingBox())!;
+
+  await upload(driver, [roadFrom(Date.now()).tap('decline', trip.id, 0)]);
+  const banner = page.getByRole('log', { name: 'New alerts' }).getByRole('button', { name: 'Dismiss' });
+  expect((await banner.boundingBox())!.y).toBeGreaterThanOrEqual(back.y + back.height);
 });
 
 test('the bell counts no routine alert, and the list puts the others first', async ({ site, signedIn }) => {

@@ -16,6 +16,7 @@ type Frame = { onBack?: () => void; headerEnd?: ReactNode; notice?: ReactNode; a
 export const FrameContext = createContext<Frame>({});
 const UNFRAMED: Frame = {};
 
+export const HEADER_HEIGHT = 56;
 const LONG_TITLE = 18;
 const LOW_WINDOW = 500;
 const widths = { form: 600, page: 1120, full: undefined };
@@ -134,7 +135,7 @@ const useStyles = makeStyles(({ colors, desk, gutter }) => ({
   fill: { flex: 1 },
   hug: { flexGrow: 0 },
   header: {
-    minHeight: 56,
+    minHeight: HEADER_HEIGHT,
     paddingLeft: gutter,
     paddingRight: desk ? gutter : 8,
     paddingVertical: 4,

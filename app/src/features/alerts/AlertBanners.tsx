@@ -9,12 +9,13 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { Icon } from '../../ui/Icon';
 import { Row, Stack } from '../../ui/layout';
 import { Press } from '../../ui/Press';
+import { HEADER_HEIGHT } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { CORNER, makeStyles, useTheme } from '../../ui/theme';
 import { useAnnouncements } from './announce';
 import { useOpenAlert } from './open';
 
-/** Floats over every screen, so that an alert moves nothing and takes no focus. */
+/** Floats over every screen, so that an alert moves nothing and takes no focus. It leaves the header free. */
 export function AlertBanners(): ReactNode {
   const styles = useStyles();
   const { desk } = useTheme();
@@ -68,7 +69,7 @@ const useStyles = makeStyles(({ colors, desk }) => ({
   place: {
     position: 'absolute',
     gap: 8,
-    ...(desk ? { right: 16, bottom: 32, width: 360 } : { top: 4, left: 8, right: 8 }),
+    ...(desk ? { right: 16, bottom: 32, width: 360 } : { top: HEADER_HEIGHT + 4, left: 8, right: 8 }),
   },
   banner: { backgroundColor: colors.ink, borderRadius: CORNER },
   message: {
