@@ -40,6 +40,26 @@ test("the board's panes follow one selection, a stale choice overwrites nobody, 
   await expect.poll(() => page.evaluate('sounds')).toBe(1);
 });
 
+test('a small laptop shows five trips beside a selected one, and a new problem moves none', async ({
+  site,
+  signedIn,
+}) => {
+  const firm = await registerFirm(site);
+  for (const letter of 'ABCDE') await book(firm, `Test Customer ${letter}`, { passengers: 2 });
+  const page = await signedIn(firm.owner, { viewport: { width: 1280, height: 720 } });
+  await page.goto('/board');
+  const pane = page.getByRole('region', { name: 'Trips', exact: true });
+  const rows = pane.getByRole('button', { name: 'Test Customer' });
+  await rows.filter({ hasText: 'Test Customer A' }).click();
+  await expect(page.getByRole('region', { name: /^Trip / })).toBeVisible();
+  await expect(rows.filter({ hasText: 'Test Customer E' })).toBeInViewport({ ratio: 0.8 });
+
+  const before = await pane.boundingBox();
+  await book(firm, 'Test Customer F', { scheduledAt: inMinutes(5) });
+  await expect(page.getByRole('group', { name: 'No driver: Test Customer F' })).toBeVisible();
+  expect(await pane.boundingBox()).toEqual(before);
+});
+
 test('each repair is made from the trip, and stands on its timeline', async ({ site, signedIn }) => {
   const firm = await registerFirm(site);
   const [driver, staff] = await Promise.all([driverOnDuty(firm, 1), firm.addStaff()]);

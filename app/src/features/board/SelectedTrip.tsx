@@ -11,6 +11,7 @@ import { makeStyles } from '../../ui/theme';
 import { isOffered, lookOf, type Act, type TripAction } from '../trips/actions/trip-actions';
 import { useShortcuts } from '../trips/shortcuts';
 import { crewOf } from '../trips/TripItem';
+import { useLowWindow } from './low-window';
 
 const KEYED: [string, TripAction][] = [
   ['a', 'assign'],
@@ -32,6 +33,7 @@ export function SelectedTrip({
   const styles = useStyles();
   const format = useFormat();
   const go = useGo();
+  const low = useLowWindow();
   const offered = KEYED.filter(([, action]) => isOffered(action, trip));
   const open = (): void => go.to('Trip', { tripId: trip.id });
   useShortcuts({
@@ -58,7 +60,7 @@ export function SelectedTrip({
         />
         <IconButton icon={X} label="Close" onPress={onClose} />
       </Row>
-      <Text variant="small" numberOfLines={2}>
+      <Text variant="small" numberOfLines={low ? 1 : 2}>
         {format.dateTime(trip.scheduledAt)} · {trip.pickupText} → {trip.dropText}
       </Text>
       <Text variant="small" tone="faint" numberOfLines={2}>
@@ -85,11 +87,10 @@ const useStyles = makeStyles(({ colors }) => ({
   card: {
     paddingLeft: 12,
     paddingRight: 4,
-    paddingTop: 2,
-    paddingBottom: 12,
+    paddingBottom: 8,
     backgroundColor: colors.paper,
     borderTopWidth: 2,
     borderTopColor: colors.ink,
   },
-  buttons: { marginTop: 6 },
+  buttons: { marginTop: 2 },
 }));
