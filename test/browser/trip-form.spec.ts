@@ -91,17 +91,18 @@ test('a series is booked from a pin with a fare, and is edited or cancelled from
 }) => {
   const firm = await registerFirm(site);
   await firm.owner.call(customers.create, { body: { name: 'Test School', phone: '020 7946 0998' } });
-  const page = await signedIn(firm.owner);
+  const page = await signedIn(firm.owner, { serviceWorkers: 'block' });
+  const pressed = Promise.withResolvers<void>();
+  await page.route('**/maplibre-gl-*.js', (route) => pressed.promise.then(() => route.continue()));
   await page.goto('/trips');
   await page.getByRole('button', { name: 'New trip' }).click();
   await expect(field(page, 'Phone')).toBeFocused();
 
   await keys(page, '020 7946 0997⏎Test Pupil⏎Rear gate');
   await page.getByRole('option', { name: 'Drop a pin' }).click();
-  await expect(async () => {
-    await page.getByRole('button', { name: 'Pin the centre' }).click();
-    await expect(page.getByRole('button', { name: 'Use this pin' })).toBeEnabled({ timeout: 500 });
-  }).toPass();
+  await page.getByRole('button', { name: 'Pin the centre' }).click();
+  await expect(page.getByRole('button', { name: 'Pin the centre' })).toHaveAttribute('aria-busy', 'true');
+  pressed.resolve();
   await page.getByRole('button', { name: 'Use this pin' }).click();
   await field(page, 'Drop').fill('wrenford college');
   await keys(page, '⏎8am');

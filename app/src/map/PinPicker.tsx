@@ -1,9 +1,10 @@
 import type { LatLng } from '@cab/core/geo/schema';
 import Crosshair from 'lucide-react-native/icons/crosshair';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
+import type { Camera } from './canvas-contract';
 import { MapPanel } from './MapPanel';
 import { stopsOverlay } from './overlays';
 import { useStreets } from './streets';
@@ -20,9 +21,8 @@ type Props = {
 export function PinPicker({ kind, value, near, onChange }: Props): ReactNode {
   const streets = useStreets();
   const [start] = useState([value ?? near].filter((point) => !!point));
-  const pin = (point?: LatLng): void => {
-    if (point) onChange({ lat: Number(point.lat.toFixed(6)), lng: Number(point.lng.toFixed(6)) });
-  };
+  const pin = (point: LatLng): void =>
+    onChange({ lat: Number(point.lat.toFixed(6)), lng: Number(point.lng.toFixed(6)) });
   return (
     <MapPanel
       label="Map for the pin"
@@ -37,17 +37,34 @@ export function PinPicker({ kind, value, near, onChange }: Props): ReactNode {
           <View style={styles.sight}>
             <Icon icon={Crosshair} tone="faint" size={28} />
           </View>
-          <Button
-            label="Pin the centre"
-            kind="outline"
-            size="small"
-            icon={Crosshair}
-            style={styles.button}
-            onPress={() => camera.centre().then(pin)}
-          />
+          <PinCentre camera={camera} onPin={pin} />
         </>
       )}
     </MapPanel>
+  );
+}
+
+/** A map that is still loading has no centre, so a press waits for the camera that has one. */
+function PinCentre({ camera, onPin }: { camera: Camera; onPin: (point: LatLng) => void }): ReactNode {
+  const [waiting, setWaiting] = useState(false);
+  const take = (centre?: LatLng): void => {
+    setWaiting(!centre);
+    if (centre) onPin(centre);
+  };
+  const takeLate = useEffectEvent(take);
+  useEffect(() => {
+    if (waiting) void camera.centre().then((centre) => centre && takeLate(centre));
+  }, [waiting, camera]);
+  return (
+    <Button
+      label="Pin the centre"
+      kind="outline"
+      size="small"
+      icon={Crosshair}
+      busy={waiting}
+      style={styles.button}
+      onPress={() => camera.centre().then(take)}
+    />
   );
 }
 
