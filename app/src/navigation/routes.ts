@@ -19,6 +19,7 @@ export type Routes = {
     customerId?: string;
     payerId?: string;
     seriesId?: string;
+    fare?: 'none';
     q?: string;
     by?: string;
     view?: string;

@@ -24,6 +24,7 @@ export const tripFilters = z.object({
   customerId: id.optional(),
   payerId: id.optional().describe('Trips billed to this customer, and their own that nobody else pays for'),
   seriesId: id.optional(),
+  fare: z.literal('none').optional().describe('Only trips with no fare'),
   foldSeries: flag.default(false).describe('After today, give only the next trip of each series'),
 });
 export type TripFilters = z.output<typeof tripFilters>;

@@ -71,6 +71,7 @@ function matches(work: Work, filters: TripFilters): Condition {
     customerId && sql`customer_id = ${customerId}`,
     payerId && sql`(bill_to_id = ${payerId} or customer_id = ${payerId} and bill_to_id is null)`,
     seriesId && sql`series_id = ${seriesId}`,
+    filters.fare && sql`fare is null`,
     filters.foldSeries && nextOfSeries(work, filters),
     ...termsOf(filters.q).map(hasTerm),
   ]);

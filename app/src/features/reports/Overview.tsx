@@ -17,18 +17,19 @@ type Props = {
   days: Read<{ items: DayFigures[] }>;
   measure: Measure;
   onMeasure: (name: MeasureName) => void;
+  onUnpriced: () => void;
 };
 
 const measureOptions = MEASURES.map((name) => ({ value: name, label: name }));
 
-export function Overview({ totals, days, measure, onMeasure }: Props): ReactNode {
+export function Overview({ totals, days, measure, onMeasure, onUnpriced }: Props): ReactNode {
   const styles = useStyles();
   return (
     <>
       <FigureBoxes figures={workFigures(totals, useFormat())} />
       <Stack gap={20} style={styles.pair}>
         <Section title="Takings" style={styles.takings}>
-          <TakingsSlip totals={totals} style={styles.fill} />
+          <TakingsSlip totals={totals} onUnpriced={onUnpriced} style={styles.fill} />
         </Section>
         <Section title="Per day" style={styles.chart}>
           <Slip style={styles.fill}>

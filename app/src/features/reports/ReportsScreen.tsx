@@ -57,6 +57,8 @@ export function ReportsScreen(): ReactNode {
     go,
     most: Math.max(0, ...items.map((item) => sizeOf(item, measure))),
   };
+  const showUnpriced = (): void =>
+    go.to('Trips', { ...period, by: 'finished', state: 'completed', fare: 'none' });
 
   return (
     <Screen
@@ -95,7 +97,13 @@ export function ReportsScreen(): ReactNode {
                     {totals.completedTrips + totals.cancelledTrips === 0 ? (
                       noTrips
                     ) : (
-                      <Overview totals={totals} days={days} measure={measure} onMeasure={setMeasure} />
+                      <Overview
+                        totals={totals}
+                        days={days}
+                        measure={measure}
+                        onMeasure={setMeasure}
+                        onUnpriced={showUnpriced}
+                      />
                     )}
                     <Stack align={desk ? 'flex-start' : 'stretch'}>
                       <Segmented

@@ -2,6 +2,7 @@ import type { TripFigures } from '@cab/core/reports/schema';
 import type { ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
 import { useFormat } from '../../store/member';
+import { Button } from '../../ui/Button';
 import { Row, Rule, Stack } from '../../ui/layout';
 import { Slip } from '../../ui/Slip';
 import { Text } from '../../ui/Text';
@@ -37,9 +38,12 @@ export function FigureBoxes({ figures }: { figures: Figure[] }): ReactNode {
 /** Takings by payment kind, summed as on a till roll. */
 export function TakingsSlip({
   totals,
+  onUnpriced,
   style,
 }: {
   totals: TripFigures;
+  /** Opens the trips that have no fare, where they are not listed already. */
+  onUnpriced?: () => void;
   style?: ViewProps['style'];
 }): ReactNode {
   const styles = useStyles();
@@ -59,6 +63,9 @@ export function TakingsSlip({
           <Text variant="small" tone="amber">
             {warning}
           </Text>
+        )}
+        {!!warning && onUnpriced && (
+          <Button label="Show trips with no fare" kind="outline" size="small" onPress={onUnpriced} />
         )}
       </Stack>
       <Row role="group" aria-label="Total" wrap justify="space-between" style={styles.sum}>

@@ -33,7 +33,7 @@ function useSearchText(): [string, (text: string) => void] {
 }
 
 export function TripsScreen(): ReactNode {
-  const [{ tripId, by, state, from, to, q, driverId, customerId, payerId, seriesId }, setParams] =
+  const [{ tripId, by, state, from, to, q, driverId, customerId, payerId, seriesId, fare }, setParams] =
     useParams<'Trips'>();
   const { desk, gutter } = useTheme();
   const go = useGo();
@@ -48,6 +48,7 @@ export function TripsScreen(): ReactNode {
     customerId,
     payerId,
     seriesId,
+    fare,
     by: by === 'finished' ? by : undefined,
   };
   const trips = useTripList(filters);

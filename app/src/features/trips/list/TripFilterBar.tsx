@@ -94,6 +94,7 @@ function Narrowings(): ReactNode {
     customerId: customer?.name ?? 'One customer',
     payerId: `Paid by ${customer?.name ?? 'one customer'}`,
     seriesId: 'One series',
+    fare: 'No fare',
     by: 'By the day they finished',
   };
   const active = Object.entries(labels).filter(([name]) => params[name as keyof typeof labels]);
