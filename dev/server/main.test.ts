@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { get } from 'node:http';
 import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { getMe, requestCode, signIn } from '@cab/core/auth/schema';
@@ -31,6 +32,11 @@ async function enter(page: string, role: string) {
   return { origin, ...sessionWith({ url: origin }, /=([^;]+)/.exec(reply.headers.get('set-cookie')!)![1]) };
 }
 
+async function statusAs(host: string, url: string) {
+  const [reply] = await once(get(url, { headers: { host }, agent: false }), 'response');
+  return reply.resume().statusCode;
+}
+
 test(
   'npm run dev shows a company at work, from a database of its own, until Ctrl-C',
   { timeout: 240_000 },
@@ -53,6 +59,11 @@ test(
     expect(await (await fetch(owner.origin)).text()).toContain('.bundle?platform=web');
     expect((await driver.call(getMe)).driver).toMatchObject({ name: 'Demo Driver 13', status: 'available' });
     expect((await driver.call(listTrips, { query: { state: 'assigned' } })).items).toHaveLength(2);
+
+    for (const path of ['/demo/enter/owner', '/demo/inbox', '/api/v1/map/coverage', '/'])
+      expect(await statusAs('localhost.example.com:3000', driver.origin + path)).toBe(403);
+    for (const host of ['new.localhost:3000', 'Test-Mac.local:3001', '192.168.1.20:3001'])
+      expect(await statusAs(host, `${driver.origin}/demo/inbox`)).toBe(200);
 
     const [oldest] = (await owner.call(listTrips, { query: { state: 'completed' } })).items;
     expect(Date.now() - Date.parse(oldest.scheduledAt)).toBeGreaterThan(30 * DAY);

@@ -23,6 +23,7 @@ import { emptyDatabase, importStreets, isSeeded, markSeeded } from './database.t
 import { entrance } from './entrance.ts';
 import { createInbox } from './inbox.ts';
 import { startMetro } from './metro.ts';
+import { refuseOtherHosts } from './own-hosts.ts';
 
 const HOST = '127.0.0.1';
 const USAGE = 'Usage: npm run dev [-- --reset] [-- --region FILE]';
@@ -87,6 +88,7 @@ await runCommand(async () => {
     },
   };
   const { app } = await buildServer(services);
+  app.addHook('onRequest', refuseOtherHosts);
   await app.listen({ host: HOST, port });
   closers.push(
     () => database.close(),
