@@ -1,8 +1,11 @@
 import { join } from 'node:path';
 import expo from 'expo/metro-config';
 
-// The app's source lies outside this project, and live reload needs it watched.
+const config = expo.getDefaultConfig(import.meta.dirname);
+
 export default {
-  ...expo.getDefaultConfig(import.meta.dirname),
+  ...config,
+  cacheVersion: config.cacheVersion + (process.env.MAPTILER_KEY ?? ''),
+  // The app's source lies outside this project, and live reload needs it watched.
   watchFolders: [join(import.meta.dirname, '../..')],
 };

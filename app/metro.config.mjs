@@ -1,0 +1,8 @@
+import expoConfig from 'expo/config';
+import expo from 'expo/metro-config';
+
+const config = expo.getDefaultConfig(import.meta.dirname);
+const { mapTilerKey = '' } = expoConfig.getConfig(import.meta.dirname).exp.extra;
+
+// The web bundle has the key written into it, and Metro's cache would go on giving the old one.
+export default { ...config, cacheVersion: config.cacheVersion + mapTilerKey };
