@@ -1,10 +1,17 @@
 import { randomBytes } from 'node:crypto';
+import { existsSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { parseEnv } from 'node:util';
 import { administer, databaseName, ensureDatabase, siblingUrl } from '@cab/server/db/create-database';
 import { readDatabaseUrl } from '@cab/server/settings/settings';
 
+// Test runners don't load this file, and of production's settings in it only the database's address is wanted.
+const SETTINGS_FILE = join(import.meta.dirname, '../../.env');
+
 /** The address of a database beside the one that DATABASE_URL names: its name plus a suffix. */
 export function databaseUrlWith(suffix: string): string {
-  const url = readDatabaseUrl();
+  const saved = existsSync(SETTINGS_FILE) && parseEnv(readFileSync(SETTINGS_FILE, 'utf8'));
+  const url = readDatabaseUrl({ ...saved, ...process.env });
   // PostgreSQL would cut a longer name short, suffix first.
   return siblingUrl(url, `${databaseName(url).slice(0, 62 - suffix.length)}_${suffix}`);
 }
