@@ -44,7 +44,8 @@ export function phoneWith(hardware: Hardware) {
 
   async function deliver(locations = [locationOf(hardware)]) {
     hardware.deliveries++;
-    hardware.lastDelivered = { ...hardware.position, time: hardware.now() };
+    const timestamp = (hardware.lastTimestamp = Math.floor(locations.at(-1)!.timestamp));
+    hardware.lastDelivered = { ...hardware.position, timestamp, uptime: hardware.uptime() };
     await inApp(() => runtime.tasks.get(hardware.updates!.task)!({ data: { locations }, error: null }));
     rest();
   }

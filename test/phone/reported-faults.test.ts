@@ -1,5 +1,5 @@
 // Each of these went wrong in another tracker. The reference is to the report.
-import { DAY, MINUTE, SECOND } from '@cab/core/time/calendar';
+import { DAY, HOUR, MINUTE, SECOND } from '@cab/core/time/calendar';
 import { cancelTrip, updateTrip } from '@cab/core/trips/endpoints';
 import { describe, expect, test } from 'vitest';
 import { gapsBetween, openDepot } from './depot.ts';
@@ -104,17 +104,35 @@ describe.each(SYSTEMS)('on %s', (system) => {
   });
 
   // vitalidze/traccar-web#716
-  test('after a fix dated next year the marker keeps moving', async () => {
+  test('after a fix dated next year the marker keeps moving, with the app closed', async () => {
     const { phone, pass, marker } = await hire(system);
+    phone.close();
     phone.network = 'none';
     await phone.deliver([locationOf(phone, phone.now() + 365 * DAY)]);
     await pass(2 * MINUTE, 10);
     phone.network = 'fine';
-    await phone.open();
+    await pass(95 * SECOND);
     const { lastLat, lastFixAt } = await marker();
     expect(lastLat).toBeGreaterThan(52.607);
     expect(Date.parse(lastFixAt!)).toBeLessThanOrEqual(site.clock.now());
   });
+
+  test.for([
+    ['to the right time', HOUR, 0],
+    ['to a wrong time', 0, -HOUR],
+  ] as const)(
+    'after a closed app’s clock is put back %s, the marker keeps moving',
+    async ([, before, after]) => {
+      const { phone, pass, marker } = await hire(system, { clockErrorMs: before });
+      phone.close();
+      await pass(MINUTE);
+      phone.clockErrorMs = after;
+      await pass(3 * MINUTE, 10);
+      const { lastLat, lastFixAt } = await marker();
+      expect(lastLat).toBeGreaterThan(52.607);
+      expect(Math.abs(site.clock.now() - Date.parse(lastFixAt!))).toBeLessThan(2 * MINUTE);
+    },
+  );
 
   // transistorsoft/flutter_background_geolocation#1228
   test('the same fix before and after a restart is one row, even with the app’s storage wiped', async () => {

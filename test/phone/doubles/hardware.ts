@@ -21,6 +21,8 @@ export function newHardware(system: System, folder: string, serverUrl: string, t
     folder,
     serverUrl,
     clockErrorMs: 0,
+    /** The system times its intervals by a clock that nobody can set. */
+    uptime: trueTime,
     now() {
       return trueTime() + this.clockErrorMs;
     },
@@ -32,7 +34,9 @@ export function newHardware(system: System, folder: string, serverUrl: string, t
     permission: 'always' as Permission,
     locationOn: true,
     updates: null as { task: string; options: object; alive: boolean } | null,
-    lastDelivered: null as (Position & { time: number }) | null,
+    lastDelivered: null as (Position & { timestamp: number; uptime: number }) | null,
+    /** On Android this is static, so it outlasts a stop of the updates and the end of a runtime. */
+    lastTimestamp: 0,
     /** The app's state at each call to `startLocationUpdatesAsync`. */
     starts: [] as string[],
     deliveries: 0,

@@ -1,6 +1,32 @@
+import { readFileSync } from 'node:fs';
 import { metresBetween } from '@cab/core/tracking/haversine';
 import { type Hardware, locationOf } from './hardware.ts';
 import { running, step } from './runtime.ts';
+
+function installed(path: string) {
+  return readFileSync(new URL(`../../../node_modules/expo-location/${path}`, import.meta.url), 'utf8');
+}
+
+const consumers = {
+  android: installed('android/src/main/java/expo/modules/location/taskConsumers/LocationTaskConsumer.kt'),
+  ios: installed('ios/TaskConsumers/EXLocationTaskConsumer.m'),
+};
+// These are read from the source that a build would compile, so the tests fail if the patch is not applied.
+const dropsOlder = consumers.android.includes('timestamp > sLastTimestamp');
+const defersOlder = {
+  android: !consumers.android.includes('abs(newestLocation.time - oldestLocation.time) >= interval'),
+  ios: !consumers.ios.includes('fabs([newestLocation.timestamp timeIntervalSinceDate:'),
+};
+
+/** Whether the library would keep a reading of now from the task, going by the date of the last one. */
+function isWithheld(hardware: Hardware, deferMs: number) {
+  const { system, appState, lastDelivered, lastTimestamp } = hardware;
+  const now = hardware.now();
+  if (system === 'android' && (dropsOlder ? now <= lastTimestamp : now === lastTimestamp)) return true;
+  if (appState === 'active' || !lastDelivered) return false;
+  const gap = now - lastDelivered.timestamp;
+  return (defersOlder[system] ? gap : Math.abs(gap)) < deferMs;
+}
 
 function canLocate({ permission, locationOn }: Hardware) {
   return permission !== 'denied' && locationOn;
@@ -14,11 +40,11 @@ export function isDeliveryDue(hardware: Hardware) {
   const inBackground = appState !== 'active';
   if (system === 'android' && inBackground && options.foregroundService?.killServiceOnDestroy !== false)
     return false;
+  if (isWithheld(hardware, options.deferredUpdatesInterval ?? 0)) return false;
   if (!lastDelivered) return true;
 
-  const elapsed = Math.abs(hardware.now() - lastDelivered.time);
+  const elapsed = hardware.uptime() - lastDelivered.uptime;
   const moved = metresBetween(lastDelivered, position);
-  if (inBackground && elapsed < (options.deferredUpdatesInterval ?? 0)) return false;
   if (system === 'android')
     return elapsed >= options.timeInterval && moved >= (options.distanceInterval ?? 50);
   return moved >= (options.distanceInterval ?? 0) && (moved > 0 || !options.pausesUpdatesAutomatically);
