@@ -4,7 +4,6 @@ import { customers } from '@cab/core/customers/schema';
 import { drivers } from '@cab/core/fleet/drivers';
 import type { Database, Scope } from '@cab/server/db/database';
 import { newReferences } from '@cab/server/trips/references';
-import { indexTrips } from '@cab/server/trips/trip-words';
 import { sql } from 'kysely';
 import type { Area } from './area.ts';
 import { OWNER } from './company.ts';
@@ -46,10 +45,6 @@ export async function writeHistory(
       location_points: shifts.flatMap((shift) => pointRows(shift, now)),
     };
     for (const [table, rows] of Object.entries(tables)) await insertAll(scope, table, rows);
-    await indexTrips(
-      scope,
-      trips.map(({ id }) => id),
-    );
-    await sql`analyze trips, trip_words, events, location_points`.execute(tx);
+    await sql`analyze trips, search_queue, events, location_points`.execute(tx);
   });
 }

@@ -9,7 +9,8 @@ const ROWS_AT_ONCE = 10_000;
 // What grows with the years, each before any that it refers to.
 const LARGE_TABLES = [
   ...['location_points', 'driver_statuses', 'command_verdicts'],
-  ...['trip_words', 'events', 'trips', 'customer_words', 'customers'],
+  ...['search_queue', 'search_slots', 'search_slices'],
+  ...['events', 'trips', 'customer_words', 'customers'],
 ];
 
 /** One statement for years of rows would run out of time, and the company could never leave. */

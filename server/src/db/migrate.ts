@@ -12,8 +12,9 @@ import { gazetteer } from './migrations/005-gazetteer.ts';
 import { map } from './migrations/006-map.ts';
 import { places } from './migrations/007-places.ts';
 import { reports } from './migrations/008-reports.ts';
+import { search } from './migrations/009-search.ts';
 
-const steps = [accounts, fleet, trips, tracking, gazetteer, map, places, reports];
+const steps = [accounts, fleet, trips, tracking, gazetteer, map, places, reports, search];
 const extensions = ['pg_trgm', 'btree_gist', 'btree_gin'];
 
 const migrations = Object.fromEntries(

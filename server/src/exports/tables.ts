@@ -10,12 +10,12 @@ export interface Table {
 
 const ROWS_AT_ONCE = 2000;
 // Search indexes and the memory of repeated requests are not the company's data, and an invite code is a secret.
-const MACHINERY = ['customer_words', 'trip_words', 'write_outcomes', 'command_verdicts'];
+const MACHINERY = /^(search_.+|customer_words|write_outcomes|command_verdicts)$/;
 const LEFT_OUT = ['company_id', 'words', 'sort_key', 'invite_code'];
 
 /** Read from the catalogue, so that a table added later is exported too. */
 export async function exportedTables(tx: Tx): Promise<Table[]> {
-  const names = (await companyTables(tx)).map(({ name }) => name).filter((name) => !MACHINERY.includes(name));
+  const names = (await companyTables(tx)).map(({ name }) => name).filter((name) => !MACHINERY.test(name));
   const { rows } = await sql<Table>`
     select name,
       array_agg(attname::text order by attnum) as columns,

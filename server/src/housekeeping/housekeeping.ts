@@ -5,6 +5,7 @@ import { remindOfLongShifts } from '../fleet/long-shifts.ts';
 import { SESSION_LIFE_MS } from '../http/find-caller.ts';
 import type { Services } from '../services.ts';
 import { purgeOffTripPoints } from '../tracking/purge.ts';
+import { indexLongQueues } from '../trips/search/blocks.ts';
 
 const PERIOD_MS = 5 * MINUTE;
 const KEPT_MS = 30 * DAY;
@@ -48,12 +49,10 @@ export async function keepHouse({ database, clock, settings }: Services): Promis
     await remindOfLongShifts(tx, toInstant(now));
     return true;
   });
-  if (claimed)
-    await purgeOffTripPoints(
-      database.acrossCompanies,
-      toInstant(now - settings.OFF_TRIP_RETENTION_DAYS * DAY),
-    );
-  return claimed;
+  if (!claimed) return false;
+  await purgeOffTripPoints(database.acrossCompanies, toInstant(now - settings.OFF_TRIP_RETENTION_DAYS * DAY));
+  await indexLongQueues(database);
+  return true;
 }
 
 /** Keeps house now and from here on. The function that it gives stops that, after any run under way. */

@@ -2,19 +2,21 @@ import { id, type Page } from '@cab/core/api/fields';
 import { notBefore } from '@cab/core/duty/duty';
 import { dayOf, endOfDay, startOfDay } from '@cab/core/time/calendar';
 import type { TripFilters } from '@cab/core/trips/endpoints';
-import { OPEN_STATES, type Trip, tripState } from '@cab/core/trips/schema';
+import { FINAL_STATES, type Trip, tripState } from '@cab/core/trips/schema';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 import { z } from 'zod';
+import { anyOf } from '../db/any-of.ts';
 import { readCursor, toPage } from '../db/pages.ts';
 import type { Work } from '../live/work.ts';
+import { candidates, hasTerms } from './search/candidates.ts';
+import { termsOf } from './search/signature.ts';
 import { selectTrips } from './trip-queries.ts';
-import { hasTerm, mayHaveTerms, rarestTerm, termsOf } from './trip-search.ts';
 
 type Condition = Expression<SqlBool>;
 type ListQuery = TripFilters & { cursor?: string; limit: number };
 type Source = RawBuilder<unknown>;
 
-const FEW_TRIPS = 500;
+const MOST_SORTED = 1000;
 const timeAndId = z.tuple([z.iso.datetime().regex(/^[12]/), id]);
 
 function all(conditions: (Condition | false | '' | null | undefined)[]): Condition {
@@ -25,7 +27,7 @@ function timeColumn({ by }: TripFilters): RawBuilder<string> {
   return by === 'finished' ? sql`finished_at` : sql`scheduled_at`;
 }
 
-/** The dates and the cursor. These hold for `trips` and for `trip_words`, where the trip's id has another name. */
+/** The dates and the cursor. These hold for `trips` and for the search index, where the trip's id has another name. */
 function inRange({ company }: Work, query: TripFilters & { cursor?: string }, tripId = sql`id`): Condition {
   const { from, to, by, order } = query;
   const time = timeColumn(query);
@@ -39,9 +41,9 @@ function inRange({ company }: Work, query: TripFilters & { cursor?: string }, tr
   ]);
 }
 
-function inOrder(filters: TripFilters, tripId = sql`id`): RawBuilder<unknown> {
+function inOrder(filters: TripFilters): RawBuilder<unknown> {
   const direction = sql.raw(filters.order);
-  return sql`${timeColumn(filters)} ${direction}, ${tripId} ${direction}`;
+  return sql`${timeColumn(filters)} ${direction}, id ${direction}`;
 }
 
 /** Of a series' trips in the list's days after today, keeps the first in each state. It hops from series to series. */
@@ -73,56 +75,62 @@ function matches(work: Work, filters: TripFilters): Condition {
     seriesId && sql`series_id = ${seriesId}`,
     filters.fare && sql`fare is null`,
     filters.foldSeries && nextOfSeries(work, filters),
-    ...termsOf(filters.q).map(hasTerm),
+    filters.q && hasTerms(filters.q),
   ]);
 }
 
-function scanTrips(work: Work, query: ListQuery): Source {
+function scanTrips(work: Work, query: ListQuery, trips = sql`trips`): Source {
   return sql`(
-    select id, ${timeColumn(query)} from trips where ${inRange(work, query)} and ${matches(work, query)}
+    select id, ${timeColumn(query)} from ${trips} where ${inRange(work, query)} and ${matches(work, query)}
     order by ${inOrder(query)} limit ${query.limit + 1}
   )`;
 }
 
-/** "offset 0" keeps the planner from turning this round and starting from the trips. */
-function scanWords(work: Work, query: ListQuery, stretch: Condition): Source {
-  const tripId = sql`trip_id`;
-  const order = inOrder(query, tripId);
-  return sql`(
-    select trip_id as id, scheduled_at from (
-      select trip_id, scheduled_at from trip_words
-      where ${inRange(work, query, tripId)} and ${stretch} and ${mayHaveTerms(termsOf(query.q))}
-      group by scheduled_at, trip_id order by ${order} offset 0
-    ) found
-    where exists (
-      select from trips where company_id = ${work.companyId} and id = trip_id and ${matches(work, query)} offset 0
-    )
-    order by ${order} limit ${query.limit + 1}
-  )`;
+/** "offset 0" keeps the planner from turning this round and starting from the trips, which would lose the order. */
+function searchTrips(work: Work, query: ListQuery): Source[] {
+  const itself = sql`company_id = ${work.companyId} and id = trip_id and scheduled_at = found.scheduled_at`;
+  return candidates(work.companyId, query, inRange(work, query, sql`trip_id`)).map(
+    (found) => sql`(
+      select trip_id as id, scheduled_at from (${found} offset 0) found
+      where exists (select from trips where ${itself} and ${matches(work, query)} offset 0)
+      limit ${query.limit + 1}
+    )`,
+  );
+}
+
+/** The index knows nothing of when trips finished. So few matches are sorted, and many are soon met in a scan. */
+async function searchByFinish(work: Work, query: ListQuery): Promise<Source> {
+  const { q, order, state = FINAL_STATES } = query;
+  const sources = searchTrips(work, {
+    q,
+    order,
+    state,
+    by: 'scheduled',
+    foldSeries: false,
+    limit: MOST_SORTED,
+  });
+  const { rows } = await sql<{ id: string }>`${sql.join(sources, sql` union `)}`.execute(work.tx);
+  if (rows.length > MOST_SORTED) return scanTrips(work, query);
+  const found = sql`company_id = ${work.companyId} and id = ${anyOf(rows.map((row) => row.id))}`;
+  return scanTrips(work, query, sql`(select * from trips where ${found} offset 0) trips`);
 }
 
 /**
  * Queries among whose trips is the whole page. Each reads one stretch of one index in order and stops at a pageful,
- * which PostgreSQL 15 won't do by itself for several states or several words.
+ * which PostgreSQL 15 won't do by itself for several states.
  */
 async function pageSources(work: Work, query: ListQuery): Promise<Source[]> {
-  const narrow = work.actor.driverId ?? query.driverId ?? query.customerId ?? query.payerId ?? query.seriesId;
-  if (narrow || query.by === 'finished') return [scanTrips(work, query)];
-
-  const rarest = await rarestTerm(work, termsOf(query.q));
-  // Nearly all of a common word's trips are in the past, so the open ones are quicker to read through.
-  const onlyOpen = query.state?.every((state) => OPEN_STATES.includes(state));
-  if (rarest && (rarest.trips < FEW_TRIPS || !onlyOpen)) {
-    return rarest.stretches.map((stretch) => scanWords(work, query, stretch));
+  const { driverId, customerId, payerId, seriesId, by } = query;
+  const narrow = work.actor.driverId ?? customerId ?? payerId ?? seriesId ?? driverId;
+  if (termsOf(query.q).length > 0 && (!narrow || narrow === 'none')) {
+    return by === 'finished' ? [await searchByFinish(work, query)] : searchTrips(work, query);
   }
-  return (
-    query.state?.map((state) => scanTrips(work, { ...query, state: [state] })) ?? [scanTrips(work, query)]
-  );
+  if (narrow || by === 'finished' || !query.state) return [scanTrips(work, query)];
+  return query.state.map((state) => scanTrips(work, { ...query, state: [state] }));
 }
 
 export async function listTripsPage(work: Work, query: ListQuery): Promise<Page<Trip>> {
   const sources = await pageSources(work, query);
-  if (sources.length === 0) return { items: [], nextCursor: null };
   const page = sql`
     select id from (${sql.join(sources, sql` union `)}) sources order by ${inOrder(query)} limit ${query.limit + 1}`;
   const trips = await selectTrips(work)
