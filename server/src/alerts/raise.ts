@@ -1,4 +1,6 @@
 import type { AlertType } from '@cab/core/alerts/schema';
+import type { Scope } from '../db/database.ts';
+import { inserting, type Write, writeTogether } from '../db/writes.ts';
 import type { CompanyWork } from '../live/work.ts';
 import { toAlert } from './unread.ts';
 
@@ -9,44 +11,33 @@ export interface News {
   body: string;
 }
 
-async function raise(
-  { tx, companyId, now, publish }: CompanyWork,
-  recipientIds: string[],
-  forDriver: boolean,
-  news: News,
-): Promise<void> {
-  if (recipientIds.length === 0) return;
-  const rows = await tx
-    .insertInto('alerts')
-    .values(
-      recipientIds.map((recipientId) => ({ companyId, recipientId, forDriver, createdAt: now, ...news })),
-    )
-    .returningAll()
+export type Addressed = News & { recipientId: string; forDriver: boolean };
+
+export function forDriver(driverId: string, news: News): Addressed {
+  return { ...news, recipientId: driverId, forDriver: true };
+}
+
+/** The news once for each owner and dispatcher. */
+export async function forOffice({ tx, companyId }: Scope, news: News): Promise<Addressed[]> {
+  const staff = await tx
+    .selectFrom('members')
+    .select('id')
+    .where((is) => is.and({ companyId, driverId: null }))
+    .where('userId', 'is not', null)
     .execute();
+  return staff.map(({ id }) => ({ ...news, recipientId: id, forDriver: false }));
+}
+
+/** Publishes alerts, and gives the write that stores them. */
+export function raising({ companyId, now, publish }: CompanyWork, alerts: Addressed[]): Write {
+  const rows = alerts.map((alert) => ({ ...alert, companyId, id: crypto.randomUUID(), createdAt: now }));
   for (const row of rows) {
-    publish(forDriver ? { driverId: row.recipientId } : { memberId: row.recipientId }, {
-      type: 'alert',
-      alert: toAlert(row),
-    });
+    const to = row.forDriver ? { driverId: row.recipientId } : { memberId: row.recipientId };
+    publish(to, { type: 'alert', alert: toAlert(row) });
   }
+  return inserting('alerts', rows);
 }
 
 export function alertDriver(work: CompanyWork, driverId: string, news: News): Promise<void> {
-  return raise(work, [driverId], true, news);
-}
-
-/** Alerts each owner and dispatcher, but for the one who caused the news. */
-export async function alertOffice(work: CompanyWork, news: News, exceptMemberId?: string): Promise<void> {
-  const staff = await work.tx
-    .selectFrom('members')
-    .select('id')
-    .where((is) => is.and({ companyId: work.companyId, driverId: null }))
-    .where('userId', 'is not', null)
-    .execute();
-  await raise(
-    work,
-    staff.map(({ id }) => id).filter((id) => id !== exceptMemberId),
-    false,
-    news,
-  );
+  return writeTogether(work.tx, raising(work, [forDriver(driverId, news)]));
 }

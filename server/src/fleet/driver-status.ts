@@ -1,4 +1,5 @@
 import { refusal } from '@cab/core/api/problem';
+import { type Duty, notBefore } from '@cab/core/duty/duty';
 import type { Driver, DriverStatus } from '@cab/core/fleet/drivers';
 import { sql } from 'kysely';
 import { alertDriver } from '../alerts/raise.ts';
@@ -6,29 +7,27 @@ import type { Scope } from '../db/database.ts';
 import type { CompanyWork, Work } from '../live/work.ts';
 import { getDriver, lockDriver, publishDriver } from './driver-queries.ts';
 
+type StatusNow = Pick<Duty, 'status' | 'statusAt'>;
+
+/** Adds a status to the history and, unless a newer one stands, makes it the driver's and gives it. */
 async function recordStatus(
-  work: CompanyWork,
+  { tx, companyId, now }: CompanyWork,
   id: string,
-  { status, at, assumed }: { status: DriverStatus; at?: string; assumed?: true },
-): Promise<Driver> {
-  const { tx, companyId, now } = work;
-  const since = at ? sql<string>`${at}::timestamptz` : sql<string>`greatest(status_at, ${now})`;
-  const current = await tx
-    .updateTable('drivers')
-    .set({
-      status,
-      statusAt: since,
-      onDutySince: status === 'not_available' ? null : sql`coalesce(on_duty_since, ${since})`,
-    })
-    .where((is) => is.and({ companyId, id }))
-    .where((is) => is('statusAt', 'is', null).or('statusAt', '<=', since))
-    .returning('statusAt')
-    .executeTakeFirst();
-  await tx
-    .insertInto('driverStatuses')
-    .values({ companyId, driverId: id, status, assumed, at: current?.statusAt ?? at ?? now })
-    .execute();
-  return publishDriver(work, id);
+  { status, at, assumed = false }: { status: DriverStatus; at?: string; assumed?: boolean },
+): Promise<StatusNow | undefined> {
+  const since = at ? sql`${at}::timestamptz` : sql`greatest(status_at, ${now})`;
+  const onDutySince = status === 'not_available' ? null : sql`coalesce(on_duty_since, ${since})`;
+  const { rows } = await sql<StatusNow>`
+    with current as (
+      update drivers set status = ${status}, status_at = ${since}, on_duty_since = ${onDutySince}
+      where company_id = ${companyId} and id = ${id} and (status_at is null or status_at <= ${since})
+      returning status, status_at
+    ), history as (
+      insert into driver_statuses (company_id, driver_id, status, assumed, at)
+      values (${companyId}, ${id}, ${status}, ${assumed}, coalesce((select status_at from current), ${at ?? now}))
+    )
+    select * from current`.execute(tx);
+  return rows[0];
 }
 
 /** Takes back what was assumed since this time, unless somebody has chosen a status since. */
@@ -40,26 +39,30 @@ async function withdrawAssumptions({ tx, companyId }: Scope, id: string, at: str
     where company_id = ${companyId} and id = ${id} and exists (select from withdrawn)`.execute(tx);
 }
 
-/**
- * Adds a status to the driver's history. It becomes their status unless a newer one stands.
- * Without `at` it takes effect now, whatever a phone with a fast clock has reported.
- */
-export async function setDriverStatus(
+/** Records a status at the time of a driver's tap, and gives it unless a newer one stands. The caller publishes it. */
+export async function recordTappedStatus(
   work: CompanyWork,
   id: string,
-  status: DriverStatus,
-  at?: string,
-): Promise<Driver> {
-  if (at) await withdrawAssumptions(work, id, at);
-  return recordStatus(work, id, { status, at });
+  tap: { status: DriverStatus; at: string },
+  statusAt: Duty['statusAt'],
+): Promise<StatusNow | undefined> {
+  if (notBefore(tap.at, statusAt) !== tap.at) await withdrawAssumptions(work, id, tap.at);
+  return recordStatus(work, id, tap);
+}
+
+/** Takes effect now, whatever a phone with a fast clock has reported. */
+export async function setDriverStatus(work: CompanyWork, id: string, status: DriverStatus): Promise<Driver> {
+  await recordStatus(work, id, { status });
+  return publishDriver(work, id);
 }
 
 /**
  * Makes a driver Available for want of their own word. A tap of theirs replaces this even if it is dated earlier, as
  * from a phone that was offline or whose clock is slow: nobody who went off duty is to be tracked.
  */
-export function assumeAvailable(work: CompanyWork, id: string): Promise<Driver> {
-  return recordStatus(work, id, { status: 'available', assumed: true });
+export async function assumeAvailable(work: CompanyWork, id: string): Promise<Driver> {
+  await recordStatus(work, id, { status: 'available', assumed: true });
+  return publishDriver(work, id);
 }
 
 export async function startedTripOf({ tx, companyId }: Scope, driverId: string): Promise<string | null> {

@@ -7,7 +7,7 @@ import { type Entry, refuse } from './items.ts';
 const UNSTORABLE = problemOf(422, 'unstorable', "This can't be saved. Tell the office.");
 
 /**
- * Writes items together or, if the database refuses their values, one by one. An item that it will never take is
+ * Writes items together or, if the database refuses their values, in halves. An item that it will never take is
  * refused, since a failed request would be sent again for ever and block the outbox.
  */
 export async function attempt<E extends Entry>(
@@ -23,10 +23,9 @@ export async function attempt<E extends Entry>(
   } catch (error) {
     if (!isBadData(error)) throw error;
     await sql`rollback to savepoint attempt`.execute(work.tx);
-    for (const entry of entries) {
-      if (entries.length === 1) refuse(entry, UNSTORABLE);
-      else await attempt(work, [entry], write);
-    }
+    const half = Math.floor(entries.length / 2);
+    if (half === 0) for (const entry of entries) refuse(entry, UNSTORABLE);
+    else for (const some of [entries.slice(0, half), entries.slice(half)]) await attempt(work, some, write);
   }
   await sql`release savepoint attempt`.execute(work.tx);
 }

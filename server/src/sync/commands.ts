@@ -1,14 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
-import { notFound, type Problem } from '@cab/core/api/problem';
+import { notFound } from '@cab/core/api/problem';
 import type { DriverCommand, TripCommand } from '@cab/core/duty/commands';
-import { applyToDuty, type Duty, notAfter, notBefore } from '@cab/core/duty/duty';
-import type { Verdict } from '@cab/core/sync/schema';
+import { applyToDuty, type Duty, type DutyOutcome, notBefore } from '@cab/core/duty/duty';
 import type { EventType } from '@cab/core/trips/events';
 import type { Trip } from '@cab/core/trips/schema';
 import { changesBetween } from '@cab/core/trips/timeline';
 import { sql } from 'kysely';
 import { lockDriver } from '../fleet/driver-queries.ts';
-import { setDriverStatus } from '../fleet/driver-status.ts';
+import { recordTappedStatus } from '../fleet/driver-status.ts';
 import type { Work } from '../live/work.ts';
 import { measured } from '../trips/remeasure.ts';
 import { saveTrips, storeTrips } from '../trips/save-trips.ts';
@@ -29,16 +28,20 @@ function driverIdOf({ actor }: Work): string {
   return actor.driverId;
 }
 
-/** Of a driver's trips only the started one and the tapped one matter to a command. */
-async function readDuty(work: Work, command: DriverCommand): Promise<Duty> {
+/** Of a driver's trips only the started one and the tapped ones matter to these commands. */
+export async function readDuty(work: Work, commands: DriverCommand[]): Promise<Duty> {
   const { id, status, statusAt } = await lockDriver(work, driverIdOf(work));
-  const tapped = command.type === 'status' ? null : command.tripId;
+  const tapped = commands.flatMap((command) => (command.type === 'status' ? [] : command.tripId));
   const trips = await selectTrips(work)
     .where('driverId', '=', id)
     .where(IS_HELD)
-    .where(sql<boolean>`(state = 'started' or id = ${tapped})`)
+    .where(sql<boolean>`(state = 'started' or id = any(${tapped}))`)
     .execute();
   return { status, statusAt, trips };
+}
+
+async function withStatus(work: Work, duty: Duty, status: Duty['status'], at: string): Promise<Duty> {
+  return { ...duty, ...(await recordTappedStatus(work, driverIdOf(work), { status, at }, duty.statusAt)) };
 }
 
 /** What the driver or the office chose after this time, other than On Trip. */
@@ -60,58 +63,41 @@ async function statusChosenAfter(work: Work, at: string): Promise<Duty['status']
  * A Start or End joins the status history at its own time. If it arrives after a newer status, the driver is On Trip
  * all the same while the trip runs, and that newer status stands again at an End that came before it.
  */
-async function followTrip(work: Work, trip: Trip, at: string): Promise<void> {
-  const driverId = driverIdOf(work);
+async function followTrip(work: Work, duty: Duty, trip: Trip, at: string): Promise<Duty> {
   const status = trip.state === 'started' ? 'on_trip' : 'available';
-  const { statusAt } = await setDriverStatus(work, driverId, status, at);
-  const latest = notBefore(at, statusAt);
-  if (latest === at) return;
+  const recorded = await withStatus(work, duty, status, at);
+  const latest = notBefore(at, recorded.statusAt);
+  if (latest === at) return recorded;
   const newer = status === 'available' ? await statusChosenAfter(work, at) : undefined;
-  await setDriverStatus(work, driverId, newer ?? status, latest);
+  return withStatus(work, recorded, newer ?? status, latest);
 }
 
-async function saveTap(work: Work, duty: Duty, command: TripCommand, tapped: Trip): Promise<void> {
-  const before = duty.trips.find(({ id }) => id === tapped.id);
-  if (!before || isDeepStrictEqual(before, tapped)) return;
+async function saveTap(work: Work, duty: Duty, command: TripCommand, tapped?: Trip): Promise<Duty> {
+  const before = duty.trips.find(({ id }) => id === command.tripId);
+  if (!before || !tapped || isDeepStrictEqual(before, tapped)) return duty;
   const after = tapped.endedAt ? await measured(work, tapped) : tapped;
   const at = after.endedAt ?? command.at;
   const note = (command.type === 'decline' && command.reason) || null;
   const event = { type: eventTypes[command.type], at, note, changes: changesBetween(before, after) };
-  await saveTrips(work, [{ before, after, events: [event] }]);
-  if (after.state !== before.state) await followTrip(work, after, at);
+  const [saved] = await saveTrips(work, [{ before, after, events: [event] }]);
+  const others = duty.trips.filter((trip) => trip !== before);
+  const next = { ...duty, trips: saved.endedAt ? others : [saved, ...others] };
+  return saved.state === before.state ? next : followTrip(work, next, saved, at);
 }
 
-/** Does what was tapped, or gives the reason why not. */
-async function carryOut(work: Work, command: DriverCommand): Promise<Problem | undefined> {
-  const duty = await readDuty(work, command);
+/**
+ * Does what was tapped and gives the duty as it is then stored, or gives the reason why not. The caller holds the
+ * driver's lock, which also guards the driver's trips.
+ */
+export async function carryOut(work: Work, duty: Duty, command: DriverCommand): Promise<DutyOutcome> {
   const outcome = applyToDuty(duty, command);
-  if (outcome.refused) {
-    return command.type === 'status' ? outcome.problem : explainRefusal(work, command, outcome.problem);
+  if (command.type === 'status') {
+    return outcome.refused
+      ? outcome
+      : { ...outcome, duty: await withStatus(work, duty, command.status, command.at) };
   }
-  if (command.type === 'status') await setDriverStatus(work, driverIdOf(work), command.status, command.at);
-  else if (outcome.trip) await saveTap(work, duty, command, outcome.trip);
-  return undefined;
-}
-
-/** Judges one of a driver's taps, once. The caller holds the driver's lock, which also guards the driver's trips. */
-export async function applyCommand(work: Work, command: DriverCommand): Promise<Verdict> {
-  const { tx, companyId, now } = work;
-  const { clientId } = command;
-  const key = { companyId, driverId: driverIdOf(work), clientId };
-  const earlier = await tx
-    .selectFrom('commandVerdicts')
-    .select('problem')
-    .where((is) => is.and(key))
-    .executeTakeFirst();
-  if (earlier?.problem) return { clientId, outcome: 'refused', problem: earlier.problem as Problem };
-  if (earlier) return { clientId, outcome: 'duplicate' };
-
-  const problem = await carryOut(work, { ...command, at: notAfter(command.at, now) });
-  await tx
-    .insertInto('commandVerdicts')
-    .values({ ...key, problem: problem && JSON.stringify(problem) })
-    .execute();
-  return problem ? { clientId, outcome: 'refused', problem } : { clientId, outcome: 'applied' };
+  if (outcome.refused) return { ...outcome, problem: await explainRefusal(work, command, outcome.problem) };
+  return { ...outcome, duty: await saveTap(work, duty, command, outcome.trip) };
 }
 
 /**

@@ -20,7 +20,7 @@ import {
 import { markDelivered } from './commands.ts';
 import { type Entry, type FixEntry, isFix } from './items.ts';
 import { readStandings, type Standing } from './standing.ts';
-import { applyTap } from './taps.ts';
+import { tapJudge } from './taps.ts';
 
 async function lockMember(work: Work, driverId: string): Promise<void> {
   const { tx, companyId, actor } = work;
@@ -76,26 +76,29 @@ function withEndsAfterTheirFixes(entries: Entry[]): Entry[] {
   return ordered;
 }
 
+async function writeInOrder(work: Work, batch: Batch, entries: Entry[]): Promise<void> {
+  const commands = entries.flatMap((entry) => entry.command ?? []);
+  const taps = await tapJudge(work, batch.driverId, commands);
+  const fixes: FixEntry[] = [];
+  for (const entry of entries) {
+    if (isFix(entry)) fixes.push(entry);
+    if (!entry.command) continue;
+    if (fixes.length > 0) await storeFixes(work, batch, fixes.splice(0));
+    entry.verdict = { clientId: entry.verdict.clientId, ...(await taps.judge(entry.command)) };
+  }
+  await taps.finish();
+  // Also with no fix left, for the phone's permission and battery.
+  await storeFixes(work, batch, fixes);
+}
+
 /** Works through a batch in order, under its driver's lock. */
 export async function writeLocked(work: Work, batch: Batch): Promise<Answer> {
   const { driverId } = batch;
   await lockMember(work, driverId);
   await confirmAlerts(work, driverId, batch.body.deliveredAlertIds);
-
-  const fixes: FixEntry[] = [];
-  const flush = (): Promise<void> =>
-    attempt(work, fixes.splice(0), (within, some) => storeFixes(within, batch, some));
-  for (const entry of withEndsAfterTheirFixes(batch.entries)) {
-    if (isFix(entry)) fixes.push(entry);
-    const { command, verdict } = entry;
-    if (!command) continue;
-    if (fixes.length > 0) await flush();
-    await attempt(work, [entry], async (within) => {
-      entry.verdict = { ...(await applyTap(within, driverId, command)), clientId: verdict.clientId };
-    });
-  }
-  // Also with no fix left, for the phone's permission and battery.
-  await flush();
+  await attempt(work, withEndsAfterTheirFixes(batch.entries), (within, some) =>
+    writeInOrder(within, batch, some),
+  );
 
   const standing = await readStanding(work, batch, []);
   const [trips = []] = standing.hasTrips ? await tripsOnPhones(work.tx, [batch]) : [];

@@ -18,8 +18,19 @@ export interface NamedRecords {
 
 type Naming = Pick<TripFields, 'customerId' | 'billToId' | 'driverId' | 'carId'>;
 
-function lookupIn<Row extends { id: string; archived: boolean }>(rows: Row[], noun: string): Lookup<Row> {
-  const byId = new Map(rows.map((row) => [row.id, row]));
+/** Any of the three, with only its own fields filled in. */
+interface NamedRow {
+  noun: keyof NamedRecords;
+  id: string;
+  archived: boolean;
+  name: string;
+  carId: string | null;
+  phone: string;
+  plate: string;
+}
+
+function lookupIn(rows: NamedRow[], noun: keyof NamedRecords): Lookup<NamedRow> {
+  const byId = new Map(rows.filter((row) => row.noun === noun).map((row) => [row.id, row]));
   return (id, keptId) => {
     const row = byId.get(id);
     if (!row) throw notFound(noun);
@@ -28,28 +39,23 @@ function lookupIn<Row extends { id: string; archived: boolean }>(rows: Row[], no
   };
 }
 
-/** Three queries at most, however many trips there are. Lock the drivers first, so that none is removed meanwhile. */
+/** One query, however many trips there are. Lock the drivers first, so that none is removed meanwhile. */
 export async function loadNamedRecords({ tx, companyId }: Scope, trips: Naming[]): Promise<NamedRecords> {
-  const named = (...keys: (keyof Naming)[]): string[] =>
-    keys.flatMap((key) => trips.flatMap((trip) => trip[key] ?? []));
-  const among = (ids: string[]) => sql<boolean>`company_id = ${companyId} and id = any(${[...new Set(ids)]})`;
-
-  const customerIds = named('customerId', 'billToId');
-  const allCustomers = tx.selectFrom('customers').select(['id', 'archived', 'name', 'phone']);
-  const customers = customerIds.length > 0 ? await allCustomers.where(among(customerIds)).execute() : [];
-
-  const driverIds = named('driverId');
-  const allDrivers = tx.selectFrom('drivers').select(['id', 'archived', 'name', 'carId']);
-  const drivers = driverIds.length > 0 ? await allDrivers.where(among(driverIds)).execute() : [];
-
-  const carIds = [...named('carId'), ...drivers.flatMap((driver) => driver.carId ?? [])];
-  const allCars = tx.selectFrom('cars').select(['id', 'archived', 'plate']);
-  const cars = carIds.length > 0 ? await allCars.where(among(carIds)).execute() : [];
-
+  const named = (...keys: (keyof Naming)[]): string[] => [
+    ...new Set(keys.flatMap((key) => trips.flatMap((trip) => trip[key] ?? []))),
+  ];
+  const among = (ids: unknown) => sql`company_id = ${companyId} and id = any(${ids})`;
+  const { rows } = await sql<NamedRow>`
+    with crew as (select id, archived, name, car_id from drivers where ${among(named('driverId'))})
+    select 'driver' as noun, *, null as phone, null as plate from crew
+    union all select 'customer', id, archived, name, null, phone, null from customers
+      where ${among(named('customerId', 'billToId'))}
+    union all select 'car', id, archived, null, null, null, plate from cars
+      where ${among(sql`${named('carId')}::uuid[] || array(select car_id from crew)`)}`.execute(tx);
   return {
-    customer: lookupIn(customers, 'customer'),
-    driver: lookupIn(drivers, 'driver'),
-    car: lookupIn(cars, 'car'),
+    customer: lookupIn(rows, 'customer'),
+    driver: lookupIn(rows, 'driver'),
+    car: lookupIn(rows, 'car'),
   };
 }
 

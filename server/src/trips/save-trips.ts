@@ -1,11 +1,12 @@
 import type { TripEvent } from '@cab/core/trips/events';
 import type { Trip } from '@cab/core/trips/schema';
 import { sql } from 'kysely';
-import { chunksOf } from '../db/chunks.ts';
+import { raising } from '../alerts/raise.ts';
+import { inserting, type Write, writeTogether } from '../db/writes.ts';
 import type { CompanyWork, Work } from '../live/work.ts';
-import { type Happening, raiseAlerts } from './trip-alerts.ts';
+import { alertsAbout, type Happening } from './trip-alerts.ts';
 import { concernsDriver } from './trip-queries.ts';
-import { type Revision, ROWS_PER_INSERT, writeRows } from './trip-rows.ts';
+import { addingTrips, changingTrips, type Revision } from './trip-rows.ts';
 
 /** A line for the timeline. It is now, by the actor and about the trip's driver, unless it says otherwise. */
 export type NewEvent = Pick<TripEvent, 'type'> &
@@ -16,17 +17,7 @@ export type TripChange = Revision & { events: NewEvent[] };
 // Past this, screens are told to fetch again instead.
 const MOST_TRIPS_SENT = 10;
 
-async function announce({ tx, companyId, publish }: CompanyWork, revisions: Revision[]): Promise<void> {
-  const named = revisions.flatMap(({ before, after }) =>
-    [before?.driverId ?? [], after.driverId ?? []].flat(),
-  );
-  const driverIds = [...new Set(named)];
-  if (driverIds.length > 0) {
-    await sql`
-      update drivers set revision = revision + 1
-      where company_id = ${companyId} and id = any(${driverIds})`.execute(tx);
-  }
-
+function announce({ publish }: CompanyWork, revisions: Revision[], driverIds: string[]): void {
   const fetchAgain = (to: 'office' | { driverId: string }): void =>
     publish(to, { type: 'changed', topics: ['trips'] });
   if (revisions.length > MOST_TRIPS_SENT) {
@@ -41,10 +32,24 @@ async function announce({ tx, companyId, publish }: CompanyWork, revisions: Revi
   }
 }
 
+function storing(work: CompanyWork, revisions: Revision[]): Write[] {
+  const { companyId } = work;
+  const named = revisions.flatMap(({ before, after }) =>
+    [before?.driverId ?? [], after.driverId ?? []].flat(),
+  );
+  const driverIds = [...new Set(named)];
+  announce(work, revisions, driverIds);
+  const tellPhones = sql`update drivers set revision = revision + 1 where company_id = ${companyId} and id = any(${driverIds})`;
+  return [
+    addingTrips(revisions),
+    changingTrips(companyId, revisions),
+    named.length > 0 ? tellPhones : undefined,
+  ];
+}
+
 /** Writes what nobody did, such as a delivery or a distance measured again: no event, no alert. */
 export async function storeTrips(work: CompanyWork, revisions: Revision[]): Promise<void> {
-  await writeRows(work, revisions);
-  await announce(work, revisions);
+  await writeTogether(work.tx, ...storing(work, revisions));
 }
 
 function happeningOf(
@@ -60,26 +65,23 @@ function happeningOf(
   return { trip, event: { id: crypto.randomUUID(), companyId, tripId, ...by, ...usual, ...event } };
 }
 
-async function writeEvents(work: Work, changes: TripChange[]): Promise<Happening[]> {
-  const happenings = changes.flatMap((change) =>
-    change.events.map((event) => happeningOf(work, change, event)),
-  );
-  const rows = happenings.map(({ event }) => ({ ...event, changes: JSON.stringify(event.changes) }));
-  for (const batch of chunksOf(rows, ROWS_PER_INSERT))
-    await work.tx.insertInto('events').values(batch).execute();
-  if (changes.length > MOST_TRIPS_SENT) return happenings;
-  for (const { event, trip } of happenings) {
+function recording(work: Work, happenings: Happening[], announced = true): Write {
+  for (const { event, trip } of announced ? happenings : []) {
     const { driverId } = trip;
     work.publish('office', { type: 'event', event });
     if (driverId && concernsDriver(event, driverId)) work.publish({ driverId }, { type: 'event', event });
   }
-  return happenings;
+  return inserting(
+    'events',
+    happenings.map(({ event }) => event),
+  );
 }
 
 /** Adds a line to the timeline of a trip that stays as it is. It needs no lock, and alerts only if told to. */
 export async function noteOnTimeline(work: Work, trip: Trip, event: NewEvent, alert = false): Promise<void> {
-  const happenings = await writeEvents(work, [{ before: trip, after: trip, events: [event] }]);
-  if (alert) await raiseAlerts(work, happenings);
+  const happenings = [happeningOf(work, { before: trip, after: trip }, event)];
+  const alerts = alert ? await alertsAbout(work, happenings) : [];
+  await writeTogether(work.tx, recording(work, happenings), raising(work, alerts));
 }
 
 function stamped({ actor, now }: Work, change: TripChange): TripChange {
@@ -98,7 +100,12 @@ export async function saveTrips<const Changes extends TripChange[]>(
 ): Promise<{ [Index in keyof Changes]: Trip }> {
   const all = changes.map((change) => (change.events.length > 0 ? stamped(work, change) : change));
   const real = all.filter(({ events }) => events.length > 0);
-  await storeTrips(work, real);
-  await raiseAlerts(work, await writeEvents(work, real));
+  const happenings = real.flatMap((change) => change.events.map((event) => happeningOf(work, change, event)));
+  await writeTogether(
+    work.tx,
+    ...storing(work, real),
+    recording(work, happenings, real.length <= MOST_TRIPS_SENT),
+    raising(work, await alertsAbout(work, happenings)),
+  );
   return all.map(({ after }) => after) as { [Index in keyof Changes]: Trip };
 }

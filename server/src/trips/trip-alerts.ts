@@ -2,7 +2,7 @@ import { dayOf } from '@cab/core/time/calendar';
 import type { EventType, TripEvent } from '@cab/core/trips/events';
 import { OPEN_STATES, type Trip } from '@cab/core/trips/schema';
 import { describeEvent } from '@cab/core/trips/timeline';
-import { alertDriver, alertOffice, type News } from '../alerts/raise.ts';
+import { type Addressed, forDriver, forOffice, type News } from '../alerts/raise.ts';
 import type { Work } from '../live/work.ts';
 import { formatOf } from './company-format.ts';
 
@@ -51,7 +51,7 @@ function newsForDriver(work: Work, title: string, alike: Happening[]): News {
 }
 
 /** One alert for each driver and kind of news, however many trips of a series or an import it is about. */
-async function tellDrivers(work: Work, happenings: Happening[]): Promise<void> {
+function driversAlerts(work: Work, happenings: Happening[]): Addressed[] {
   const justAssigned = new Set(
     happenings.filter(({ event }) => event.type === 'trip_assigned').map(({ trip }) => trip.id),
   );
@@ -60,28 +60,36 @@ async function tellDrivers(work: Work, happenings: Happening[]): Promise<void> {
     // A corrected fare, or the driver of a trip that is recorded as done, is nothing to act on.
     return OPEN_STATES.includes(trip.state) || (type !== 'trip_updated' && type !== 'trip_assigned');
   });
-  for (const [driverId, own] of Map.groupBy(news, ({ event }) => event.driverId)) {
-    for (const [type, alike] of Map.groupBy(own, ({ event }) => event.type)) {
+  return [...Map.groupBy(news, ({ event }) => event.driverId)].flatMap(([driverId, own]) =>
+    [...Map.groupBy(own, ({ event }) => event.type)].flatMap(([type, alike]) => {
       const title = driverTitles[type];
-      if (driverId && title) await alertDriver(work, driverId, newsForDriver(work, title, alike));
-    }
-  }
+      return driverId && title ? forDriver(driverId, newsForDriver(work, title, alike)) : [];
+    }),
+  );
 }
 
-async function tellOffice(work: Work, { event, trip }: Happening): Promise<void> {
+async function alertsOfTap(work: Work, { event, trip }: Happening): Promise<Addressed[]> {
   const { type, tripId, driverId } = event;
   const title = officeTitles[type];
-  if (!title) return;
+  if (!title) return [];
   const summary = summaryOf(work, trip);
   const line = describeEvent(event, formatOf(work.company));
-  await alertOffice(work, { type, tripId, title, body: [line.title, ...line.details, summary].join('\n') });
-  if (type !== 'offline_conflict' || !driverId) return;
+  const alerts = await forOffice(work, {
+    type,
+    tripId,
+    title,
+    body: [line.title, ...line.details, summary].join('\n'),
+  });
+  if (type !== 'offline_conflict' || !driverId) return alerts;
   const body = `${summary}\nThe office had changed this trip before your tap reached it, and has been told.`;
-  await alertDriver(work, driverId, { type, tripId, title: 'Trip changed while you were offline', body });
+  return [
+    ...alerts,
+    forDriver(driverId, { type, tripId, title: 'Trip changed while you were offline', body }),
+  ];
 }
 
 /** Each side hears of what the other did. */
-export async function raiseAlerts(work: Work, happenings: Happening[]): Promise<void> {
-  if (!work.actor.driverId) return tellDrivers(work, happenings);
-  for (const happening of happenings) await tellOffice(work, happening);
+export async function alertsAbout(work: Work, happenings: Happening[]): Promise<Addressed[]> {
+  if (!work.actor.driverId) return driversAlerts(work, happenings);
+  return (await Array.fromAsync(happenings, (happening) => alertsOfTap(work, happening))).flat();
 }

@@ -1,9 +1,6 @@
 import type { Trip } from '@cab/core/trips/schema';
-import type { Updateable } from 'kysely';
-import { anyOf } from '../db/any-of.ts';
-import { chunksOf } from '../db/chunks.ts';
-import type { Scope } from '../db/database.ts';
-import type { Trips } from '../db/schema.ts';
+import { sql } from 'kysely';
+import { inserting, recordsOf, type Write } from '../db/writes.ts';
 import { TRIP_COLUMNS } from './trip-queries.ts';
 import { wordsOfTrip } from './trip-words.ts';
 
@@ -13,35 +10,29 @@ export interface Revision {
   after: Trip;
 }
 
-interface Update {
-  id: string;
-  columns: Updateable<Trips>;
-}
-
-// A statement takes 65,535 parameters.
-export const ROWS_PER_INSERT = 250;
-
 function toRow(trip: Trip): Trip & { words: string } {
   return { ...trip, words: wordsOfTrip(trip) };
 }
 
-function updateBetween(before: Trip, after: Trip): Update {
-  const [stored, wanted] = [toRow(before), toRow(after)];
-  const changed = [...TRIP_COLUMNS, 'words' as const].filter((column) => stored[column] !== wanted[column]);
-  return { id: after.id, columns: Object.fromEntries(changed.map((column) => [column, wanted[column]])) };
+export function addingTrips(revisions: Revision[]): Write {
+  return inserting(
+    'trips',
+    revisions.flatMap(({ before, after }) => (before ? [] : toRow(after))),
+  );
 }
 
-/** Trips that change alike, as a series' do, share a statement. */
-export async function writeRows({ tx, companyId }: Scope, revisions: Revision[]): Promise<void> {
-  const added = revisions.flatMap(({ before, after }) => (before ? [] : toRow(after)));
-  const updates = revisions.flatMap(({ before, after }) => (before ? updateBetween(before, after) : []));
-  for (const batch of chunksOf(added, ROWS_PER_INSERT)) await tx.insertInto('trips').values(batch).execute();
-  for (const alike of Map.groupBy(updates, ({ columns }) => JSON.stringify(columns)).values()) {
-    await tx
-      .updateTable('trips')
-      .set({ ...alike[0]?.columns })
-      .where('companyId', '=', companyId)
-      .where('id', '=', anyOf(alike.map(({ id }) => id)))
-      .execute();
-  }
+/** Sets only the columns that change, since setting others would queue the trips for search again. */
+export function changingTrips(companyId: string, revisions: Revision[]): Write {
+  const pairs = revisions.flatMap(({ before, after }) =>
+    before ? { stored: toRow(before), wanted: toRow(after) } : [],
+  );
+  const changed = [...TRIP_COLUMNS, 'words' as const].filter((column) =>
+    pairs.some(({ stored, wanted }) => stored[column] !== wanted[column]),
+  );
+  if (changed.length === 0) return undefined;
+  const rows = pairs.map(({ wanted }) => wanted);
+  return sql`
+    update trips set ${sql.join(changed.map((column) => sql`${sql.id(column)} = ${sql.id('wanted', column)}`))}
+    from ${recordsOf('trips', rows, ['id', ...changed])} wanted
+    where trips.company_id = ${companyId} and trips.id = any(${rows.map(({ id }) => id)}) and trips.id = wanted.id`;
 }
