@@ -8,15 +8,15 @@ import { z } from 'zod';
 import { anyOf } from '../db/any-of.ts';
 import { readCursor, toPage } from '../db/pages.ts';
 import type { Work } from '../live/work.ts';
-import { candidates, hasTerms } from './search/candidates.ts';
+import { candidates, hasTerms, type Search } from './search/candidates.ts';
 import { termsOf } from './search/signature.ts';
 import { selectTrips } from './trip-queries.ts';
 
 type Condition = Expression<SqlBool>;
-type ListQuery = TripFilters & { cursor?: string; limit: number };
+type ListQuery = Search & { cursor?: string; limit: number };
 type Source = RawBuilder<unknown>;
 
-const MOST_SORTED = 1000;
+const MOST_SORTED = 500;
 const timeAndId = z.tuple([z.iso.datetime().regex(/^[12]/), id]);
 
 function all(conditions: (Condition | false | '' | null | undefined)[]): Condition {
@@ -100,13 +100,19 @@ function searchTrips(work: Work, query: ListQuery): Source[] {
 
 /** The index knows nothing of when trips finished. So few matches are sorted, and many are soon met in a scan. */
 async function searchByFinish(work: Work, query: ListQuery): Promise<Source> {
-  const { q, order, state = FINAL_STATES } = query;
+  const { q, order, from, to, state = FINAL_STATES } = query;
+  const { timezone } = work.company;
+  const finish = {
+    from: from ? startOfDay(from, timezone) : '-infinity',
+    to: to ? endOfDay(to, timezone) : 'infinity',
+  };
   const sources = searchTrips(work, {
     q,
     order,
     state,
-    by: 'scheduled',
+    finish,
     foldSeries: false,
+    by: 'scheduled',
     limit: MOST_SORTED,
   });
   const { rows } = await sql<{ id: string }>`${sql.join(sources, sql` union `)}`.execute(work.tx);

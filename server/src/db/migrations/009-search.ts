@@ -11,6 +11,9 @@ export const search: string = `
     scheduled_at timestamptz not null,
     trip_id uuid not null,
     block bigint generated always as identity,
+    states text[] not null,
+    first_finish timestamptz,
+    last_finish timestamptz,
     primary key (company_id, scheduled_at, trip_id)
   );
   ${wall('search_blocks')}
@@ -34,6 +37,7 @@ export const search: string = `
     bits bit varying not null,
     primary key (company_id, block, slice)
   );
+  alter table search_slices alter bits set storage plain;
   ${wall('search_slices')}
 
   -- Trips that their block may not know as they now are. With no unique key, no write here waits for another.
@@ -52,6 +56,6 @@ export const search: string = `
     insert into search_queue values (new.company_id, new.scheduled_at, new.id, new.state, new.words);
     return null;
   end $$;
-  create trigger queue_for_search after insert or update of scheduled_at, state, words on trips
+  create trigger queue_for_search after insert or update of scheduled_at, ended_at, cancelled_at, state, words on trips
     for each row execute function queue_for_search();
 `;

@@ -14,8 +14,8 @@ interface Place {
 /** From one place up to, and without, another. */
 type Span = [Place, Place];
 
-/** With more, a slice would pass the 2 kB at which PostgreSQL compresses a row. */
-const TRIPS_PER_BLOCK = 15_000;
+/** Two slices of this many fill a page of PostgreSQL's. */
+const TRIPS_PER_BLOCK = 32_000;
 /** Every search reads its company's queue through, which at this length takes about a millisecond. */
 export const LONGEST_QUEUE = 2000;
 
@@ -60,15 +60,21 @@ async function divide(scope: Scope, span: Span, tripsPerBlock: number): Promise<
 async function writeBlock(scope: Scope, span: Span): Promise<void> {
   const { tx, companyId } = scope;
   await sql`delete from search_queue where ${within(scope, span)}`.execute(tx);
-  const { rows: trips } = await sql<Place & { state: TripState; words: string }>`
-    select scheduled_at::text as at, id, state, words from trips where ${within(scope, span, sql`id`)}
+  const { rows: trips } = await sql<Place & { state: TripState; words: string; finish: number | null }>`
+    select scheduled_at::text as at, id, state, words, date_part('epoch', finished_at) as finish
+    from trips where ${within(scope, span, sql`id`)}
     order by scheduled_at, id`.execute(tx.withoutPlugins());
   if (!trips[0]) return;
-  const slices = sliceSignatures(trips);
+  const states = [...new Set(trips.map(({ state }) => state))];
+  const finishes = Float64Array.from(trips.flatMap(({ finish }) => finish ?? [])).sort();
+  const slices = await sliceSignatures(trips);
   const width = sql.lit(slices.length / SLICES);
   await sql`
     with added as (
-      insert into search_blocks values (${companyId}, ${trips[0].at}, ${trips[0].id}) returning company_id, block
+      insert into search_blocks (company_id, scheduled_at, trip_id, states, first_finish, last_finish) values (
+        ${companyId}, ${trips[0].at}, ${trips[0].id}, ${states},
+        to_timestamp(${finishes.at(0) ?? null}), to_timestamp(${finishes.at(-1) ?? null})
+      ) returning company_id, block
     ), slots as (
       insert into search_slots select company_id, block, at, id, n - 1 from added, unnest(
         ${column(trips, ({ at }) => at)}::timestamptz[], ${column(trips, ({ id }) => id)}::uuid[]

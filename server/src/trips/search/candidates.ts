@@ -1,6 +1,12 @@
 import type { TripFilters } from '@cab/core/trips/endpoints';
+import { tripState } from '@cab/core/trips/schema';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 import { slicesFor, termsOf } from './signature.ts';
+
+export interface Search extends TripFilters {
+  /** Given these instants, blocks in which no trip finished between them are passed over. */
+  finish?: { from: string; to: string };
+}
 
 type Condition = Expression<SqlBool>;
 type Query = RawBuilder<unknown>;
@@ -18,10 +24,10 @@ function inOrder(order: TripFilters['order']): Query {
   return sql.raw(`scheduled_at ${order}, trip_id ${order}`);
 }
 
-function queued({ q, state, order }: TripFilters, inRange: Condition): Query {
+function queued({ q, state, order }: Search, inRange: Condition): Query {
   return sql`
     select trip_id, scheduled_at from search_queue
-    where ${inRange} and ${state ? sql`state = any(${state})` : sql`true`} and ${hasTerms(q)}
+    where ${inRange} and state = any(${state ?? tripState.options}) and ${hasTerms(q)}
     group by scheduled_at, trip_id order by ${inOrder(order)}`;
 }
 
@@ -29,7 +35,7 @@ function queued({ q, state, order }: TripFilters, inRange: Condition): Query {
  * Each step depends on the one before, and "offset 0" keeps it so. That makes them nested loops, which give their rows
  * in order and one at a time. An `order by` would read a whole block before it gave the first.
  */
-function inBlocks(companyId: string, { q, state, order }: TripFilters, inRange: Condition): Query {
+function inBlocks(companyId: string, { q, state, order, finish }: Search, inRange: Condition): Query {
   const edge = (side: typeof order): Query =>
     sql`(select * from search_slots where ${inRange} order by ${inOrder(side)} limit 1)`;
   const count = (low: Query, high: Query): Query =>
@@ -46,6 +52,8 @@ function inBlocks(companyId: string, { q, state, order }: TripFilters, inRange: 
         select * from search_blocks where company_id = ${companyId}
           and (scheduled_at, trip_id) <= (last.scheduled_at, last.trip_id)
           and (block = first.block or (scheduled_at, trip_id) > (first.scheduled_at, first.trip_id))
+          and states && ${state ?? tripState.options}
+          and ${finish ? sql`last_finish >= ${finish.from} and first_finish < ${finish.to}` : sql`true`}
         offset 0
       ) b
       order by b.scheduled_at ${sql.raw(order)}, b.trip_id ${sql.raw(order)} offset 0
@@ -69,6 +77,6 @@ function inBlocks(companyId: string, { q, state, order }: TripFilters, inRange: 
  * Queries of `trip_id` and `scheduled_at`, each in order, that together give every trip that matches a search in a
  * range of time. They give a few others too, and some at a time from which they have since been moved.
  */
-export function candidates(companyId: string, filters: TripFilters, inRange: Condition): Query[] {
+export function candidates(companyId: string, filters: Search, inRange: Condition): Query[] {
   return [queued(filters, inRange), inBlocks(companyId, filters, inRange)];
 }

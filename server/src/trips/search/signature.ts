@@ -1,13 +1,20 @@
 // A trip's signature is a Bloom filter of every beginning of its words. Signatures are stored, so a change to
 // anything here needs a migration that empties the blocks and queues every trip.
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { searchWords, withoutLeadingZeros } from '@cab/core/text/words';
 import { type TripState, tripState } from '@cab/core/trips/schema';
+
+interface Signed {
+  words: string;
+  state: TripState;
+}
 
 export const SLICES = 8192;
 const SLICES_PER_TERM = 4;
 const MOST_TERMS_SLICED = 8;
 /** The first slices each stand for one of these, and hold the trips that are in any other. */
 const STATES = tripState.options;
+const BYTES_PER_TURN = 64;
 const SPACE = ' '.charCodeAt(0);
 const EMPTY_HASH = 0x811c9dc5;
 
@@ -41,7 +48,7 @@ export function slicesFor(terms: string[], states: TripState[] = STATES): number
 }
 
 /** The trips' signatures turned on their side: slice after slice, each with a bit for every trip, in whole bytes. */
-export function sliceSignatures(trips: { words: string; state: TripState }[]): Buffer {
+export async function sliceSignatures(trips: Signed[]): Promise<Buffer> {
   const width = Math.ceil(trips.length / 8);
   const slices = Buffer.alloc(SLICES * width);
   // Eight trips at a time, in an array small enough for the processor's nearest cache.
@@ -51,11 +58,12 @@ export function sliceSignatures(trips: { words: string; state: TripState }[]): B
       sign(column, 0x80 >> index, trip);
     for (let slice = 0; slice < SLICES; slice++) slices[slice * width + byte] = column[slice] as number;
     column.fill(0);
+    if (byte % BYTES_PER_TURN === 0) await nextTurn();
   }
   return slices;
 }
 
-function sign(column: Uint8Array, bit: number, { words, state }: { words: string; state: TripState }): void {
+function sign(column: Uint8Array, bit: number, { words, state }: Signed): void {
   for (const [slice, other] of STATES.entries()) if (other !== state) (column[slice] as number) |= bit;
   let hash = EMPTY_HASH;
   for (let at = 1; at <= words.length; at++) {
