@@ -6,6 +6,7 @@ import {
   type Page,
   test as base,
 } from '@playwright/test';
+import { withoutAddressBar } from './chromium.ts';
 import type { Firm } from './firm.ts';
 import { importTown, type Production, startProduction } from './production.ts';
 import { mailedCode, newEmail } from './site.ts';
@@ -47,6 +48,11 @@ function watch(context: BrowserContext, ownHost: string, faults: string[]) {
 
 /** Each worker has one production server with the made-up town. Each test registers its own firm on it. */
 export const test = base.extend<Fixtures, { site: Production }>({
+  launchOptions: [
+    async ({ launchOptions }, use) => use(await withoutAddressBar(launchOptions)),
+    { scope: 'worker' },
+  ],
+
   site: [
     async ({}, use) => {
       const site = await startProduction();
