@@ -8,6 +8,10 @@ import { type Site, signIn } from './site.ts';
 
 let serial = 0;
 
+export function restartNumbering() {
+  serial = 0;
+}
+
 /** A valid London number from the range that Ofcom keeps for fiction. */
 export function newPhone() {
   return `+442079460${String(serial++ % 1000).padStart(3, '0')}`;

@@ -12,6 +12,7 @@ export async function startMailbox(options: SMTPServerOptions = {}, port = 0) {
     authOptional: true,
     disabledCommands: options.cert ? [] : ['STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: 100,
     onData(stream, { envelope }, done) {
       simpleParser(stream).then(({ text = '' }) => {

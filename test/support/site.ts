@@ -41,7 +41,11 @@ export function sessionWith(site: Pick<Site, 'url'>, token: string | null, email
 
 /** Lets an address ask for another code without waiting out the minute. */
 export async function forgetRateLimits(site: Site) {
-  await site.database.crossingPool.query('delete from rate_limits');
+  // Two of these at once could otherwise lock the same rows in opposite orders.
+  await rowsOf(
+    site,
+    'delete from rate_limits where key in (select key from rate_limits for update skip locked)',
+  );
 }
 
 /** Has a code mailed, and reads it from the mailbox. */
