@@ -81,7 +81,8 @@ export function createGps(): Gps {
         return;
       }
       // Android throws if its service is started or changed from the background. The last pace goes on.
-      if (AppState.currentState !== 'active') return;
+      // An iPhone is only "inactive" behind a permission prompt, and may be locked before it is active again.
+      if (AppState.currentState === 'background') return;
       // With location switched off Android would register the task, and never ask for a fix.
       if (!(await Location.hasServicesEnabledAsync())) started = null;
       else if (pace !== started) {

@@ -1,15 +1,15 @@
 import { pathOf } from '@cab/client/api/caller';
 import { ping } from '@cab/core/api/service';
 import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
 import type { Services } from '../types';
 
 export function networkOf(serverUrl: string): Services['onNetwork'] {
-  // Left alone, NetInfo polls a Google address, in the background too.
   NetInfo.configure({
+    // The default is an address of Google's.
     reachabilityUrl: serverUrl + pathOf(ping, {}),
     reachabilityMethod: ping.method,
-    reachabilityShouldRun: () => AppState.currentState === 'active',
+    // Once begun, its polling goes on in the background all shift. The app probes the server itself.
+    reachabilityShouldRun: () => false,
   });
   return (listener) => NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
 }
