@@ -1,6 +1,6 @@
 const tests = '\\.test\\.tsx?$|^app/test/';
 const deviceLibraries =
-  'node_modules/(expo-(audio|battery|clipboard|crypto|document-picker|file-system|intent-launcher|localization|location|notifications|print|secure-store|sharing|sqlite|task-manager)|@react-native-community/netinfo|idb)/';
+  'node_modules/(expo-(audio|background-task|battery|clipboard|crypto|document-picker|file-system|intent-launcher|localization|location|notifications|print|secure-store|sharing|sqlite|task-manager)|@react-native-community/netinfo|idb)/';
 
 // A server feature imports only from its own line and those below it.
 const serverLayers = [

@@ -61,7 +61,9 @@ const plugins: ExpoConfig['plugins'] = [
     },
   ],
   ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
-  ['expo-secure-store', { faceIDPermission: false }],
+  'expo-background-task',
+  // Its rules also keep the database out of a transfer to a new phone, which ignores `allowBackup` since Android 12.
+  ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: true }],
   [
     'expo-splash-screen',
     {
@@ -95,8 +97,8 @@ function withNativeRules(config: ExpoConfig, development: boolean): ExpoConfig {
   });
   return withInfoPlist(forAndroid, (plist) => {
     requireServer();
-    // expo-task-manager adds "fetch", which a location task doesn't use.
-    plist.modResults.UIBackgroundModes = ['location'];
+    // expo-task-manager adds "fetch", which neither of our tasks uses.
+    plist.modResults.UIBackgroundModes = ['location', 'processing'];
     plist.modResults.NSAppTransportSecurity = {
       NSAllowsArbitraryLoads: false,
       NSAllowsLocalNetworking: development,

@@ -1,7 +1,6 @@
 import './src/no-eval';
-import { openOfflineNextTime } from './src/open-offline';
 import { createServices } from './src/platform/services';
+import { prepareForOffline } from './src/prepare-for-offline';
 import { startApp } from './src/start';
 
-startApp(createServices());
-openOfflineNextTime();
+prepareForOffline(startApp(createServices()));

@@ -1,11 +1,10 @@
 import { registerRootComponent } from 'expo';
 import { App } from './App';
 import type { Services } from './platform/types';
+import { createStore, type AppStore } from './store/store';
 
-import { createStore } from './store/store';
-
-export function startApp(services: Services): void {
+export function startApp(services: Services): AppStore {
   const store = createStore(services);
-
   registerRootComponent(() => <App store={store} />);
+  return store;
 }

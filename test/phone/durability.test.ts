@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import { HOUR, SECOND } from '@cab/core/time/calendar';
 import { expect, test } from 'vitest';
 import { drive, openDepot } from './depot.ts';
@@ -48,6 +49,12 @@ test('two runtimes at once, each with overlapping runs of the task, lose and dou
   expect(await trip.read()).toMatchObject({ state: 'completed', distanceKm: expect.closeTo(4, 2) });
   expect(await points()).toHaveLength(22);
   expect(await phone.view()).toMatchObject({ status: 'available', trips: [], waitingFixes: 0 });
+});
+
+test('an iPhone keeps its database, where it has always been, out of its backups', async () => {
+  const { phone } = await hire('ios');
+  expect(readdirSync(phone.folder)).toContain('cab-fleet.db');
+  expect([...phone.outOfBackups]).toEqual([phone.folder]);
 });
 
 test('a 10-hour offline backlog drains in a handful of requests', async () => {

@@ -1,18 +1,21 @@
 import type { Tap } from '@cab/client/tracker/taps';
 import { type Hardware, locationOf } from './doubles/hardware.ts';
-import { createServices, startDeviceTracker } from './doubles/libraries.ts';
+import { createServices, createStore, prepareForOffline } from './doubles/libraries.ts';
 import { isDeliveryDue } from './doubles/location.ts';
+import { isNetworkTaskDue } from './doubles/radio.ts';
 import { kill, newRuntime, running } from './doubles/runtime.ts';
 
 function loadBundle(hardware: Hardware) {
   const services = { ...createServices(), now: () => hardware.now() };
-  return { services, tracker: startDeviceTracker(services) };
+  const store = createStore(services);
+  prepareForOffline(store);
+  return store.dispatch((dispatch, _, context) => ({ ...context, dispatch }));
 }
 
 type App = ReturnType<typeof loadBundle>;
 export type Phone = ReturnType<typeof phoneWith>;
 
-/** The app's real services, task and outbox on a simulated phone. There is no React tree. */
+/** The app's real services, store, tasks and outbox on a simulated phone. There is no React tree. */
 export function phoneWith(hardware: Hardware) {
   let runtime = { ...newRuntime(hardware), dead: true };
   let app: App;
@@ -34,7 +37,7 @@ export function phoneWith(hardware: Hardware) {
 
   function setAppState(state: string) {
     hardware.appState = state;
-    for (const listener of runtime.appStateListeners) listener();
+    if (!runtime.dead) for (const listener of runtime.appStateListeners) running.run(runtime, listener);
   }
 
   /** Android ends a runtime that has no screen soon after its work. iOS leaves it running. */
@@ -50,11 +53,22 @@ export function phoneWith(hardware: Hardware) {
     rest();
   }
 
+  async function runNetworkTask() {
+    const task = hardware.networkTask!;
+    await inApp(() => runtime.tasks.get(task.name)!({ data: {}, error: null }));
+    if (hardware.system === 'ios' && !hardware.networkTask) throw new Error('iOS never heard the task end.');
+    task.since = hardware.uptime();
+    rest();
+  }
+
   return Object.assign(hardware, {
     inApp,
     deliver,
-    /** Lets the system run the task, if it would. */
-    tick: async () => void (isDeliveryDue(hardware) && (await deliver())),
+    /** Lets the system run each task, if it would. */
+    async tick() {
+      if (isDeliveryDue(hardware)) await deliver();
+      if (isNetworkTaskDue(hardware)) await runNetworkTask();
+    },
     kill: () => kill(runtime),
     view: async () => (await inApp(({ tracker }) => tracker.view()))!,
 

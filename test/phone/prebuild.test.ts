@@ -13,7 +13,7 @@ const app = join(copy, 'app');
 afterAll(() => rm(copy, { recursive: true }));
 
 await symlink(join(root, 'node_modules'), join(copy, 'node_modules'), 'junction');
-for (const name of ['app.config.ts', 'package.json', 'assets'])
+for (const name of ['app.config.ts', 'package.json', 'assets', 'modules'])
   await cp(join(root, 'app', name), join(app, name), { recursive: true });
 
 function prebuild(PUBLIC_URL: string) {
@@ -23,6 +23,15 @@ function prebuild(PUBLIC_URL: string) {
     cwd: app,
     env,
   });
+}
+
+/** What Gradle or CocoaPods would be told to build. */
+async function linked(platform: string) {
+  const tool = join(root, 'node_modules/.bin/expo-modules-autolinking');
+  const { stdout } = await promisify(execFile)(tool, ['resolve', '--platform', platform, '--json'], {
+    cwd: app,
+  });
+  return JSON.parse(stdout);
 }
 
 async function written(pattern: string) {
@@ -62,8 +71,32 @@ test('Android declares the app an employer’s monitoring tool, with no cloud ba
   expect(application.$['android:allowBackup']).toBe('false');
 });
 
-test('iOS runs in the background for location alone, says why, and has no remote notifications', async () => {
-  expect(info.UIBackgroundModes).toEqual(['location']);
+test('a transfer to a new Android phone takes neither the database nor the session', async () => {
+  const name = application.$['android:dataExtractionRules'].replace('@', '');
+  const rules = await parseStringPromise(
+    await written(`../node_modules/expo-secure-store/android/src/main/res/${name}.xml`),
+  );
+  expect(rules['data-extraction-rules']['device-transfer']).toEqual([
+    {
+      include: [{ $: { domain: 'sharedpref', path: '.' } }],
+      exclude: [{ $: { domain: 'sharedpref', path: 'SecureStore' } }],
+    },
+  ]);
+});
+
+test('both systems compile the patched expo-location, and iOS gets the module that keeps data out of backups', async () => {
+  const [android, apple] = await Promise.all([linked('android'), linked('apple')]);
+  for (const { configuration } of [android, apple])
+    expect(configuration?.buildFromSource).toEqual(['expo-location']);
+  expect(apple.modules.find(({ packageName }) => packageName === 'backups')).toMatchObject({
+    pods: [{ podName: 'Backups' }],
+    modules: [{ class: 'BackupsModule' }],
+  });
+});
+
+test('iOS runs in the background only to track and to send, says why, and has no remote notifications', async () => {
+  expect(info.UIBackgroundModes).toEqual(['location', 'processing']);
+  expect(info.BGTaskSchedulerPermittedIdentifiers).toEqual(['com.expo.modules.backgroundtask.processing']);
   expect(
     Object.fromEntries(Object.entries(info).filter(([key]) => key.includes('UsageDescription'))),
   ).toEqual({

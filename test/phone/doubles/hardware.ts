@@ -41,6 +41,7 @@ export function newHardware(system: System, folder: string, serverUrl: string, t
     starts: [] as string[],
     deliveries: 0,
 
+    outOfBackups: new Set<string>(),
     keychain: new Map<string, { value: string; whileLocked: boolean }>(),
     keychainBroken: false,
     batteryLevel: 0.8,
@@ -52,7 +53,8 @@ export function newHardware(system: System, folder: string, serverUrl: string, t
     lastResponse: null as object | null,
 
     network: 'fine' as Network | (() => Network),
-    netInfo: null as { reachabilityUrl: string } | null,
+    networkTask: null as { name: string; everyMs: number; since: number } | null,
+    netInfo: null as { reachabilityUrl: string; reachabilityShouldRun: () => boolean } | null,
     requests: [] as { at: number; items: { type: string }[] }[],
   };
 }

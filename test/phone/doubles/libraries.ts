@@ -1,11 +1,13 @@
 // Stands in for each device library that the app imports, as its native source behaves.
 import { vi } from 'vitest';
 import { expoLocation, expoTaskManager } from './location.ts';
-import { radio } from './radio.ts';
+import { expoBackgroundTask, radio } from './radio.ts';
 import { running, step } from './runtime.ts';
-import { expoSecureStore, expoSqlite } from './storage.ts';
+import { expoSecureStore, expoSqlite, requireNativeModule } from './storage.ts';
 
 const doubles = {
+  expo: { requireNativeModule },
+  'expo-background-task': expoBackgroundTask,
   'expo-location': expoLocation,
   'expo-task-manager': expoTaskManager,
   'expo-sqlite': expoSqlite,
@@ -66,5 +68,5 @@ for (const [library, double] of Object.entries(doubles)) vi.doMock(library, () =
 vi.stubGlobal('fetch', radio);
 
 export const { createServices } = await import('../../../app/src/platform/services.ts');
-export const { startDeviceTracker } =
-  await import('../../../app/src/features/driver/tracking/device-tracker.ts');
+export const { createStore } = await import('../../../app/src/store/store.ts');
+export const { prepareForOffline } = await import('../../../app/src/prepare-for-offline.ts');

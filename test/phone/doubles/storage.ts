@@ -4,6 +4,9 @@ import { running, step } from './runtime.ts';
 
 /** expo-sqlite's interface over real SQLite. */
 export const expoSqlite = {
+  get defaultDatabaseDirectory() {
+    return step().folder;
+  },
   openDatabaseSync(name: string, { useNewConnection = false } = {}) {
     if (!useNewConnection) throw new Error('A cached connection may have been closed with the last runtime.');
     const file = new DatabaseSync(join(step().folder, name));
@@ -18,6 +21,12 @@ export const expoSqlite = {
     };
   },
 };
+
+/** Our own module, which only iOS has. */
+export function requireNativeModule(name: string) {
+  if (name !== 'Backups' || step().system !== 'ios') throw new Error(`Cannot find native module '${name}'`);
+  return { excludeAsync: async (folder: string) => void step().outOfBackups.add(folder) };
+}
 
 const AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY = 1;
 

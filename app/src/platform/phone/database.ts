@@ -1,5 +1,6 @@
-import { openDatabaseSync, type SQLiteDatabase } from 'expo-sqlite';
+import { defaultDatabaseDirectory, openDatabaseSync, type SQLiteDatabase } from 'expo-sqlite';
 import type { Slot } from '../types';
+import { keepOutOfBackups } from './backups';
 
 /** Phones hold unsent work in these tables: add a step, and never edit one. */
 const migrations = [
@@ -23,6 +24,7 @@ export function inTransaction(database: SQLiteDatabase, work: () => void): void 
 export function openDatabase(): SQLiteDatabase {
   // A connection from expo-sqlite's cache can be closed under us when Android makes the runtime anew.
   const database = openDatabaseSync('cab-fleet.db', { useNewConnection: true });
+  keepOutOfBackups(defaultDatabaseDirectory as string);
   database.execSync('pragma busy_timeout = 3000; pragma journal_mode = wal; pragma synchronous = full');
   inTransaction(database, () => {
     const done = database.getFirstSync<{ user_version: number }>('pragma user_version')?.user_version ?? 0;

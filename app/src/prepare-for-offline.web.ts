@@ -1,5 +1,5 @@
 /** A browser that refuses, as in some private windows, still works while it is online. */
-export function openOfflineNextTime(): void {
+export function prepareForOffline(): void {
   if ('serviceWorker' in navigator)
     navigator.serviceWorker.register('/service-worker.js').catch(() => undefined);
 }

@@ -1,2 +1,0 @@
-/** A phone has the app's files already. */
-export function openOfflineNextTime(): void {}
