@@ -1,5 +1,4 @@
 import { createCaller } from '@cab/client/api/caller';
-import type { Topic } from '@cab/core/api/endpoint';
 import {
   getMe,
   me as meSchema,
@@ -8,7 +7,7 @@ import {
   type Me,
 } from '@cab/core/auth/schema';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
-import { api, EVERYTHING } from './api';
+import { api, EVERYTHING, type Stale } from './api';
 import type { Thunk } from './context';
 import { ME } from './last-data';
 import { problemFrom } from './problems';
@@ -63,7 +62,7 @@ export function refreshSession(): Thunk<Promise<void>> {
 }
 
 /** Fetches again what is on screen of these topics. */
-export function changed(topics: readonly (Topic | typeof EVERYTHING)[]): Thunk<Promise<void>> {
+export function changed(topics: readonly Stale[]): Thunk<Promise<void>> {
   return async (dispatch) => {
     dispatch(api.util.invalidateTags([...topics]));
     if (topics.includes('me') || topics.includes(EVERYTHING)) await dispatch(refreshSession());

@@ -1,15 +1,16 @@
 import { pathOf, type Call } from '@cab/client/api/caller';
-import type { Endpoint } from '@cab/core/api/endpoint';
+import type { Endpoint, Topic } from '@cab/core/api/endpoint';
 import type { Page } from '@cab/core/api/fields';
 import { limits } from '@cab/core/api/limits';
 import type { Problem } from '@cab/core/api/problem';
+import { getFleet } from '@cab/core/tracking/endpoints';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { LastData } from './last-data';
 import { problemFrom } from './problems';
 
 type Request = { route: string; input: { query?: object } };
 /** Names what it answers, so that a screen never takes one record's reply for another's. */
-type Reply = { path: string; value: unknown };
+type Reply = { path: string; value: unknown; kept?: true };
 
 // Redux holds plain data, so a request names its endpoint by route.
 const endpoints = new Map<string, Endpoint>();
@@ -38,7 +39,7 @@ const baseQuery: BaseQueryFn<Request, Reply, Problem> = async ({ route, input },
     if (isGone(problem)) lastData.drop(path);
     // An earlier release may have kept it in another shape.
     const kept = isGone(problem) ? undefined : endpoint.response?.safeParse(lastData.get(path));
-    return kept?.success ? { data: { path, value: kept.data } } : { error: problem };
+    return kept?.success ? { data: { path, value: kept.data, kept: true } } : { error: problem };
   }
 };
 
@@ -47,15 +48,22 @@ export function isGone(problem: Problem | undefined): boolean {
 }
 
 export const EVERYTHING = 'everything';
+/** Every read of drivers but the whole fleet's. */
+export const SOME_DRIVERS = 'some drivers';
+
+export type Stale = Topic | typeof EVERYTHING | typeof SOME_DRIVERS;
 
 function tagsOf(_reply: unknown, _problem: unknown, { route }: Request): string[] {
-  return [EVERYTHING, ...(endpoints.get(route)?.topics ?? [])];
+  const topics = endpoints.get(route)?.topics ?? [];
+  const ofSomeDrivers = topics.includes('drivers') && route !== getFleet.path;
+  return [EVERYTHING, ...topics, ...(ofSomeDrivers ? [SOME_DRIVERS] : [])];
 }
 
 export const api = createApi({
   baseQuery,
   tagTypes: [
     EVERYTHING,
+    SOME_DRIVERS,
     'me',
     'drivers',
     'cars',

@@ -1,17 +1,16 @@
 import { pathOf } from '@cab/client/api/caller';
-import type { Topic } from '@cab/core/api/endpoint';
 import { HEARTBEAT_MS, live, type LiveMessage } from '@cab/core/live/messages';
+import { SECOND } from '@cab/core/time/calendar';
 import type { Position } from '@cab/core/tracking/schema';
 import { createAction } from '@reduxjs/toolkit';
 import ReconnectingWebSocket from 'partysocket/ws';
 import { changed, refreshSession } from './account';
 import { alertArrived } from './alerts';
-import { EVERYTHING } from './api';
+import { EVERYTHING, SOME_DRIVERS, type Stale } from './api';
 import type { Thunk } from './context';
-import { eachFrame, gently } from './pace';
+import { mendFleet } from './mend-fleet';
+import { gently } from './pace';
 import { positionsMoved } from './positions';
-
-type Stale = Topic | typeof EVERYTHING;
 
 /** For listeners. Positions are left out. */
 export const heard = createAction<LiveMessage>('live/heard');
@@ -20,7 +19,7 @@ const staleAfter: Partial<Record<LiveMessage['type'], Stale[]>> = {
   ready: [EVERYTHING],
   trip: ['trips'],
   event: ['trips'],
-  driver: ['drivers'],
+  driver: [SOME_DRIVERS],
   alert: ['alerts'],
   access_ended: ['me'],
 };
@@ -29,10 +28,11 @@ const staleAfter: Partial<Record<LiveMessage['type'], Stale[]>> = {
 export function listen(): Thunk<() => void> {
   return (dispatch, _, { services }) => {
     const refetch = gently<Stale>((topics) => void dispatch(changed(topics)));
-    const moves = eachFrame<Position>(
-      ({ driverId }) => driverId,
-      (positions) => dispatch(positionsMoved(positions)),
-    );
+    const mends = gently<LiveMessage>((messages) => dispatch(mendFleet(messages)));
+    const moves = gently<Position>((positions) => dispatch(positionsMoved(positions)), {
+      keyOf: ({ driverId }) => driverId,
+      longestWaitMs: SECOND,
+    });
 
     let token: string | null = null;
     const address = async (): Promise<string> => {
@@ -53,6 +53,9 @@ export function listen(): Thunk<() => void> {
       silence = setTimeout(() => socket.reconnect(), 2 * HEARTBEAT_MS);
       const message = JSON.parse(data as string) as LiveMessage;
       if (message.type === 'positions') return moves.add(message.positions);
+      if (message.type === 'driver' || message.type === 'trip') mends.add([message]);
+      // What was heard before a gap would undo what is fetched after it.
+      if (message.type === 'ready') mends.clear();
       refetch.add(message.type === 'changed' ? message.topics : (staleAfter[message.type] ?? []));
       dispatch(heard(message));
       if (message.type === 'alert') dispatch(alertArrived(message.alert));
@@ -65,8 +68,7 @@ export function listen(): Thunk<() => void> {
       socket.onmessage = null;
       socket.onclose = null;
       socket.close();
-      refetch.stop();
-      moves.stop();
+      for (const batcher of [refetch, mends, moves]) batcher.clear();
     };
   };
 }

@@ -1,4 +1,4 @@
-import { eachFrame, gently } from './pace';
+import { gently } from './pace';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -22,9 +22,9 @@ test('a flood of changes lets ten reads stay within 600 requests a minute, and t
   expect(flush.mock.calls.flat(2)).toHaveLength(6000);
 });
 
-test('a frame gets each car once, where it was last', () => {
+test('a batch has each car once, where it was last', () => {
   const flush = jest.fn();
-  const moves = eachFrame(([car]) => car, flush);
+  const moves = gently(flush, { keyOf: ([car]) => car });
   moves.add(['A1', 'B1']);
   moves.add(['A2']);
   jest.runAllTimers();

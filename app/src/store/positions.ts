@@ -11,7 +11,8 @@ export const positionsSlice = createSlice({
   initialState,
   reducers: {
     positionsMoved: (state, { payload }: PayloadAction<Position[]>) => {
-      for (const position of payload) state[position.driverId] = position;
+      // Immer would otherwise walk through each position, to freeze it.
+      for (const position of payload) state[position.driverId] = Object.freeze(position);
     },
   },
 });
