@@ -112,7 +112,7 @@ test("Acceptance 3: a driver who joins and grants location appears on the owner'
 
   await inUse(owner).getByRole('button', { name }).click();
   await expect(owner.getByRole('region', { name })).toContainText(/Available.*High Street.*Updated/);
-  await expect(inUse(owner).locator('canvas')).toBeVisible();
+  await expect(inUse(owner).locator('canvas').first()).toBeVisible();
 });
 
 test('Acceptance 4: an assigned trip alerts its driver, and lists a number to call', async ({

@@ -49,7 +49,7 @@ export async function doMainJob(site: Site, owner: Page, driver: Page, { pickup,
 
   await openTab(owner, 'Map');
   await inUse(owner).getByRole('button', { name: 'Test Driver' }).click();
-  await expect(inUse(owner).locator('canvas')).toBeVisible();
+  await expect(inUse(owner).locator('canvas').first()).toBeVisible();
   await button(driver, 'Start trip').click();
   await expectAlert(owner, 'Trip started');
   await driveEast(driver, start, 2);
@@ -62,5 +62,5 @@ export async function doMainJob(site: Site, owner: Page, driver: Page, { pickup,
   await alertBanners(owner).getByText('Trip ended').click();
   await expect(inUse(owner)).toContainText(/Completed.*TEST 1/);
   await expect(inUse(owner)).toContainText(/Distance.*0\.50?\skm/);
-  await expect(inUse(owner).locator('canvas')).toBeVisible();
+  await expect(inUse(owner).locator('canvas').first()).toBeVisible();
 }

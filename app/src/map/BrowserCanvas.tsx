@@ -1,6 +1,6 @@
 import { Layer, Map, Source, type LayerProps, type MapRef } from '@vis.gl/react-maplibre';
 import { Asset } from 'expo-asset';
-import type { Map as MapLibre, MapMouseEvent } from 'maplibre-gl';
+import type { Map as MapLibre } from 'maplibre-gl';
 import { useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import {
   FAILURES_IN_A_ROW,
@@ -11,8 +11,10 @@ import {
   type CanvasProps,
 } from './canvas-contract';
 import './canvas.css';
+import { CarSheet, type CarFinder } from './CarSheet';
 
-const REACH_PX = 22;
+const THUMB_PX = 26;
+const POINTER_PX = 12;
 
 async function addIcon(map: MapLibre, name: string): Promise<void> {
   if (!(name in icons)) return;
@@ -20,38 +22,23 @@ async function addIcon(map: MapLibre, name: string): Promise<void> {
   if (!map.hasImage(name)) map.addImage(name, data, { sdf: true });
 }
 
-/** What lies under the pointer, or else within a thumb's reach of it. */
-function featureAt({ target: map, point }: MapMouseEvent, layerIds: string[]): string | null {
-  const layers = layerIds.filter((id) => map.getLayer(id));
-  const [feature] = [0, REACH_PX].flatMap((reach) =>
-    map.queryRenderedFeatures(
-      [
-        [point.x - reach, point.y - reach],
-        [point.x + reach, point.y + reach],
-      ],
-      { layers },
-    ),
-  );
-  return (feature?.properties.id as string | undefined) ?? null;
-}
-
 export function BrowserCanvas({
   label,
   mapStyle,
   initialBounds,
   overlays,
+  cars,
+  ink,
   onPress,
   onUserMove,
   onFail,
   ref,
 }: CanvasProps): ReactNode {
   const [map, setMap] = useState<MapRef | null>(null);
-  const [overFeature, setOverFeature] = useState(false);
+  const [overCar, setOverCar] = useState(false);
+  const carNear = useRef<CarFinder>(null);
   // Until a first tile arrives, one failure is enough. After that a lone gap is better than no map.
   const failuresLeft = useRef(1);
-  const pressable = overlays.flatMap((overlay) =>
-    overlay.pressable ? overlay.layers.map(({ id }) => id) : [],
-  );
 
   const [attach] = useState(() => (attached: MapRef | null) => {
     const created = attached?.getMap();
@@ -88,15 +75,13 @@ export function BrowserCanvas({
       style={{ position: 'absolute' }}
       locale={{ 'Map.Title': label }}
       attributionControl={false}
-      // Cars move each second, so fading their labels would have the map drawn again on every frame, all day.
+      // Fading labels draws the whole map many times over, which stalls a computer with no GPU.
       fadeDuration={0}
       dragRotate={false}
       touchPitch={false}
-      interactiveLayerIds={pressable}
-      cursor={overFeature ? 'pointer' : undefined}
-      onMouseEnter={() => setOverFeature(true)}
-      onMouseLeave={() => setOverFeature(false)}
-      onClick={(event) => onPress?.(event.lngLat.wrap(), featureAt(event, pressable))}
+      cursor={onPress && overCar ? 'pointer' : undefined}
+      onMouseMove={({ point }) => setOverCar(!!carNear.current?.(point, POINTER_PX))}
+      onClick={({ lngLat, point }) => onPress?.(lngLat.wrap(), carNear.current?.(point, THUMB_PX) ?? null)}
       onMoveStart={(event) => event.originalEvent && onUserMove?.()}
       onSourceData={(event) => {
         if (event.tile && event.source.type === 'vector') failuresLeft.current = FAILURES_IN_A_ROW;
@@ -110,6 +95,9 @@ export function BrowserCanvas({
           ))}
         </Source>
       ))}
+      {map && cars && (
+        <CarSheet ref={carNear} map={map} cars={cars} overlays={overlays} colors={ink.colors} />
+      )}
     </Map>
   );
 }

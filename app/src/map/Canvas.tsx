@@ -10,7 +10,7 @@ import {
   type MapProps,
   type MapRef,
 } from '@maplibre/maplibre-react-native';
-import { useEffect, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useImperativeHandle, useMemo, useRef, useState, type ReactNode } from 'react';
 import {
   FAILURES_IN_A_ROW,
   FIT_PADDING,
@@ -19,6 +19,7 @@ import {
   ZOOM_RANGE,
   type CanvasProps,
 } from './canvas-contract';
+import { carsOverlay } from './cars-overlay';
 
 const images = Object.fromEntries(
   Object.entries(icons).map(([name, source]) => [name, { source, sdf: true }]),
@@ -38,6 +39,8 @@ export function Canvas({
   mapStyle,
   initialBounds,
   overlays,
+  cars,
+  ink,
   onPress,
   onUserMove,
   onFail,
@@ -48,6 +51,7 @@ export function Canvas({
   const [initialViewState] = useState({ bounds: initialBounds, padding: FIT_PADDING });
   const [loaded, setLoaded] = useState(false);
   const failuresLeft = useRef(FAILURES_IN_A_ROW);
+  const fleet = useMemo(() => cars && carsOverlay(cars, ink), [cars, ink]);
 
   useEffect(() => {
     const count = (): void => void (--failuresLeft.current === 0 && onFail());
@@ -100,13 +104,13 @@ export function Canvas({
     >
       <Camera ref={camera} initialViewState={initialViewState} {...ZOOM_RANGE} />
       <Images images={images} />
-      {overlays.map(({ id, data, layers, pressable }) => (
+      {overlays.concat(fleet ?? []).map(({ id, data, layers }) => (
         <GeoJSONSource
           key={id}
           id={id}
           data={data}
           onPress={
-            pressable
+            id === fleet?.id
               ? (event) => {
                   const { lngLat, features } = event.nativeEvent;
                   event.stopPropagation();

@@ -5,10 +5,11 @@ import { useMemo, type ReactNode } from 'react';
 import { useFormat } from '../store/member';
 import { useNow } from '../ui/timing';
 import type { Aim } from './aim';
+import type { Car } from './canvas-contract';
 import { DriverList } from './DriverList';
 import { markerTone, useLiveFleet } from './live-fleet';
 import { MapPanel } from './MapPanel';
-import { carsOverlay, stopsOverlay, type Car } from './overlays';
+import { stopsOverlay } from './overlays';
 import { useStreets } from './streets';
 
 type Props = {
@@ -21,6 +22,8 @@ type Props = {
   /** Shown when there is no map, by a screen that lists the drivers anyway. */
   instead?: ReactNode;
 };
+
+const LONG_NAME = /^(.{21}).{2,}$/su;
 
 function aimAt(cars: Car[], stops: LatLng[], covered: number): Aim {
   const car = cars.find(({ selected }) => selected);
@@ -44,7 +47,6 @@ export function FleetMap({
   const format = useFormat();
   const now = useNow(5000);
   const drivers = useLiveFleet().data;
-  const { ink } = streets;
 
   const cars = useMemo(
     () =>
@@ -60,7 +62,7 @@ export function FleetMap({
           {
             ...point,
             id,
-            name,
+            name: name.replace(LONG_NAME, '$1…'),
             note,
             headingDeg,
             tone: markerTone(driver, now),
@@ -70,7 +72,6 @@ export function FleetMap({
       }),
     [drivers, format, now, selectedDriverId],
   );
-  const fleet = useMemo(() => carsOverlay(cars, ink), [cars, ink]);
   const stops = [pickup, drop].filter((stop) => !!stop);
 
   return (
@@ -79,7 +80,8 @@ export function FleetMap({
       streets={streets}
       everything={[...stops, ...cars]}
       aim={aimAt(cars, stops, covered)}
-      overlays={[stopsOverlay(pickup, drop, ink), fleet]}
+      overlays={[stopsOverlay(pickup, drop, streets.ink)]}
+      cars={cars}
       onPress={(_point, driverId) => onSelect(driverId)}
       instead={instead ?? <DriverList selectedDriverId={selectedDriverId} onSelect={onSelect} />}
     />

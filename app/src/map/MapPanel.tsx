@@ -16,7 +16,7 @@ import { Canvas } from './Canvas';
 import type { Camera, CanvasProps } from './canvas-contract';
 import type { Streets } from './streets';
 
-type Props = Pick<CanvasProps, 'label' | 'overlays' | 'onPress'> & {
+type Props = Pick<CanvasProps, 'label' | 'overlays' | 'cars' | 'onPress'> & {
   streets: Streets;
   aim: Aim;
   /** What "Show all" frames, and what needs streets under it. */
@@ -73,6 +73,7 @@ export function MapPanel({ streets, aim, everything, instead, children, ...canva
         {...canvas}
         ref={setCamera}
         mapStyle={streets.mapStyle}
+        ink={streets.ink}
         initialBounds={frameAround(aim.points) ?? streets.home}
         onUserMove={hold}
         onFail={() => setFailure({ offline })}

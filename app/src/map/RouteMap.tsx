@@ -2,7 +2,7 @@ import type { LatLng } from '@cab/core/geo/schema';
 import { useMemo, type ReactNode } from 'react';
 import type { Tone } from '../ui/theme';
 import { MapPanel } from './MapPanel';
-import { carsOverlay, stopsOverlay, traceOverlay } from './overlays';
+import { stopsOverlay, traceOverlay } from './overlays';
 import { useStreets } from './streets';
 
 type Props = {
@@ -26,7 +26,8 @@ export function RouteMap({ trace, stretches, pickup, drop, car }: Props): ReactN
       streets={streets}
       everything={points}
       aim={{ points, subject: JSON.stringify(points.slice(0, 2)), revision: trace.length }}
-      overlays={[line, stopsOverlay(pickup, drop, ink), { ...carsOverlay(cars, ink), pressable: false }]}
+      overlays={[line, stopsOverlay(pickup, drop, ink)]}
+      cars={cars}
     />
   );
 }

@@ -1,5 +1,6 @@
 import type { LatLng } from '@cab/core/geo/schema';
-import { frameAround } from '@cab/core/map/frame';
+import type { Bounds } from '@cab/core/map/bounds';
+import { frameAround, muchTheSame } from '@cab/core/map/frame';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { Camera } from './canvas-contract';
 
@@ -21,12 +22,17 @@ export function useAim(camera: Camera | null, { points, subject, revision, follo
   const held = useRef(false);
   const lastSubject = useRef(subject);
   const wasFollowing = useRef(false);
+  const last = useRef<{ camera: Camera; frame: Bounds }>(undefined);
 
   const look = useEffectEvent((picked: boolean) => {
     const frame = frameAround(points);
-    if (!frame) return;
-    if (followAbove === undefined) camera?.fit(frame);
-    else camera?.centreOn(points[0]!, followAbove, picked ? STREET_NAMES_ZOOM : 0);
+    if (!frame || !camera) return;
+    const anew = picked || last.current?.camera !== camera;
+    // In a large fleet somebody comes on duty every few seconds, and the map would never stand still.
+    if (!anew && followAbove === undefined && muchTheSame(last.current!.frame, frame)) return;
+    last.current = { camera, frame };
+    if (followAbove === undefined) camera.fit(frame);
+    else camera.centreOn(points[0]!, followAbove, anew ? STREET_NAMES_ZOOM : 0);
   });
 
   useEffect(() => {

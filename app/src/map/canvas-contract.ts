@@ -3,6 +3,7 @@ import type { Bounds } from '@cab/core/map/bounds';
 import type { MapStyle, OverlayLayer } from '@cab/core/map/style';
 import type { FeatureCollection } from 'geojson';
 import type { Ref } from 'react';
+import type { Colors, Tone } from '../ui/theme';
 import arrow from './icons/arrow.png';
 import disc from './icons/disc.png';
 import square from './icons/square.png';
@@ -15,13 +16,19 @@ export const FIT_PADDING = { top: 44, right: 68, bottom: 52, left: 52 };
 export const GLIDE_MS = 400;
 export const FAILURES_IN_A_ROW = 4;
 
-export type Overlay = {
+export type Ink = { colors: Colors; font: string };
+
+export type Car = LatLng & {
   id: string;
-  data: FeatureCollection;
-  layers: OverlayLayer[];
-  /** A press on one of its features reports that feature's `id` property. */
-  pressable?: boolean;
+  tone: Tone;
+  /** Negative when unknown, as for a standing car. */
+  headingDeg: number;
+  name?: string;
+  note?: string;
+  selected?: boolean;
 };
+
+export type Overlay = { id: string; data: FeatureCollection; layers: OverlayLayer[] };
 
 export type Camera = {
   fit: (bounds: Bounds) => void;
@@ -37,7 +44,9 @@ export type CanvasProps = {
   mapStyle: MapStyle | string;
   initialBounds: Bounds;
   overlays: Overlay[];
-  onPress?: (point: LatLng, featureId: string | null) => void;
+  cars?: readonly Car[];
+  ink: Ink;
+  onPress?: (point: LatLng, carId: string | null) => void;
   onUserMove?: () => void;
   onFail: () => void;
   ref: Ref<Camera>;

@@ -23,3 +23,10 @@
   left: 0;
   border: 2px dotted var(--ink);
 }
+.car-sheet {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  height: 100%;
+  pointer-events: none;
+}

@@ -1,115 +1,17 @@
 import type { LatLng } from '@cab/core/geo/schema';
 import type { OverlayLayer } from '@cab/core/map/style';
 import type { Feature, FeatureCollection } from 'geojson';
-import type { Colors, Tone } from '../ui/theme';
-import type { Overlay } from './canvas-contract';
+import type { Ink, Overlay } from './canvas-contract';
 
-export type Ink = { colors: Colors; font: string };
+export const ICON_SCALE = 0.68;
+export const ON_TOP = { 'icon-allow-overlap': true, 'icon-size': ICON_SCALE, 'icon-padding': 0 };
 
-export type Car = LatLng & {
-  id: string;
-  tone: Tone;
-  /** Negative when unknown, as for a standing car. */
-  headingDeg: number;
-  name?: string;
-  note?: string;
-  selected?: boolean;
-};
-
-const ICON_SCALE = 0.68;
-const ON_TOP = { 'icon-allow-overlap': true, 'icon-size': ICON_SCALE, 'icon-padding': 0 };
-/** With more cars than this, names are written only close up, where there is room for them. */
-const CROWD = 150;
-const LONG_NAME = /^(.{21}).{2,}$/su;
-
-function collection(features: Feature[]): FeatureCollection {
+export function collection(features: Feature[]): FeatureCollection {
   return { type: 'FeatureCollection', features };
 }
 
-function marker({ lat, lng }: LatLng, properties: object): Feature {
+export function marker({ lat, lng }: LatLng, properties: object): Feature {
   return { type: 'Feature', geometry: { type: 'Point', coordinates: [lng, lat] }, properties };
-}
-
-function carLayers({ colors, font }: Ink, crowded: boolean): OverlayLayer[] {
-  const names = (id: string, selected: boolean): OverlayLayer => ({
-    id,
-    type: 'symbol',
-    filter: ['all', ['!=', ['get', 'name'], ''], ['==', ['get', 'selected'], selected]],
-    minzoom: crowded && !selected ? 14 : 0,
-    maxzoom: 24,
-    layout: {
-      'text-field': ['format', ['get', 'name'], {}, '\n', {}, ['get', 'note'], { 'font-scale': 0.88 }],
-      'text-font': [font],
-      'text-size': 12.5,
-      'text-max-width': 14,
-      'text-line-height': 1.1,
-      'text-justify': 'auto',
-      'text-variable-anchor': ['left', 'right', 'top', 'bottom'],
-      'text-radial-offset': selected ? 2 : 1.3,
-      'text-allow-overlap': selected,
-    },
-    paint: { 'text-color': ['get', 'colour'], 'text-halo-color': colors.paper, 'text-halo-width': 2 },
-  });
-  return [
-    names('car-name', false),
-    {
-      id: 'car-selected',
-      type: 'circle',
-      filter: ['==', ['get', 'selected'], true],
-      paint: {
-        'circle-radius': 19,
-        'circle-color': colors.paper,
-        'circle-stroke-color': colors.ink,
-        'circle-stroke-width': 2,
-      },
-    },
-    {
-      id: 'car',
-      type: 'symbol',
-      layout: {
-        ...ON_TOP,
-        'icon-size': [
-          'interpolate',
-          ['linear'],
-          ['zoom'],
-          10,
-          crowded ? 0.28 : 0.6,
-          crowded ? 17 : 14,
-          ICON_SCALE,
-        ],
-        'icon-ignore-placement': true,
-        'icon-image': ['case', ['<', ['get', 'headingDeg'], 0], 'cab-disc', 'cab-arrow'],
-        'icon-rotate': ['get', 'headingDeg'],
-        'symbol-z-order': 'source',
-      },
-      paint: {
-        'icon-color': ['get', 'colour'],
-        'icon-halo-color': colors.paper,
-        'icon-halo-width': crowded ? 1 : 2,
-      },
-    },
-    names('car-selected-name', true),
-  ];
-}
-
-export function carsOverlay(cars: Car[], ink: Ink): Overlay {
-  const features = cars.map((car) => {
-    const { id, tone, headingDeg, name = '', note = '', selected = false } = car;
-    return marker(car, {
-      id,
-      colour: ink.colors[tone],
-      headingDeg,
-      name: name.replace(LONG_NAME, '$1…'),
-      note,
-      selected,
-    });
-  });
-  return {
-    id: 'cars',
-    data: collection(features),
-    layers: carLayers(ink, cars.length > CROWD),
-    pressable: true,
-  };
 }
 
 /** Pickup is a ring and drop is a square, as on a docket. */

@@ -8,7 +8,7 @@ import { useServices } from '../store/hooks';
 import { useCompany } from '../store/member';
 import { useRead } from '../store/read';
 import { useTheme } from '../ui/theme';
-import type { Ink } from './overlays';
+import type { Ink } from './canvas-contract';
 
 export type Streets = {
   /** Undefined until the server has said what it covers. */

@@ -16,6 +16,14 @@ export function frameAround(points: readonly LatLng[], leastMetres = 900): Bound
   return [west - wider, south - taller, east + wider, north + taller];
 }
 
+/** Whether moving the map from one frame to the other would show nothing new. */
+export function muchTheSame(frame: Bounds, other: Bounds): boolean {
+  const [west, south, east, north] = frame;
+  return frame.every(
+    (edge, side) => Math.abs(edge - other[side]!) <= (side % 2 ? north - south : east - west) / 25,
+  );
+}
+
 export function pointAt(lat: number | null | undefined, lng: number | null | undefined): LatLng | null {
   return typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null;
 }

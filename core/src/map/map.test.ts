@@ -2,7 +2,8 @@ import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { contains } from './bounds.ts';
-import { frameAround } from './frame.ts';
+import { frameAround, muchTheSame } from './frame.ts';
+import { overlap, tagPlacer } from './name-tags.ts';
 import { stepAt, stepsOf, stretchesOf } from './replay.ts';
 import { headingText, isStale, troublesOf } from './sighting.ts';
 import { builtInStyle } from './style.ts';
@@ -79,4 +80,38 @@ test('a replay invents no route or place across a break', () => {
   expect(stretchesOf(steps).map(({ length }) => length)).toEqual([2, 1]);
   expect(stepAt(steps, 1_000_000)).toMatchObject({ lat: 51, resumesAt: 3_600_000 });
   expect(steps.map(({ place }) => place)).toEqual(['High Street', 'High Street', null]);
+});
+
+test('the map stays still for a car just past its frame, and moves for one well outside', () => {
+  expect(muchTheSame([0, 50, 1, 50.5], [-0.03, 50, 1, 50.51])).toBe(true);
+  expect(muchTheSame([0, 50, 1, 50.5], [0, 50, 1, 50.53])).toBe(false);
+  expect(muchTheSame([0, 50, 1, 50.5], [0, 50, 0.5, 50.5])).toBe(false);
+});
+
+const VIEW = { width: 400, height: 300 };
+const TAG = { width: 90, height: 30 };
+const markerAt = (x, y) => ({ x, y, width: 22, height: 22 });
+
+test('a name tag is in view, and hides no car and no other tag', async () => {
+  const markers = fc.array(
+    fc.tuple(fc.nat(378), fc.nat(278)).map(([x, y]) => markerAt(x, y)),
+    { maxLength: 40 },
+  );
+  const rule = fc.property(markers, (cars) => {
+    const place = tagPlacer(VIEW, cars);
+    const tags = cars.flatMap((car) => place(car, TAG) ?? []);
+    for (const tag of tags) {
+      expect([...cars, ...tags].filter((box) => overlap(box, tag))).toEqual([tag]);
+      expect(Math.min(tag.x, tag.y, 310 - tag.x, 270 - tag.y)).toBeGreaterThanOrEqual(0);
+    }
+  });
+  await fc.assert(rule, { seed: 1 });
+});
+
+test('a tag changes sides at the edge, and only the selected car’s shows where there is no room', () => {
+  expect(tagPlacer(VIEW, [])(markerAt(100, 100), TAG)).toMatchObject({ x: 124, y: 96 });
+  expect(tagPlacer(VIEW, [])(markerAt(370, 100), TAG)).toMatchObject({ x: 278, y: 96 });
+  const crowded = tagPlacer(VIEW, [{ x: 0, y: 0, ...VIEW }]);
+  expect(crowded(markerAt(100, 100), TAG)).toBeUndefined();
+  expect(crowded(markerAt(100, 100), TAG, true)).toMatchObject({ x: 124, y: 96 });
 });

@@ -16,7 +16,7 @@ interface PhoneTrouble {
 
 const OFF = { title: 'Tracking off', stopsTracking: true };
 
-const TROUBLES: Record<string, PhoneTrouble> = {
+const TROUBLES = Object.entries<PhoneTrouble>({
   denied: { ...OFF, cause: 'The phone doesn’t let the app use its location.' },
   approximate: { ...OFF, cause: 'The phone gives the app only its approximate location.' },
   location_services_off: { ...OFF, cause: 'Location is switched off on the phone.' },
@@ -26,7 +26,7 @@ const TROUBLES: Record<string, PhoneTrouble> = {
   },
   battery_optimised: { title: 'Tracking may stop', cause: 'The phone may close the app to save battery.' },
   notifications_off: { title: 'Alerts off', cause: 'The phone doesn’t show the app’s notifications.' },
-};
+});
 
 /** What on a driver's phone keeps the office from seeing or alerting them, worst first. */
 export function troublesOf({
@@ -34,7 +34,7 @@ export function troublesOf({
   hindrances,
 }: Pick<LastSeen, 'permission' | 'hindrances'>): PhoneTrouble[] {
   const reported: (string | null)[] = [permission, ...hindrances];
-  return Object.entries(TROUBLES).flatMap(([name, trouble]) => (reported.includes(name) ? [trouble] : []));
+  return TROUBLES.filter(([name]) => reported.includes(name)).map(([, trouble]) => trouble);
 }
 
 /** `NE 48°`, or a dash when the phone gave no heading. */
