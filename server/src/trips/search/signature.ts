@@ -14,7 +14,7 @@ const SLICES_PER_TERM = 4;
 const MOST_TERMS_SLICED = 8;
 /** The first slices each stand for one of these, and hold the trips that are in any other. */
 const STATES = tripState.options;
-const BYTES_PER_TURN = 64;
+const TRIPS_PER_TURN = 250;
 const SPACE = ' '.charCodeAt(0);
 const EMPTY_HASH = 0x811c9dc5;
 
@@ -47,29 +47,24 @@ export function slicesFor(terms: string[], states: TripState[] = STATES): number
   return [...ofTerms, ...STATES.flatMap((state, slice) => (states.includes(state) ? [] : slice))];
 }
 
-/** The trips' signatures turned on their side: slice after slice, each with a bit for every trip, in whole bytes. */
-export async function sliceSignatures(trips: Signed[]): Promise<Buffer> {
-  const width = Math.ceil(trips.length / 8);
-  const slices = Buffer.alloc(SLICES * width);
-  // Eight trips at a time, in an array small enough for the processor's nearest cache.
-  const column = new Uint8Array(SLICES);
-  for (let byte = 0; byte < width; byte++) {
-    for (const [index, trip] of trips.slice(8 * byte, 8 * byte + 8).entries())
-      sign(column, 0x80 >> index, trip);
-    for (let slice = 0; slice < SLICES; slice++) slices[slice * width + byte] = column[slice] as number;
-    column.fill(0);
-    if (byte % BYTES_PER_TURN === 0) await nextTurn();
-  }
-  return slices;
-}
-
-function sign(column: Uint8Array, bit: number, { words, state }: Signed): void {
-  for (const [slice, other] of STATES.entries()) if (other !== state) (column[slice] as number) |= bit;
+function sign({ words, state }: Signed, mark: (slice: number) => void): void {
+  for (const [slice, other] of STATES.entries()) if (other !== state) mark(slice);
   let hash = EMPTY_HASH;
   for (let at = 1; at <= words.length; at++) {
     const letter = at < words.length ? words.charCodeAt(at) : SPACE;
     hash = extend(hash, letter);
-    for (let draw = 0; draw < SLICES_PER_TERM; draw++) (column[sliceOf(hash, draw)] as number) |= bit;
+    for (let draw = 0; draw < SLICES_PER_TERM; draw++) mark(sliceOf(hash, draw));
     if (letter === SPACE) hash = EMPTY_HASH;
   }
+}
+
+/** The trips' signatures turned on their side: slice after slice, each with a bit for every trip, in whole bytes. */
+export async function sliceSignatures(trips: Signed[]): Promise<Buffer> {
+  const width = Math.ceil(trips.length / 8);
+  const slices = Buffer.alloc(SLICES * width);
+  for (const [index, trip] of trips.entries()) {
+    sign(trip, (slice) => ((slices[slice * width + (index >> 3)] as number) |= 0x80 >> (index & 7)));
+    if (index % TRIPS_PER_TURN === 0) await nextTurn();
+  }
+  return slices;
 }
