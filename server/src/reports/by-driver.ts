@@ -3,15 +3,16 @@ import type { DriverFigures, Period, reportDrivers, TripFigures } from '@cab/cor
 import { sql } from 'kysely';
 import type { Database } from '../db/database.ts';
 import { dutyMinutes } from './duty-minutes.ts';
-import { figuresOf, finishedTrips, NO_TRIPS, type ReportScope } from './trip-figures.ts';
+import { allowMemory, figuresOf, finishedTrips, NO_TRIPS, type ReportScope } from './trip-figures.ts';
 
 type DutyFigures = Omit<DriverFigures, keyof TripFigures>;
 
 /** By driver id, with null for the trips that had none and `all` for the total. */
 async function tripsByDriver(work: ReportScope, period: Period): Promise<Map<string | null, TripFigures>> {
-  const groups = await figuresOf(work, finishedTrips(work, period))
-    .select(sql<string | null>`case grouping(driver_id) when 1 then 'all' else driver_id::text end`.as('of'))
-    .groupBy(sql`rollup (driver_id)`)
+  await allowMemory(work);
+  const groups = await figuresOf(work, finishedTrips(work, period), sql`driver_id`)
+    .select(sql<string | null>`case grouping(key) when 1 then 'all' else key::text end`.as('of'))
+    .groupBy(sql`rollup (key)`)
     .execute();
   return new Map(groups.map(({ of, ...figures }) => [of, figures]));
 }

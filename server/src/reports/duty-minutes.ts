@@ -12,17 +12,16 @@ export function dutyMinutes(
   const nowWithinPeriod = [opens, now, endOfDay(to, company.timezone)].sort()[1];
   const [start, end] = [opens, nowWithinPeriod].map((instant) => sql`${instant}::timestamptz`);
   const history = sql`driver_statuses h where h.company_id = ${companyId} and h.driver_id = drivers.id`;
-  const onDuty = sql`h.status <> 'not_available'`;
-  const atStart = sql`select ${onDuty} from ${history} and h.at < ${start} order by h.at desc, h.ordinal desc limit 1`;
-  // Each status lasts until the next. Pairing them through arrays is a third quicker than by a window function.
+  const isOff = sql`h.status = 'not_available'`;
+  const atStart = sql`select ${isOff} from ${history} and h.at < ${start} order by h.at desc, h.ordinal desc limit 1`;
+  // Each status lasts until the next. Few are off duty, so those are picked from an array and taken from the whole.
   return sql`(
-    select coalesce(round(extract(epoch from sum(until - since) filter (where on_duty)) / 60, 2), 0)
+    select round(extract(epoch from ${end} - ${start} - coalesce(sum(times[off + 1] - times[off]), '0')) / 60, 2)
     from (
-      select unnest(${start} || array_agg(at)) as since, unnest(array_agg(at) || ${end}) as until,
-        unnest((${atStart}) || array_agg(on_duty)) as on_duty
+      select ${start} || array_agg(at) || ${end} as times, coalesce((${atStart}), true) || array_agg(is_off) as offs
       from (
-        select h.at, ${onDuty} as on_duty from ${history} and h.at >= ${start} and h.at < ${end}
+        select h.at, ${isOff} as is_off from ${history} and h.at >= ${start} and h.at < ${end}
         order by h.at, h.ordinal
       ) changes
-    ) spells)`;
+    ) spells, lateral (select unnest(array_positions(offs, true)) as off) picked)`;
 }

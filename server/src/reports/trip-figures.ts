@@ -46,21 +46,46 @@ export function finishedTrips({ tx, companyId, company }: ReportScope, { from, t
     .where('finishedAt', '<', endOfDay(to, company.timezone));
 }
 
-/** The figures of these trips, to be grouped or not. */
-export function figuresOf({ company }: ReportScope, trips: Trips<object>): Trips<TripFigures> {
-  const completed = sql<number>`count(*) filter (where ${COMPLETED})`;
-  const minutes = sql`extract(epoch from sum(finished_at - started_at) filter (where ${COMPLETED})) / 60`;
+/**
+ * The figures of these trips, to be grouped by `key` or not. Trips that are alike are summed first, so that the many
+ * conditions are tried once for each kind and not for each trip.
+ */
+export function figuresOf(
+  { tx, company }: ReportScope,
+  trips: Trips<object>,
+  key = sql`null::int`,
+): SelectQueryBuilder<DB, never, TripFigures> {
   const punctual = sql`least(arrived_at, started_at) - scheduled_at <= make_interval(mins => ${company.lateAfterMinutes})`;
-  return trips.select([
-    completed.as('completedTrips'),
-    sql<number>`count(*) - ${completed}`.as('cancelledTrips'),
-    sql<number>`coalesce(round(sum(distance_km) filter (where ${COMPLETED})::numeric, 3), 0)`.as(
-      'distanceKm',
-    ),
-    sql<number>`coalesce(round(${minutes}, 2), 0)`.as('onTripMinutes'),
-    sql<number>`coalesce(round(${minutes} / nullif(${completed}, 0), 2), 0)`.as('averageTripMinutes'),
-    sql<number>`count(*) filter (where ${COMPLETED} and ${punctual})`.as('punctualTrips'),
-    sql<number>`count(*) filter (where fare is null and ${COMPLETED})`.as('unpricedTrips'),
-    jsonBuildObject(TAKINGS).as('takings'),
-  ]);
+  const kinds = trips
+    .select([key.as('key'), 'state', 'payment'])
+    .select([
+      sql`count(*)`.as('trips'),
+      sql`count(*) - count(fare)`.as('unpriced'),
+      sql`count(*) filter (where ${punctual})`.as('punctual'),
+      sql`sum(fare)`.as('fare'),
+      sql`sum(distance_km)`.as('km'),
+      sql`sum(finished_at - started_at)`.as('time'),
+    ])
+    .groupBy(['key', 'state', 'payment']);
+  const ofCompleted = (column: string): RawBuilder<number> =>
+    sql`coalesce(sum(${sql.id(column)}) filter (where ${COMPLETED}), '0')`;
+  const completed = ofCompleted('trips');
+  const minutes = sql`extract(epoch from ${ofCompleted('time')}) / 60`;
+  return tx
+    .selectFrom(kinds.as('kinds'))
+    .select([
+      completed.as('completedTrips'),
+      sql<number>`coalesce(sum(trips), 0) - ${completed}`.as('cancelledTrips'),
+      sql<number>`round(${ofCompleted('km')}::numeric, 3)`.as('distanceKm'),
+      sql<number>`round(${minutes}, 2)`.as('onTripMinutes'),
+      sql<number>`coalesce(round(${minutes} / nullif(${completed}, 0), 2), 0)`.as('averageTripMinutes'),
+      ofCompleted('punctual').as('punctualTrips'),
+      ofCompleted('unpriced').as('unpricedTrips'),
+      jsonBuildObject(TAKINGS).as('takings'),
+    ]);
+}
+
+/** With PostgreSQL's default of 4 MB, a large firm's month is sorted on disk where it could be hashed. */
+export async function allowMemory({ tx }: ReportScope): Promise<void> {
+  await sql`set local work_mem = '32MB'`.execute(tx);
 }
