@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addDays, clockTimeOf, dayOf, instantsAt, weekdayOf } from '../time/calendar.ts';
-import { seriesInstant, seriesTimes } from './booking.ts';
+import { seriesClock, seriesInstant, seriesTimes } from './booking.ts';
 
 test('a series has one trip on each chosen day, at the same local time, in any zone and season', async () => {
   const zones = fc.constantFrom('Europe/Berlin', 'America/New_York', 'Australia/Lord_Howe', 'Asia/Kolkata');
@@ -26,3 +26,15 @@ test('a time that the clocks skip moves forward with them, and one that occurs t
   expect(clockTimeOf(seriesInstant('2031-03-30', '02:30', 'Europe/Berlin'), 'Europe/Berlin')).toBe('03:30');
   expect(seriesInstant('2031-10-26', '02:30', 'Europe/Berlin')).toBe('2031-10-26T00:30:00.000Z');
 });
+
+test.each(['Europe/Berlin', 'America/Santiago', 'Australia/Lord_Howe', 'Africa/Casablanca'])(
+  "a series' clock agrees with the zone on every day of a year in %s",
+  (zone) => {
+    const dates = Array.from({ length: 365 }, (_, index) => addDays('2031-01-01', index));
+    for (const time of ['00:00', '01:45', '02:15', '23:30']) {
+      expect(dates.map(seriesClock(time, zone))).toEqual(
+        dates.map((date) => seriesInstant(date, time, zone)),
+      );
+    }
+  },
+);

@@ -1,10 +1,22 @@
 import { z } from 'zod';
 import { day } from '../api/fields.ts';
 import { limits } from '../api/limits.ts';
-import { addDays, clockTimeOf, DAY, dayOf, instantsAt, toInstant, weekdayOf } from '../time/calendar.ts';
+import {
+  addDays,
+  clockTimeOf,
+  DAY,
+  dayOf,
+  daysBetween,
+  instantsAt,
+  toInstant,
+  weekdayOf,
+} from '../time/calendar.ts';
 import { tripFields } from './schema.ts';
 
 const WEEKDAYS = 'Choose at least one day of the week.';
+const FORTNIGHT = 14 * DAY;
+
+const dateAt = (utcMidnight: number): string => toInstant(utcMidnight).slice(0, 10);
 
 const repeat = z.object({
   /** 1 for Monday to 7 for Sunday. */
@@ -25,20 +37,36 @@ export function seriesInstant(date: string, clockTime: string, zone: string): st
   return first ?? toInstant(Date.parse(seriesInstant(addDays(date, -1), clockTime, zone)) + DAY);
 }
 
-function seriesDays(first: string, { weekdays, until }: Repeat): string[] {
-  const days: string[] = [];
-  for (let date = first; date <= until; date = addDays(date, 1)) {
-    if (weekdays.includes(weekdayOf(date))) days.push(date);
+/** Gives a series' time on any day. Asking a zone is slow, so it is asked once a fortnight while its answer stays the same. */
+export function seriesClock(clockTime: string, zone: string): (date: string) => string {
+  const known = new Map<number, number>();
+  function sinceMidnight(midnight: number): number {
+    const since =
+      known.get(midnight) ?? Date.parse(seriesInstant(dateAt(midnight), clockTime, zone)) - midnight;
+    known.set(midnight, since);
+    return since;
   }
-  return days;
+  return (date) => {
+    const midnight = Date.parse(date);
+    const before = Math.floor(midnight / FORTNIGHT) * FORTNIGHT;
+    const steady = sinceMidnight(before) === sinceMidnight(before + FORTNIGHT);
+    return toInstant(midnight + sinceMidnight(steady ? before : midnight));
+  };
+}
+
+function seriesDays(first: string, { weekdays, until }: Repeat): string[] {
+  const [start, weekday] = [Date.parse(first), weekdayOf(first)];
+  return Array.from({ length: daysBetween(first, until) + 1 }, (_, index) => index)
+    .filter((index) => weekdays.includes(((weekday - 1 + index) % 7) + 1))
+    .map((index) => dateAt(start + index * DAY));
 }
 
 /** When each trip of a series is due: the chosen weekdays from the booked day on, at the same local time. */
 export function seriesTimes(scheduledAt: string, pattern: Repeat, zone: string): string[] {
   const first = dayOf(scheduledAt, zone);
-  const clockTime = clockTimeOf(scheduledAt, zone);
+  const instantOn = seriesClock(clockTimeOf(scheduledAt, zone), zone);
   return seriesDays(first, pattern).map((date) =>
-    date === first ? toInstant(scheduledAt) : seriesInstant(date, clockTime, zone),
+    date === first ? toInstant(scheduledAt) : instantOn(date),
   );
 }
 

@@ -11,10 +11,12 @@ export function recordsOf<Row>(
   rows: Row[],
   fields: (keyof Row & string)[],
 ): RawBuilder<Row> {
-  const columns = fields.map((field) => [field, field.replace(/[A-Z]/g, '_$&').toLowerCase()] as const);
-  const records = rows.map((row) =>
-    Object.fromEntries(columns.map(([field, name]) => [name, row[field] ?? undefined])),
-  );
+  const columns = fields.map((field) => ({ field, name: field.replace(/[A-Z]/g, '_$&').toLowerCase() }));
+  const records = rows.map((row) => {
+    const record: Record<string, unknown> = {};
+    for (const { field, name } of columns) if (row[field] !== null) record[name] = row[field];
+    return record;
+  });
   return sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})`;
 }
 

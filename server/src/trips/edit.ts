@@ -1,6 +1,6 @@
 import { refusal } from '@cab/core/api/problem';
 import { addDays, clockTimeOf, dayOf, daysBetween } from '@cab/core/time/calendar';
-import { seriesInstant, stopErrors } from '@cab/core/trips/booking';
+import { seriesClock, stopErrors } from '@cab/core/trips/booking';
 import type { SeriesScope } from '@cab/core/trips/endpoints';
 import type { Trip, TripFields } from '@cab/core/trips/schema';
 import { changesBetween } from '@cab/core/trips/timeline';
@@ -23,10 +23,11 @@ function requireAllowed(before: Trip, after: Trip): void {
 }
 
 /** A later trip of a series takes the edited one's new time of day, and moves by as many days. */
-function movedAlike(later: string, from: string, to: string, zone: string): string {
-  if (from === to) return later;
+function movingAlike(from: string, to: string, zone: string): (later: string) => string {
+  if (from === to) return (later) => later;
   const days = daysBetween(dayOf(from, zone), dayOf(to, zone));
-  return seriesInstant(addDays(dayOf(later, zone), days), clockTimeOf(to, zone), zone);
+  const instantOn = seriesClock(clockTimeOf(to, zone), zone);
+  return (later) => instantOn(addDays(dayOf(later, zone), days));
 }
 
 export async function editTrip(work: Work, id: string, sent: TripEdit): Promise<Trip> {
@@ -48,12 +49,8 @@ export async function editTrip(work: Work, id: string, sent: TripEdit): Promise<
 
   const first = edited(trip, edit.scheduledAt);
   requireAllowed(trip, first.after);
-  const rest = following.map((later) =>
-    edited(
-      later,
-      movedAlike(later.scheduledAt, trip.scheduledAt, first.after.scheduledAt, work.company.timezone),
-    ),
-  );
+  const moved = movingAlike(trip.scheduledAt, first.after.scheduledAt, work.company.timezone);
+  const rest = following.map((later) => edited(later, moved(later.scheduledAt)));
   const [saved] = await saveTrips(work, [first, ...rest]);
   return saved;
 }
