@@ -1,3 +1,4 @@
+import './tune-v8.ts';
 import { join } from 'node:path';
 import closeWithGrace from 'close-with-grace';
 import { smtpMailer } from './auth/mailer.ts';
