@@ -47,7 +47,7 @@ export async function openSession(tx: Tx, email: string, onPhone: boolean, now: 
   const token = randomBytes(32).toString('base64url');
   await tx
     .insertInto('sessions')
-    .values({ tokenHash: hashToken(token), userId: user.id, onPhone, lastUsedAt: now })
+    .values({ tokenHash: Buffer.from(hashToken(token), 'hex'), userId: user.id, onPhone, lastUsedAt: now })
     .execute();
   await chooseTracker(tx, user.id, now);
   await resumeStartedTrip(tx, user.id, now);

@@ -20,30 +20,15 @@ export function runWithin(tx: Tx): Run {
     (await tx.executeQuery<Row>(CompiledQuery.raw(text, values))).rows;
 }
 
-/** An array parameter, several times faster than pg writes one. Not for text whose control characters matter. */
-export function column<Row>(rows: Row[], cell: (row: Row) => string | number | null | undefined): string {
-  return `{${JSON.stringify(rows.map(cell)).slice(1, -1)}}`;
-}
-
-/**
- * SQL for a table made of array parameters, from `$first` on, with each row's position from 1 as `n`.
- * The sub-selects hide the arrays' lengths, or PostgreSQL would plan every short one afresh.
- */
-export function unnested(alias: string, types: Record<string, string>, first = 1): string {
-  const arrays = Object.values(types).map((type, index) => `(select $${first + index}::${type}[])`);
-  return `unnest(${arrays.join(', ')}) with ordinality ${alias} (${Object.keys(types).join(', ')}, n)`;
-}
-
 /** Puts each row where its `n` says, leaving gaps for what was not found. */
 export function byPosition<Row extends { n: number }>(rows: Row[]): (Row | undefined)[] {
   const placed: Row[] = [];
-  for (const row of rows) placed[row.n - 1] = row;
+  for (const row of rows) placed[row.n] = row;
   return placed;
 }
 
-/** SQL for an instant as milliseconds since 1970, and back. */
+/** SQL for an instant as milliseconds since 1970. */
 export const toMs = (instant: string): string => `round(date_part('epoch', ${instant}) * 1000)`;
-export const fromMs = (ms: string): string => `to_timestamp(${ms} / 1000::float8)`;
 
 /** The database refused these very values, so trying them again can't help. */
 export function isBadData(error: unknown): boolean {

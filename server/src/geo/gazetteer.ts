@@ -25,16 +25,18 @@ export function createGazetteer(pool: pg.Pool): GeoService {
     fetchMethod: async () =>
       (await pool.query<Bounds>('SELECT west, south, east, north FROM geo_regions')).rows,
   });
-  const names = new DataLoader<LatLng, Place | null>((positions) => namePositions(pool, positions), {
-    cache: false,
-    maxBatchSize: POSITIONS_PER_QUERY,
-  });
+
+  async function nameCovered(positions: readonly LatLng[]): Promise<(Place | null)[]> {
+    const all = await regions.forceFetch('all');
+    const isCovered = (position: LatLng): boolean => all.some((bounds) => isInReach(position, bounds));
+    const covered = positions.filter(isCovered);
+    const places = covered.length > 0 ? await namePositions(pool, covered) : [];
+    return positions.map((position) => places[covered.indexOf(position)] ?? null);
+  }
+  const names = new DataLoader(nameCovered, { cache: false, maxBatchSize: POSITIONS_PER_QUERY });
 
   return {
     search: (text, near) => searchGazetteer(pool, text, near),
-    async reverse(lat, lng) {
-      const covered = (await regions.forceFetch('all')).some((bounds) => isInReach({ lat, lng }, bounds));
-      return covered ? names.load({ lat, lng }) : null;
-    },
+    reverse: (lat, lng) => names.load({ lat, lng }),
   };
 }

@@ -16,6 +16,7 @@ import type { Caller, MemberCaller } from './find-caller.ts';
 import { idempotencyKey, type Outcome, writeOnce } from './idempotency.ts';
 import { routeSchema } from './openapi.ts';
 import { overloadGate } from './overload.ts';
+import { callerPresumer, type Presumption } from './presume-caller.ts';
 
 type CompanyEndpoint = Endpoint & { access: 'member' | 'driver' | 'office' | 'owner' };
 type CallerOf<E extends Endpoint> = E['access'] extends 'public'
@@ -33,6 +34,9 @@ export type Asked<E extends Endpoint> = Parsed<E> & {
   request: FastifyRequest;
   reply: FastifyReply;
 };
+
+/** Looks a presumed caller up. It refuses the request, or gives it with the caller as of now. */
+export type Confirm<E extends Endpoint> = () => Promise<Asked<E>>;
 
 type CsvHandler<E extends Endpoint> = (asked: Asked<E>) => Promise<Readable | string>;
 
@@ -57,6 +61,14 @@ export interface Api {
     endpoint: E,
     handler: (asked: Asked<E>) => Promise<Output<E> | FastifyReply>,
   ): void;
+  /**
+   * Opens no transaction, and may give the handler a caller from memory, whose access has since ended. The handler
+   * answers and changes nothing unless it has called `confirm`, or its own statement checks session and membership.
+   */
+  presumingRoute<E extends CompanyEndpoint>(
+    endpoint: E,
+    handler: (asked: Asked<E>, confirm: Confirm<E>) => Promise<Output<E>>,
+  ): void;
   socketRoute(endpoint: CompanyEndpoint, handler: (socket: WebSocket, caller: MemberCaller) => void): void;
   /** Answers a list or report in place of its route when the caller accepts CSV. Opens no transaction. */
   csv<E extends CompanyEndpoint>(endpoint: E, handler: CsvHandler<E>): void;
@@ -71,16 +83,20 @@ function settle(outcome: Outcome): never {
 
 export function createApi(app: FastifyInstance, services: Services): Api {
   const { database, clock } = services;
-  const guard = accessGuard(services);
   const gate = overloadGate(limits.requestsInFlight);
+  const guard = accessGuard(services, gate);
+  const presume = callerPresumer(guard, clock);
   // Every session lookup needs a crossing connection, so no company may hold them all waiting for its own locks.
   const inTurn = takingTurns(2, CONNECT_WITHIN_MS);
   const endpoints: Endpoint[] = [];
   const handlers = new Map<Endpoint, unknown>();
   const csvHandlers = new Map<Endpoint, unknown>();
-  app.decorateRequest('caller', null);
+  app.decorateRequest('caller', null).decorateRequest('presumption', null);
 
-  function register(endpoint: Endpoint, handling: Pick<RouteOptions, 'handler' | 'wsHandler'>): void {
+  function register(
+    endpoint: Endpoint,
+    handling: Pick<RouteOptions, 'handler'> & Partial<RouteOptions>,
+  ): void {
     endpoints.push(endpoint);
     app.route({
       method: endpoint.method,
@@ -88,32 +104,26 @@ export function createApi(app: FastifyInstance, services: Services): Api {
       config: { access: endpoint.access },
       schema: routeSchema(endpoint),
       bodyLimit: endpoint.upload ? limits.uploadBytes : limits.bodyBytes,
-      onRequest: async (request) =>
-        request.setDecorator('caller', await gate(() => guard(request, endpoint))),
+      onRequest: async (request) => request.setDecorator('caller', await guard.admit(request, endpoint)),
       ...handling,
     });
+  }
+
+  function begin<E extends Endpoint>(endpoint: E, reply: FastifyReply, caller: Caller | null): Asked<E> {
+    const { request } = reply;
+    const { params, query, body } = request;
+    const newId = (): string => id.safeParse(idempotencyKey(request)).data ?? crypto.randomUUID();
+    reply
+      .code(endpoint.status ?? (endpoint.response || endpoint.download ? 200 : 204))
+      .header('cache-control', 'no-store');
+    return { params, query, body, caller, now: toInstant(clock()), newId, request, reply } as Asked<E>;
   }
 
   const bareRoute: Api['bareRoute'] = (endpoint, handler) => {
     handlers.set(endpoint, handler);
     register(endpoint, {
       handler: (request, reply) => {
-        const { params, query, body } = request;
-        const newId = (): string => id.safeParse(idempotencyKey(request)).data ?? crypto.randomUUID();
-        const caller = request.getDecorator('caller');
-        const asked = {
-          params,
-          query,
-          body,
-          caller,
-          now: toInstant(clock()),
-          newId,
-          request,
-          reply,
-        } as Asked<typeof endpoint>;
-        reply
-          .code(endpoint.status ?? (endpoint.response || endpoint.download ? 200 : 204))
-          .header('cache-control', 'no-store');
+        const asked = begin(endpoint, reply, request.getDecorator('caller'));
         const csv = request.headers.accept?.includes('text/csv') && csvHandlers.get(endpoint);
         if (!csv) return gate(() => handler(asked));
         reply.type('text/csv; charset=utf-8');
@@ -153,6 +163,22 @@ export function createApi(app: FastifyInstance, services: Services): Api {
             .transaction()
             .execute((tx) => writeOnce(tx, { ...asked, caller }, () => handler(tx, asked))),
         ).then(settle);
+      }),
+    presumingRoute: (endpoint, handler) =>
+      register(endpoint, {
+        onRequest: async (request) => request.setDecorator('presumption', await presume(request, endpoint)),
+        handler(request, reply) {
+          const { caller, confirm } = request.getDecorator<Presumption>('presumption');
+          return gate(() =>
+            handler(begin(endpoint, reply, caller), async () => begin(endpoint, reply, await confirm())),
+          );
+        },
+        async errorHandler(error, request) {
+          // Whoever has lost access is told so, whatever else is wrong with the request.
+          if (error.statusCode && error.statusCode < 500)
+            await request.getDecorator<Presumption | null>('presumption')?.confirm();
+          throw error;
+        },
       }),
     socketRoute: (endpoint, handler) =>
       register(endpoint, {

@@ -5,7 +5,8 @@ import { DAY, HOUR, toInstant } from '@cab/core/time/calendar';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../db/database.ts';
 import { grouped } from '../db/grouped.ts';
-import { byPosition, column, runPrepared, type Statement, toMs, unnested } from '../db/statement.ts';
+import { parameterTable } from '../db/parameter-table.ts';
+import { byPosition, runPrepared, type Statement, toMs } from '../db/statement.ts';
 import type { Services } from '../services.ts';
 
 export const SESSION_LIFE_MS = 90 * DAY;
@@ -17,6 +18,8 @@ export interface Caller {
   userId: string;
   /** Null on the session that tracks. */
   trackedUntil: string | null;
+  /** The first lookup after this time, in milliseconds, extends the session's life. */
+  extendAt: number;
   member: Member | null;
   company: Company | null;
 }
@@ -26,8 +29,8 @@ export interface MemberCaller extends Caller {
   company: Company;
 }
 
-export function hashToken(token: string): Buffer {
-  return hash('sha256', token, 'buffer');
+export function hashToken(token: string): string {
+  return hash('sha256', token, 'hex');
 }
 
 type SessionRow = Omit<Member, 'id'> & {
@@ -40,6 +43,7 @@ type SessionRow = Omit<Member, 'id'> & {
   companyVersion: string;
 };
 
+const HASHES = parameterTable<string>({ hash: ['text', String] });
 const FIND_SESSIONS: Statement = {
   name: 'find-sessions',
   text: `
@@ -47,7 +51,7 @@ const FIND_SESSIONS: Statement = {
       s.tracked_until as "trackedUntil", m.id, m.company_id as "companyId", m.role, m.driver_id as "driverId",
       coalesce(m.name, (select name from drivers where company_id = m.company_id and id = m.driver_id)) as name,
       m.mute_routine_alerts as "muteRoutineAlerts", (select xmin from companies where id = m.company_id) as "companyVersion"
-    from ${unnested('q', { hash: 'text' })}
+    from ${HASHES.sql} q
     cross join lateral (select * from sessions where token_hash = decode(q.hash, 'hex') limit 1) s
     left join lateral (select * from members where user_id = s.user_id limit 1) m on true`,
 };
@@ -63,24 +67,21 @@ function companyReader({ acrossCompanies }: Database): (session: SessionRow) => 
     companies.fetch(companyId + companyVersion, { context: companyId });
 }
 
-/**
- * Looks up the session of a token, and extends its life. Sessions and memberships are never cached, so access ends at
- * once in every process; requests that arrive together share the query instead.
- */
-export function callerFinder({ database, clock }: Services): (token: string) => Promise<Caller | undefined> {
+/** Looks up the session of a token's hash, and extends its life. Requests that arrive together share the query. */
+export function callerFinder({
+  database,
+  clock,
+}: Services): (tokenHash: string) => Promise<Caller | undefined> {
   const run = runPrepared(database.crossingPool);
   const companyOf = companyReader(database);
   const findSession = grouped(
-    async (tokens: string[]) =>
-      byPosition(
-        await run<SessionRow>(FIND_SESSIONS, [column(tokens, (token) => hashToken(token).toString('hex'))]),
-      ),
+    async (hashes: string[]) => byPosition(await run<SessionRow>(FIND_SESSIONS, HASHES.values(hashes))),
     { lanes: 1, fullAt: 500 },
   );
 
-  return async (token) => {
+  return async (tokenHash) => {
     const now = clock();
-    const session = await findSession(token);
+    const session = await findSession(tokenHash);
     if (!session || now - session.lastUsedAt >= SESSION_LIFE_MS) return undefined;
     const {
       sessionId,
@@ -94,7 +95,9 @@ export function callerFinder({ database, clock }: Services): (token: string) => 
       name,
       muteRoutineAlerts,
     } = session;
-    if (now - lastUsedAt > HOUR) {
+    let extendAt = lastUsedAt + HOUR;
+    if (now > extendAt) {
+      extendAt = now + HOUR;
       await database.acrossCompanies
         .updateTable('sessions')
         .set({ lastUsedAt: toInstant(now) })
@@ -103,6 +106,6 @@ export function callerFinder({ database, clock }: Services): (token: string) => 
     }
     const company = (id && (await companyOf(session))) || null;
     const member = id && company ? { id, companyId, userId, role, driverId, name, muteRoutineAlerts } : null;
-    return { sessionId, userId, trackedUntil, member, company };
+    return { sessionId, userId, trackedUntil, extendAt, member, company };
   };
 }

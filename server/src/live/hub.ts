@@ -1,8 +1,9 @@
 import { limits } from '@cab/core/api/limits';
+import type { LiveMessage } from '@cab/core/live/messages';
 import type { WebSocket } from '@fastify/websocket';
 import type { MemberCaller } from '../http/find-caller.ts';
-import type { Audience, Envelope } from './notify.ts';
-import { closeSocket, keepAlive, send } from './socket.ts';
+import { addressOf, type Audience, type Delivery } from './notify.ts';
+import { closeSocket, forward, keepAlive, send } from './socket.ts';
 import type { Admission } from './still-admitted.ts';
 
 interface Subscriber extends Admission {
@@ -15,7 +16,7 @@ interface Subscriber extends Admission {
 /** This process's sockets. */
 interface Hub {
   subscribe(socket: WebSocket, caller: MemberCaller): void;
-  deliver(envelope: Envelope): void;
+  deliver(delivery: Delivery): void;
   /** Holds every socket silent, because messages are being missed. */
   pause(): void;
   /** Closes the sockets whose access has ended, and tells the others to fetch again. */
@@ -23,9 +24,7 @@ interface Hub {
   close(): void;
 }
 
-function addressOf(companyId: string, to: Audience): string {
-  return `${companyId} ${typeof to === 'string' ? to : JSON.stringify(to)}`;
-}
+const ACCESS_ENDED = JSON.stringify({ type: 'access_ended' } satisfies LiveMessage);
 
 export function createHub(stillAdmitted: (admission: Admission) => Promise<boolean>): Hub {
   const subscribers = new Set<Subscriber>();
@@ -43,7 +42,7 @@ export function createHub(stillAdmitted: (admission: Admission) => Promise<boole
 
   function endAccess(subscriber: Subscriber): void {
     forget(subscriber);
-    send([subscriber.socket], { type: 'access_ended' });
+    forward(subscriber.socket, ACCESS_ENDED);
     closeSocket(subscriber.socket, 'accessEnded');
   }
 
@@ -57,7 +56,7 @@ export function createHub(stillAdmitted: (admission: Admission) => Promise<boole
     }
     if (!spell || spell !== asked) return;
     subscriber.cleared = true;
-    send([subscriber.socket], { type: 'ready' });
+    send(subscriber.socket, { type: 'ready' });
   }
 
   return {
@@ -79,12 +78,11 @@ export function createHub(stillAdmitted: (admission: Admission) => Promise<boole
       keepAlive(socket);
       void clear(subscriber);
     },
-    deliver({ companyId, to, message }) {
-      const hearers = byAddress.get(addressOf(companyId, to));
+    deliver({ address, json }) {
+      const hearers = byAddress.get(address);
       if (!hearers) return;
-      if (message.type === 'access_ended') return hearers.forEach(endAccess);
-      const sockets = [...hearers].filter(({ cleared }) => cleared).map(({ socket }) => socket);
-      send(sockets, message);
+      if (json === ACCESS_ENDED) return hearers.forEach(endAccess);
+      for (const { cleared, socket } of hearers) if (cleared) forward(socket, json);
     },
     pause() {
       spell = undefined;

@@ -31,7 +31,7 @@ test.each([
   ['falls silent', ({ near, far }) => far.unpipe(near)],
 ])('a listening connection that %s is noticed and replaced', async (_fault, harm) => {
   const { url, links } = await startRelay();
-  const listener = { onListening: vi.fn(), onEnvelope: vi.fn(), onLost: vi.fn() };
+  const listener = { onListening: vi.fn(), onDelivery: vi.fn(), onLost: vi.fn() };
   const calls = (name) => expect.poll(() => listener[name].mock.calls.length, { timeout: 30_000 });
   const stop = new AbortController();
   onTestFinished(() => stop.abort());
@@ -41,6 +41,6 @@ test.each([
   harm(links[0]);
   await calls('onListening').toBe(2);
   expect(listener.onLost).toHaveBeenCalledOnce();
-  await sender.query("notify live, '0 [{}]'");
-  await calls('onEnvelope').toBe(1);
+  await sender.query("notify live, '0 office\t{}'");
+  await calls('onDelivery').toBe(1);
 });

@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@cab/core/time/calendar';
 import pg from 'pg';
 import { connectionOptions } from '../db/connection.ts';
-import { CHANNEL, type Envelope, reassembler } from './notify.ts';
+import { CHANNEL, type Delivery, reassembler } from './notify.ts';
 
 const PROBE_EVERY_MS = 2 * SECOND;
 const SILENT_AFTER_MS = 4 * SECOND;
@@ -12,7 +12,7 @@ const RETRY_AFTER_MS = SECOND / 2;
 interface Listener {
   /** Every commit from now on will be heard. */
   onListening(): void;
-  onEnvelope(envelope: Envelope): void;
+  onDelivery(delivery: Delivery): void;
   /** Commits are being missed. */
   onLost(error: unknown): void;
 }
@@ -35,7 +35,7 @@ async function listenOnce(url: string, listener: Listener, stop: AbortSignal): P
   stop.addEventListener('abort', hangUp, { signal: over.signal });
   client.on('error', hangUp).on('notification', ({ payload = '' }) => {
     try {
-      reassemble(payload).forEach(listener.onEnvelope);
+      reassemble(payload).forEach(listener.onDelivery);
     } catch (error) {
       hangUp(error);
     }

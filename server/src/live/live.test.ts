@@ -9,6 +9,7 @@ import { startServer } from '@cab/test/support/server';
 import { rowsOf, signIn } from '@cab/test/support/site';
 import { connectSocket, openSocket } from '@cab/test/support/socket';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
+import { runWithin } from '../db/statement.ts';
 import { notify } from './notify.ts';
 
 const server = await startServer();
@@ -18,7 +19,7 @@ const { acrossCompanies } = server.database;
 
 const news = (...topics) => ({ type: 'changed', topics });
 const tell = (message, { company } = firm, queries = acrossCompanies) =>
-  notify(queries, [{ companyId: company.id, to: 'everyone', message }]);
+  notify(runWithin(queries), [{ companyId: company.id, to: 'everyone', message }]);
 
 /** The kinds of message that a socket has had, once all that was committed so far has reached it. */
 async function heardBy(socket, own = firm) {

@@ -16,7 +16,7 @@ export function liveRoutes(api: Api): void {
 
   api.socketRoute(live, hub.subscribe);
   api.app.addHook('onReady', async () => {
-    void listen(database.url, { onListening: hub.resume, onEnvelope: hub.deliver, onLost }, shutdown.signal);
+    void listen(database.url, { onListening: hub.resume, onDelivery: hub.deliver, onLost }, shutdown.signal);
   });
   api.app.addHook('preClose', async () => {
     shutdown.abort();

@@ -11,12 +11,13 @@ const farewells = {
 };
 
 /** A socket that can't keep up is dropped, so that memory stays bounded. Its client connects and fetches again. */
-export function send(sockets: WebSocket[], message: LiveMessage): void {
-  const json = JSON.stringify(message);
-  for (const socket of sockets) {
-    if (socket.bufferedAmount > limits.socketBacklogBytes) socket.terminate();
-    else if (socket.readyState === socket.OPEN) socket.send(json);
-  }
+export function forward(socket: WebSocket, json: string): void {
+  if (socket.bufferedAmount > limits.socketBacklogBytes) socket.terminate();
+  else if (socket.readyState === socket.OPEN) socket.send(json);
+}
+
+export function send(socket: WebSocket, message: LiveMessage): void {
+  forward(socket, JSON.stringify(message));
 }
 
 /** Says why, and hangs up on a client that does not answer. */
@@ -33,7 +34,7 @@ export function keepAlive(socket: WebSocket): void {
     answered = false;
     socket.ping();
     // A browser answers pings, but does not show them to the page.
-    send([socket], { type: 'heartbeat' });
+    send(socket, { type: 'heartbeat' });
   }, HEARTBEAT_MS);
   socket.on('pong', () => (answered = true)).on('close', () => clearInterval(timer));
 }

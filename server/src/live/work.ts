@@ -2,6 +2,7 @@ import type { Company } from '@cab/core/companies/schema';
 import type { LiveMessage } from '@cab/core/live/messages';
 import type { Member } from '@cab/core/staff/schema';
 import type { Scope } from '../db/database.ts';
+import { runWithin } from '../db/statement.ts';
 import { type Audience, type Envelope, notify } from './notify.ts';
 
 /** One transaction on one company's data. */
@@ -28,6 +29,6 @@ export async function publishing<Scope extends Omit<CompanyWork, 'publish'>, T>(
     publish: (to: Audience, message: LiveMessage) =>
       envelopes.push({ companyId: scope.companyId, to, message }),
   });
-  await notify(scope.tx, envelopes);
+  await notify(runWithin(scope.tx), envelopes);
   return result;
 }

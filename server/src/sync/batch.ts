@@ -18,11 +18,11 @@ export interface Batch {
   trackedUntil: number;
   body: Parsed<typeof sync>['body'];
   entries: Entry[];
-  namePlaces(fixes: Fix[]): Promise<void>;
+  namePlaces(fixes: Fix[]): Promise<void> | undefined;
 }
 
-export function questionOf({ companyId, driverId, body }: Batch, entries: FixEntry[]): Question {
-  return { companyId, driverId, revision: body.revision, fixes: entries.map(({ fix }) => fix) };
+export function questionOf({ companyId, driverId }: Batch, entries: FixEntry[]): Question {
+  return { companyId, driverId, fixes: entries.map(({ fix }) => fix) };
 }
 
 /** Refuses the fixes that break a rule, and gives the rest in time order. */
@@ -50,19 +50,26 @@ export function tripsToRemeasure(fixes: Fix[], { otherTrips }: Standing): string
 }
 
 /** Names the places of admitted fixes, and works out what the office is to see. */
-export async function reportOf(batch: Batch, fixes: Fix[], standing: Standing): Promise<Report> {
+export async function reportOf(
+  batch: Batch,
+  fixes: Fix[],
+  { position }: Standing,
+  presumed?: Report['presumed'],
+): Promise<Report> {
   const { companyId, driverId, now, trackedUntil, body } = batch;
   const { permission, hindrances = [], batteryPct = null } = body;
-  const sought = fixesToName(standing, fixes);
+  const sought = fixesToName(position.marker, fixes);
   await batch.namePlaces(sought);
   return {
     companyId,
     driverId,
-    version: standing.version,
+    version: position.version,
+    presumed,
     receivedAt: now,
     fixes,
-    marker: moveMarker(standing, fixes, sought),
-    phone: trackedUntil === Infinity ? { permission, hindrances, batteryPct, contactAt: now } : standing,
+    marker: moveMarker(position.marker, fixes, sought),
+    phone:
+      trackedUntil === Infinity ? { permission, hindrances, batteryPct, contactAt: now } : position.phone,
   };
 }
 
@@ -74,9 +81,14 @@ export function markDuplicates(entries: FixEntry[], duplicates: Fix[]): void {
 
 export type Answer = Omit<SyncReply, 'serverTime'>;
 
+/** Whether the driver has open trips, and the phone may not have them as they are. */
+export function lacksTrips({ body }: Batch, { hasOpenTrips, revision }: Standing): boolean {
+  return hasOpenTrips && body.revision !== revision;
+}
+
 export function answerTo(batch: Batch, standing: Standing, openTrips: Trip[]): Answer {
-  const { status, startedTripId, revision, hasTrips, alerts } = standing;
-  const trips = hasTrips === null ? undefined : openTrips;
+  const { status, startedTripId, revision, alerts } = standing;
+  const trips = batch.body.revision === revision ? undefined : openTrips;
   return {
     results: batch.entries.map(({ verdict }) => verdict),
     driver: { status, startedTripId, tracks: batch.trackedUntil === Infinity, revision, trips },

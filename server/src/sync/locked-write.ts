@@ -12,6 +12,7 @@ import {
   type Answer,
   answerTo,
   type Batch,
+  lacksTrips,
   markDuplicates,
   questionOf,
   reportOf,
@@ -58,9 +59,9 @@ async function readStanding(work: Work, batch: Batch, entries: FixEntry[]): Prom
 async function storeFixes(work: Work, batch: Batch, entries: FixEntry[]): Promise<void> {
   const standing = await readStanding(work, batch, entries);
   const report = await reportOf(batch, admitFixes(batch, entries, standing), standing);
-  const [duplicates] = await storeReports(runWithin(work.tx), [report]);
-  if (!duplicates) throw new Error('A locked position has changed.');
-  markDuplicates(entries, duplicates);
+  const [stored] = await storeReports(runWithin(work.tx), [report]);
+  if (!stored) throw new Error('A locked position has changed.');
+  markDuplicates(entries, stored.duplicates);
   for (const tripId of tripsToRemeasure(report.fixes, standing)) await remeasureTrip(work, tripId);
   work.publish('office', { type: 'positions', positions: [toPosition(report)] });
 }
@@ -101,6 +102,6 @@ export async function writeLocked(work: Work, batch: Batch): Promise<Answer> {
   );
 
   const standing = await readStanding(work, batch, []);
-  const [trips = []] = standing.hasTrips ? await tripsOnPhones(work.tx, [batch]) : [];
+  const [trips = []] = lacksTrips(batch, standing) ? await tripsOnPhones(work.tx, [batch]) : [];
   return answerTo(batch, standing, trips);
 }

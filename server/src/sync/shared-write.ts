@@ -1,6 +1,7 @@
 import type { Database } from '../db/database.ts';
 import { grouped } from '../db/grouped.ts';
 import { isBadData, runPrepared } from '../db/statement.ts';
+import type { Caller } from '../http/find-caller.ts';
 import { type Envelope, notify } from '../live/notify.ts';
 import { type Report, storeReports, toPosition } from '../tracking/store-reports.ts';
 import { tripsOnPhones } from '../trips/trips-on-phone.ts';
@@ -9,13 +10,21 @@ import {
   type Answer,
   answerTo,
   type Batch,
+  lacksTrips,
   markDuplicates,
   questionOf,
   reportOf,
   tripsToRemeasure,
 } from './batch.ts';
-import { isFix } from './items.ts';
-import { type Question, readStandings } from './standing.ts';
+import { type FixEntry, isFix } from './items.ts';
+import { isPlain, type Question, readStandings, type Standing, sufficesFor } from './standing.ts';
+
+/** Each gives null, having stored nothing, for a batch that it can't judge. */
+interface SharedWriter {
+  /** Judges by the standing that this caller's last batch left. The write itself checks that it still holds. */
+  fromMemory(caller: Caller, batch: Batch): Promise<Answer | null> | null;
+  afresh(caller: Caller, batch: Batch): Promise<Answer | null>;
+}
 
 function toEnvelopes(reports: Report[]): Envelope[] {
   return Array.from(
@@ -29,19 +38,16 @@ function toEnvelopes(reports: Report[]): Envelope[] {
 }
 
 // Whose values they were shows when each request is written by itself.
-function leaveBadData(error: unknown): null {
-  if (isBadData(error)) return null;
+function leaveBadData(error: unknown): never[] {
+  if (isBadData(error)) return [];
   throw error;
 }
 
 /**
  * Stores batches that hold only fixes. At each step the requests of all companies share one statement, and each is
- * answered after its commit. Gives null, having stored nothing, for a batch that needs its driver's lock after all.
+ * answered after its commit.
  */
-export function sharedWriter({
-  crossingPool,
-  acrossCompanies,
-}: Database): (batch: Batch) => Promise<Answer | null> {
+export function sharedWriter({ crossingPool, acrossCompanies }: Database): SharedWriter {
   const run = runPrepared(crossingPool);
   const oneAtATime = { lanes: 1, fullAt: 500 };
   const read = grouped((questions: Question[]) => readStandings(run, questions), oneAtATime);
@@ -49,7 +55,7 @@ export function sharedWriter({
     lanes: 1,
     fullAt: 50,
   });
-  const store = grouped((reports: Report[]) => storeReports(run, reports), {
+  const store = grouped((reports: Report[]) => storeReports(run, reports).catch(leaveBadData), {
     lanes: 2,
     fullAt: 1000,
     sizeOf: (report) => report.fixes.length + 1,
@@ -57,22 +63,45 @@ export function sharedWriter({
   // After the commit, not within it: a transaction that notifies makes all others that do wait for its disk write.
   // If this fails the phone sends again, and the office hears then.
   const announce = grouped(async (reports: Report[]) => {
-    await notify(acrossCompanies, toEnvelopes(reports));
+    await notify(run, toEnvelopes(reports));
     return reports;
   }, oneAtATime);
+  const remembered = new WeakMap<Caller, Standing>();
 
-  return async (batch) => {
-    const entries = batch.entries.filter(isFix);
-    const standing = await read(questionOf(batch, entries));
-    if (!standing) return null;
+  async function write(
+    batch: Batch,
+    entries: FixEntry[],
+    standing: Standing,
+    presumed?: Report['presumed'],
+  ): Promise<Answer | null> {
     const fixes = admitFixes(batch, entries, standing);
     if (tripsToRemeasure(fixes, standing).length > 0) return null;
-    const trips = standing.hasTrips ? await openTrips(batch) : [];
-    const report = await reportOf(batch, fixes, standing);
-    const duplicates = await store(report).catch(leaveBadData);
-    if (!duplicates) return null;
-    markDuplicates(entries, duplicates);
+    const trips = lacksTrips(batch, standing) ? await openTrips(batch) : [];
+    const report = await reportOf(batch, fixes, standing, presumed);
+    const stored = await store(report);
+    if (!stored) return null;
+    standing.position = { version: stored.version, marker: report.marker, phone: report.phone };
+    markDuplicates(entries, stored.duplicates);
     await announce(report);
     return answerTo(batch, standing, trips);
+  }
+
+  return {
+    fromMemory(caller, batch) {
+      const entries = batch.entries.filter(isFix);
+      const standing = remembered.get(caller);
+      if (!standing || !entries.every(({ fix }) => sufficesFor(standing, fix))) return null;
+      return write(batch, entries, standing, {
+        sessionId: caller.sessionId,
+        driverVersion: standing.driverVersion,
+      });
+    },
+    async afresh(caller, batch) {
+      const entries = batch.entries.filter(isFix);
+      const standing = await read(questionOf(batch, entries));
+      if (!standing) return null;
+      if (isPlain(standing) && !caller.trackedUntil) remembered.set(caller, standing);
+      return write(batch, entries, standing);
+    },
   };
 }

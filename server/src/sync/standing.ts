@@ -3,7 +3,8 @@ import type { Fix } from '@cab/core/tracking/fix-rules';
 import type { Marker } from '@cab/core/tracking/marker';
 import type { DutyHistory } from '@cab/core/tracking/on-duty';
 import type { toAlert } from '../alerts/unread.ts';
-import { byPosition, column, fromMs, type Run, type Statement, toMs, unnested } from '../db/statement.ts';
+import { parameterTable } from '../db/parameter-table.ts';
+import { byPosition, type Run, type Statement, toMs } from '../db/statement.ts';
 import type { PhoneState } from '../tracking/store-reports.ts';
 
 const ALERTS_PER_REPLY = 100;
@@ -11,48 +12,58 @@ const ALERTS_PER_REPLY = 100;
 export interface Question {
   companyId: string;
   driverId: string;
-  /** Of the trips that the phone has. */
-  revision?: number;
   fixes: Fix[];
 }
 
 /** All that judging a driver's fixes and answering their phone takes, as of one moment. */
-export interface Standing extends Marker, PhoneState {
-  version: string;
+export interface Standing {
+  /** Of the driver's row, which each change to their status or trips rewrites. */
+  driverVersion: string;
   status: DriverStatus;
+  /** Since when the driver has been on duty in this status, in milliseconds. Infinity while off duty. */
+  onDutyFrom: number;
   revision: number;
   startedTripId: string | null;
-  /** Whether the driver has open trips; null if the phone's are current. */
-  hasTrips: boolean | null;
+  hasOpenTrips: boolean;
   alerts: Parameters<typeof toAlert>[0][] | null;
-  /** Null if the driver has been on duty since before the fixes. */
+  /** Null unless a fix is older than `onDutyFrom`. */
   history: DutyHistory | null;
   /** Beside the started one, the trips that the fixes name and that were ever this driver's. */
   otherTrips: Record<string, { measured: boolean }> | null;
+  position: StoredPosition;
 }
 
-const QUESTIONS = {
-  company: 'uuid',
-  driver: 'uuid',
-  revision: 'int8',
-  first: 'int8',
-  last: 'int8',
-  trips: 'text',
-};
+/** The driver's row of `driver_positions`. */
+interface StoredPosition {
+  version: string;
+  marker: Marker;
+  phone: PhoneState;
+}
+
+function timeOf(pick: typeof Math.min): (question: Question) => number | null {
+  return ({ fixes }) => (fixes.length > 0 ? pick(...fixes.map((fix) => fix.at)) : null);
+}
+
+const QUESTIONS = parameterTable<Question>({
+  company: ['uuid', (question) => question.companyId],
+  driver: ['uuid', (question) => question.driverId],
+  first: ['timestamptz', timeOf(Math.min)],
+  last: ['timestamptz', timeOf(Math.max)],
+  trips: ['text', ({ fixes }) => [...new Set(fixes.map((fix) => fix.tripId))].filter(Boolean).join()],
+});
 const OWN = 'company_id = q.company and driver_id = q.driver';
-const [FIRST, LAST] = [fromMs('q.first'), fromMs('q.last')];
 
 const HISTORY = `json_build_object(
   'statuses', array(
     select json_build_object('at', ${toMs('at')}, 'status', status) from driver_statuses
-    where ${OWN} and at <= (select ${LAST}) and at >= (
-      select coalesce(max(at), '-infinity') from driver_statuses where ${OWN} and at <= (select ${FIRST})
+    where ${OWN} and at <= q.last and at >= (
+      select coalesce(max(at), '-infinity') from driver_statuses where ${OWN} and at <= q.first
     )
     order by at desc, ordinal desc
   ),
   'refusedStarts', array(
     select json_build_object('at', ${toMs('at')}, 'endedAt', ${toMs('ended_at')}) from refused_starts
-    where ${OWN} and at <= ${LAST} and coalesce(ended_at, 'infinity') >= ${FIRST}
+    where ${OWN} and at <= q.last and coalesce(ended_at, 'infinity') >= q.first
   )
 )`;
 
@@ -72,46 +83,50 @@ const ALERTS = `(
   ) pending
 )`;
 
+const POSITION = `json_build_object(
+  'version', xmin,
+  'marker', json_build_object(
+    'lat', last_lat, 'lng', last_lng, 'speedKmh', last_speed_kmh, 'headingDeg', last_heading_deg,
+    'fixAt', ${toMs('last_fix_at')}, 'place', last_place,
+    'placeFoundAt', ${toMs('place_found_at')}, 'placeSoughtAt', ${toMs('place_sought_at')}
+  ),
+  'phone', json_build_object(
+    'permission', permission, 'hindrances', hindrances, 'batteryPct', battery_pct, 'contactAt', ${toMs('last_contact_at')}
+  )
+)`;
+
 // Each `case` spares the usual request a lookup. Each `limit` keeps a lookup by index, however few rows a table had
 // when this was planned.
 const READ: Statement = {
   name: 'read-standings',
   text: `
-    select q.n, p.*, d.status, d.revision, started.id as "startedTripId", ${ALERTS} as alerts,
-      case when q.revision is distinct from d.revision then
-        (select true from trips where ${OWN} and state in ('assigned', 'started') limit 1) is not null
-      end as "hasTrips",
-      case when d.status = 'not_available' or d.status_at > ${FIRST} then ${HISTORY} end as history,
+    select q.n, d.xmin as "driverVersion", d.status, ${toMs('d.on_duty_from')} as "onDutyFrom", d.revision,
+      p.position, started.id as "startedTripId", ${ALERTS} as alerts,
+      started.id is not null
+        or (select true from trips where ${OWN} and state in ('assigned', 'started') limit 1) is not null as "hasOpenTrips",
+      case when q.first < d.on_duty_from then ${HISTORY} end as history,
       case when q.trips <> '' and q.trips is distinct from started.id::text then ${OTHER_TRIPS} end as "otherTrips"
-    from ${unnested('q', QUESTIONS)}
+    from ${QUESTIONS.sql} q
     cross join lateral (
-      select status, status_at, revision from drivers where company_id = q.company and id = q.driver limit 1
+      select xmin, status, revision,
+        case status when 'not_available' then 'infinity' else status_at end as on_duty_from
+      from drivers where company_id = q.company and id = q.driver limit 1
     ) d
-    cross join lateral (
-      select xmin as version, last_lat as lat, last_lng as lng, last_speed_kmh as "speedKmh",
-        last_heading_deg as "headingDeg", ${toMs('last_fix_at')} as "fixAt", last_place as place,
-        ${toMs('place_found_at')} as "placeFoundAt", ${toMs('place_sought_at')} as "placeSoughtAt",
-        ${toMs('last_contact_at')} as "contactAt", permission, hindrances, battery_pct as "batteryPct"
-      from driver_positions where ${OWN} limit 1
-    ) p
+    cross join lateral (select ${POSITION} as position from driver_positions where ${OWN} limit 1) p
     left join lateral (select id from trips where ${OWN} and state = 'started' limit 1) started on true`,
 };
 
-function tripsNamed({ fixes }: Question): string {
-  return [...new Set(fixes.map((fix) => fix.tripId))].filter(Boolean).join();
-}
-
 /** Gives nothing for a driver who has been deleted. */
 export async function readStandings(run: Run, questions: Question[]): Promise<(Standing | undefined)[]> {
-  const time = (pick: typeof Math.min): string =>
-    column(questions, ({ fixes }) => (fixes.length > 0 ? pick(...fixes.map((fix) => fix.at)) : null));
-  const rows = await run<Standing & { n: number }>(READ, [
-    column(questions, (question) => question.companyId),
-    column(questions, (question) => question.driverId),
-    column(questions, (question) => question.revision),
-    time(Math.min),
-    time(Math.max),
-    column(questions, tripsNamed),
-  ]);
-  return byPosition(rows);
+  return byPosition(await run<Standing & { n: number }>(READ, QUESTIONS.values(questions)));
+}
+
+/** Whether a standing holds nothing that is meant for one request alone. */
+export function isPlain({ alerts, history, otherTrips }: Standing): boolean {
+  return !alerts && !history && !otherTrips;
+}
+
+/** Whether a plain standing is all that judging this fix takes. */
+export function sufficesFor({ onDutyFrom, startedTripId }: Standing, { at, tripId }: Fix): boolean {
+  return at >= onDutyFrom && (!tripId || tripId === startedTripId);
 }

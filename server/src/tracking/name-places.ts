@@ -5,22 +5,27 @@ import type { Fix } from '@cab/core/tracking/fix-rules';
 const PATIENCE_MS = 2 * SECOND;
 
 /** Fills in the places of one request's fixes. A lookup that fails or is slow leaves its place null. */
-export function placeNamer(geo: GeoService): (fixes: Fix[]) => Promise<void> {
+export function placeNamer(geo: GeoService): (fixes: Fix[]) => Promise<void> | undefined {
   let gaveUp = false;
 
-  async function name(fix: Fix): Promise<void> {
-    const place = await geo.reverse(fix.lat, fix.lng);
-    if (place && !gaveUp) fix.place = place.label;
+  function nameAll(fixes: Fix[], done: () => void): void {
+    let left = fixes.length;
+    const timer = setTimeout(() => {
+      gaveUp = true;
+      done();
+    }, PATIENCE_MS);
+    const settle = (): void => {
+      if (--left > 0) return;
+      clearTimeout(timer);
+      done();
+    };
+    for (const fix of fixes) {
+      geo.reverse(fix.lat, fix.lng).then((place) => {
+        if (place && !gaveUp) fix.place = place.label;
+        settle();
+      }, settle);
+    }
   }
 
-  return async (fixes) => {
-    if (gaveUp || fixes.length === 0) return;
-    gaveUp = await new Promise((resolve) => {
-      const timer = setTimeout(resolve, PATIENCE_MS, true);
-      void Promise.allSettled(fixes.map(name)).then(() => {
-        clearTimeout(timer);
-        resolve(false);
-      });
-    });
-  };
+  return (fixes) => (gaveUp || fixes.length === 0 ? undefined : new Promise((done) => nameAll(fixes, done)));
 }

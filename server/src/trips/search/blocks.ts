@@ -2,7 +2,7 @@ import type { TripState } from '@cab/core/trips/schema';
 import { type RawBuilder, sql } from 'kysely';
 import { lockByName } from '../../db/company-lock.ts';
 import type { Database, Scope } from '../../db/database.ts';
-import { column } from '../../db/statement.ts';
+import { arrayOf } from '../../db/parameter-table.ts';
 import { SLICES, sliceSignatures } from './signature.ts';
 
 /** A place in the order of a company's trips. Its time is PostgreSQL's own text, which loses nothing. */
@@ -67,6 +67,7 @@ async function writeBlock(scope: Scope, span: Span): Promise<void> {
   if (!trips[0]) return;
   const states = [...new Set(trips.map(({ state }) => state))];
   const finishes = Float64Array.from(trips.flatMap(({ finish }) => finish ?? [])).sort();
+  const [times, ids] = [trips.map(({ at }) => at), trips.map(({ id }) => id)];
   const slices = await sliceSignatures(trips);
   const width = sql.lit(slices.length / SLICES);
   await sql`
@@ -77,7 +78,7 @@ async function writeBlock(scope: Scope, span: Span): Promise<void> {
       ) returning company_id, block
     ), slots as (
       insert into search_slots select company_id, block, at, id, n - 1 from added, unnest(
-        ${column(trips, ({ at }) => at)}::timestamptz[], ${column(trips, ({ id }) => id)}::uuid[]
+        ${arrayOf('text', times)}::text[]::timestamptz[], ${arrayOf('uuid', ids)}::uuid[]
       ) with ordinality trip (at, id, n)
     )
     insert into search_slices
