@@ -11,22 +11,28 @@ import { ROOT, startServerProcess } from '../support/production.ts';
 const CONFINED =
   '{\n admin off\n skip_install_trust\n auto_https disable_redirects\n default_bind 127.0.0.1\n}\n';
 
-test("the main job runs over HTTPS and WSS behind Caddy, with the manual's config", async ({
-  site,
-  newDevice,
-}, { outputDir }) => {
-  test.setTimeout(300_000);
-  await using cleanUp = new AsyncDisposableStack();
+/** Two server processes behind the manual's Caddyfile. */
+async function deploy(site, cleanUp) {
   const PUBLIC_URL = `https://localhost:${await getPort()}`;
-  const server = await startServerProcess({ ...site.environment, PUBLIC_URL, TRUST_PROXY: 'loopback' });
-  cleanUp.defer(async () => void (await server.stop()));
+  const settings = { ...site.environment, PUBLIC_URL, TRUST_PROXY: 'loopback' };
+  const servers = [await startServerProcess(settings), await startServerProcess(settings)];
+  cleanUp.defer(() => Promise.all(servers.map((server) => server.stop())));
 
   const config = test.info().outputPath('Caddyfile');
   await writeFile(config, `${CONFINED}import ${join(ROOT, 'deploy/Caddyfile')}\n`);
-  const env = { PATH: process.env.PATH, HOME: outputDir, PUBLIC_URL, UPSTREAMS: new URL(server.url).host };
+  const UPSTREAMS = servers.map(({ url }) => new URL(url).host).join(' ');
+  const env = { PATH: process.env.PATH, HOME: test.info().outputDir, PUBLIC_URL, UPSTREAMS };
   cleanUp.use(spawn('caddy', ['run', '--config', config], { env, stdio: 'ignore' }));
+  return { servers, secure: { baseURL: PUBLIC_URL, ignoreHTTPSErrors: true } };
+}
 
-  const secure = { baseURL: PUBLIC_URL, ignoreHTTPSErrors: true };
+test("the main job runs over HTTPS and WSS behind Caddy, with the manual's config", async ({
+  site,
+  newDevice,
+}) => {
+  test.setTimeout(300_000);
+  await using cleanUp = new AsyncDisposableStack();
+  const { secure } = await deploy(site, cleanUp);
   const owner = await newDevice({ ...secure, timezoneId: 'Europe/Dublin' });
   const driver = await newDevice({ ...secure, ...DRIVER_PHONE });
   await expect(async () => expect(await owner.request.get('/api/v1/health')).toBeOK()).toPass();
@@ -40,4 +46,18 @@ test("the main job runs over HTTPS and WSS behind Caddy, with the manual's confi
 
   expect((await socket).url()).toMatch(/^wss:/);
   expect(await owner.context().cookies()).toMatchObject([{ secure: true, httpOnly: true }]);
+});
+
+test('behind Caddy, every phone is still answered when one process stops', async ({ site, newDevice }) => {
+  await using cleanUp = new AsyncDisposableStack();
+  const { servers, secure } = await deploy(site, cleanUp);
+  const { request } = await newDevice(secure);
+  await expect(async () => expect(await request.get('/api/v1/health')).toBeOK()).toPass();
+  await servers[0].stop();
+  for (let phone = 0; phone < 30; phone++) {
+    const headers = { authorization: `Bearer ${crypto.randomUUID()}` };
+    expect(await (await request.post('/api/v1/sync', { headers, data: {} })).json()).toMatchObject({
+      status: 401,
+    });
+  }
 });
