@@ -1,6 +1,12 @@
 /// <reference types="node" />
 import type { ConfigContext, ExpoConfig } from 'expo/config';
-import { AndroidConfig, withAndroidManifest, withInfoPlist } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  CodeGenerator,
+  withAndroidManifest,
+  withAppDelegate,
+  withInfoPlist,
+} from 'expo/config-plugins';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseEnv } from 'node:util';
@@ -112,6 +118,34 @@ function withNativeRules(config: ExpoConfig, development: boolean): ExpoConfig {
   });
 }
 
+// A launch by the user has its scene within the second. In a debug build, expo-dev-client picks the bundle.
+const START_WITHOUT_WINDOW = `    #if !DEBUG
+    DispatchQueue.main.asyncAfter(deadline: .now() + 1) {
+      if application.connectedScenes.isEmpty {
+        factory.rootViewFactory.initializeReactHost(
+          launchOptions: nil,
+          bundleConfiguration: factory.bundleConfiguration,
+          devMenuConfiguration: RCTDevMenuConfiguration.default()
+        )
+      }
+    }
+    #endif`;
+
+/** Expo loads the bundle only for a window, and iOS can launch the app for a background task without one. */
+function withStartWithoutWindow(config: ExpoConfig): ExpoConfig {
+  return withAppDelegate(config, (delegate) => {
+    delegate.modResults.contents = CodeGenerator.mergeContents({
+      src: delegate.modResults.contents,
+      newSrc: START_WITHOUT_WINDOW,
+      tag: 'start-without-window',
+      anchor: /reactNativeFactory = factory/,
+      offset: 1,
+      comment: '    //',
+    }).contents;
+    return delegate;
+  });
+}
+
 export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
   // The app is built with the server's own settings file.
   const file = join(projectRoot, '../.env');
@@ -156,5 +190,5 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
       },
     },
   };
-  return withNativeRules(config, development);
+  return withStartWithoutWindow(withNativeRules(config, development));
 }

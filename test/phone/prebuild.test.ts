@@ -106,6 +106,12 @@ test('iOS runs in the background only to track and to send, says why, and has no
   expect(await written('ios/*/*.entitlements')).not.toContain('aps-environment');
 });
 
+test('an iPhone that launches the app with no window loads the bundle, where the tasks are', async () => {
+  expect(await written('ios/*/AppDelegate.swift')).toMatch(
+    /let factory = .*connectedScenes\.isEmpty.*initializeReactHost\(.*return super\.application\(/s,
+  );
+});
+
 test('the iOS project fetches MapLibre, without which it does not compile', async () => {
   expect(await written('ios/Podfile')).toContain('$MLRN.post_install(installer)');
 });
