@@ -1,5 +1,13 @@
 import { type OutboxStorage, type Row, type Snapshot, storageOn } from '@cab/client/outbox/storage';
 
+/** A place for one text, such as the token. */
+export function memorySlot(text: string | null = null): {
+  read(): Promise<string | null>;
+  write(next: string | null): Promise<void>;
+} {
+  return { read: async () => text, write: async (next) => void (text = next) };
+}
+
 /** The outbox of a simulated driver, which need not outlive the process. */
 export function memoryStorage(): OutboxStorage {
   const queues = new Map<string, { rows: Row[]; state: object }>();

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native/pure';
 import { Linking } from 'react-native';
-import { memoryStorage } from '../../../dev/phone/memory-storage';
+import { memorySlot, memoryStorage } from '../../../dev/phone/memory-storage';
 import { App } from '../App';
 import { api } from '../store/api';
 import { createStore } from '../store/store';
@@ -75,10 +75,6 @@ const expectations = {
   Unsent: ['Everything is sent'],
 };
 
-function slot(text = null) {
-  return { read: async () => text, write: async (next) => void (text = next) };
-}
-
 const nothing = async () => {};
 const yes = async () => true;
 const never = () => () => {};
@@ -89,8 +85,8 @@ async function launch(token, link = null) {
   store = createStore({
     serverUrl: url,
     mapTilerKey: null,
-    token: slot(token),
-    lastData: slot(),
+    token: memorySlot(token),
+    lastData: memorySlot(),
     outbox: memoryStorage(),
     now: Date.now,
     newId: () => done.id,
@@ -138,6 +134,8 @@ afterEach(async () => {
   const failures = screen.queryAllByText('This didn’t load').length;
   await screen.unmount();
   store.dispatch(api.util.resetApiState());
+  // Its timer for saving would outlive the test.
+  await store.dispatch((_dispatch, _getState, { lastData }) => lastData.clear());
   expect(failures).toBe(0);
   expect(console.error).not.toHaveBeenCalled();
 });

@@ -1,18 +1,14 @@
-import { memoryStorage } from '../../../dev/phone/memory-storage';
+import { memorySlot, memoryStorage } from '../../../dev/phone/memory-storage';
 import { finishSignOut, signOut } from './account';
 import { createStore } from './store';
 
-function slot(text = null) {
-  return { read: async () => text, write: async (next) => void (text = next) };
-}
-
 test('a phone’s sign-out with no network reaches the server later, once', async () => {
-  const token = slot('secret');
+  const token = memorySlot('secret');
   const store = createStore({
     serverUrl: 'https://cabs.example.com',
     token,
-    tokenToEnd: slot(),
-    lastData: slot(),
+    tokenToEnd: memorySlot(),
+    lastData: memorySlot(),
     outbox: memoryStorage(),
     notifications: {},
     gps: { onReadings() {} },

@@ -1,11 +1,8 @@
+import { memorySlot } from '../../../dev/phone/memory-storage';
 import { createLastData, ME } from './last-data';
 
-function disk(text = null) {
-  return { read: async () => text, write: async (next) => void (text = next) };
-}
-
 test('the newest replies and the user outlive a restart, however much was read', async () => {
-  const slot = disk();
+  const slot = memorySlot();
   const before = createLastData(slot);
   before.put(ME, 'owner');
   for (let page = 0; page < 500; page++) before.put(`/trips/${page}`, page);
@@ -17,7 +14,7 @@ test('the newest replies and the user outlive a restart, however much was read',
 });
 
 test('a record opens offline as it was last seen, alone or in a list', async () => {
-  const data = createLastData(disk());
+  const data = createLastData(memorySlot());
   data.put('/cars/1', { id: '1', seats: 4 });
   data.put('/cars?archived=false', { items: [{ id: '1', seats: 6 }] });
   expect([data.get('/cars/1'), data.get('/drivers/1')]).toEqual([{ id: '1', seats: 6 }, undefined]);
@@ -27,7 +24,7 @@ test('a record opens offline as it was last seen, alone or in a list', async () 
 });
 
 test('a damaged copy counts as none', async () => {
-  const data = createLastData(disk('[["me",'));
+  const data = createLastData(memorySlot('[["me",'));
   await data.load();
   expect(data.get(ME)).toBeUndefined();
 });
