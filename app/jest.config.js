@@ -33,5 +33,7 @@ module.exports = {
   projects: ['ios', 'android'].map(projectFor),
   globalSetup: '../test/native/start-server.mjs',
   globalTeardown: '../test/native/stop-server.mjs',
+  // One for each platform's screens, also on two cores, where Jest would start one in all.
+  maxWorkers: 2,
   testTimeout: 120_000,
 };
