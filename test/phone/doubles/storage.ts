@@ -2,6 +2,9 @@ import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 import { running, step } from './runtime.ts';
 
+// Only a power cut would show the difference, and a kill is none. 200 shifts would wait on the disk in turn.
+const withoutFlushes = (source: string) => source.replace('synchronous = full', 'synchronous = off');
+
 /** expo-sqlite's interface over real SQLite. */
 export const expoSqlite = {
   get defaultDatabaseDirectory() {
@@ -13,7 +16,7 @@ export const expoSqlite = {
     running.getStore()!.databases.push(file);
     // A kill before a read leaves the same disk as one before the next write, so reads are no steps.
     return {
-      execSync: (source: string) => step() && file.exec(source),
+      execSync: (source: string) => step() && file.exec(withoutFlushes(source)),
       runSync: (source: string, values = []) => step() && file.prepare(source).run(...values),
       getAllSync: (source: string, values = []) => file.prepare(source).all(...values),
       getFirstSync: (source: string, values = []) => file.prepare(source).get(...values) ?? null,
