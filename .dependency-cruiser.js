@@ -1,4 +1,4 @@
-const tests = '\\.test\\.tsx?$|^app/test/';
+const tests = '\\.test\\.tsx?$';
 const deviceLibraries =
   'node_modules/(expo-(audio|background-task|battery|clipboard|crypto|document-picker|file-system|intent-launcher|localization|location|notifications|print|secure-store|sharing|sqlite|task-manager)|@react-native-community/netinfo|idb)/';
 

@@ -33,7 +33,7 @@ export async function emptyDatabase(url: string): Promise<void> {
 }
 
 /** Imports the extract or, given none, the made-up town. */
-export async function importStreets(url: string, extract: string | undefined): Promise<void> {
+export async function importStreets(url: string, extract?: string): Promise<void> {
   const folder = await mkdtemp(join(tmpdir(), 'cab-demo-'));
   const town = join(folder, `${TOWN_NAME}.geojsonseq`);
   const pool = new pg.Pool(connectionOptions(url));

@@ -1,9 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 import { expectAccessible, PHONE, test } from '../support/browser.ts';
+import { HIGH_STREET } from '../support/desk.ts';
 import { registerFirm } from '../support/firm.ts';
 import { assignTrip, roadFrom, upload, verdictsOn } from '../support/road.ts';
 
-const HIGH_STREET = { lat: 52.599898, lng: -0.908296 };
 const STATION_ROAD = { lat: 52.603549, lng: -0.899135 };
 const NAME = 'Test Driver A';
 

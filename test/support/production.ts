@@ -1,13 +1,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempDisposable } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { createThrowawayDatabase, dropDatabase } from '@cab/dev/database/throwaway';
-import { writeTown } from '@cab/dev/town/write-town';
+import { importStreets } from '@cab/dev/server/database';
 import { type Database, openDatabase } from '@cab/server/db/database';
-import { importRegion } from '@cab/server/geo/import/import-region';
 import { startMailbox } from './mailbox.ts';
 import { environmentFor } from './site.ts';
 
@@ -68,9 +65,6 @@ export async function startProduction(settings: Record<string, string> = {}) {
 }
 
 /** Loads the made-up town through the real importer. */
-export async function importTown({ database }: { database: Database }) {
-  const folder = await mkdtempDisposable(join(tmpdir(), 'town-'));
-  const file = join(folder.path, 'town.geojsonseq');
-  await writeTown(file);
-  await importRegion(database.geoPool, file, {}).finally(folder.remove);
+export function importTown({ database }: { database: Database }) {
+  return importStreets(database.url);
 }
