@@ -15,7 +15,6 @@ import { reports } from './migrations/008-reports.ts';
 import { search } from './migrations/009-search.ts';
 
 const steps = [accounts, fleet, trips, tracking, gazetteer, map, places, reports, search];
-const extensions = ['pg_trgm', 'btree_gist', 'btree_gin'];
 
 const migrations = Object.fromEntries(
   steps.map((step, index): [string, Migration] => [
@@ -24,23 +23,18 @@ const migrations = Object.fromEntries(
   ]),
 );
 
-// Only the login role may create extensions.
-async function createExtensions(url: string): Promise<void> {
+async function requireOwner(url: string): Promise<void> {
   const client = await connect(url);
-  try {
-    const { rows } = await client.query("select pg_has_role('pg_database_owner', 'member') as owns");
-    if (!rows[0].owns)
-      throw new SetupError(`The role ${client.user} must own the database ${client.database}.`);
-    const statements = extensions.map((name) => `create extension if not exists ${name}`);
-    await client.query(["select pg_advisory_xact_lock(hashtext('extensions'))", ...statements].join(';'));
-  } finally {
-    await client.end();
-  }
+  const { rows } = await client
+    .query("select pg_has_role('pg_database_owner', 'member') as owns")
+    .finally(() => client.end());
+  if (!rows[0].owns)
+    throw new SetupError(`The role ${client.user} must own the database ${client.database}.`);
 }
 
 /** Brings the database up to date, under a lock and in one transaction. A backfill sees every company. */
 export async function migrate(url: string): Promise<void> {
-  await createExtensions(url);
+  await requireOwner(url);
   const pool = new pg.Pool({
     ...connectionOptions(url),
     onConnect: async (client) => void (await client.query(`${PLAIN_ROLE}; ${ALL_COMPANIES}`)),
