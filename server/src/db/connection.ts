@@ -5,9 +5,15 @@ import { SetupError } from '../settings/setup-error.ts';
 const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
 const readTimestamp: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPTZ);
 
+/** Respells `2031-07-14 09:00:00.5+00`. Going by way of a Date took a fifth of the time of a list of trips. */
+function readInstant(text: string): string {
+  if (text[10] !== ' ' || !text.endsWith('+00')) return readTimestamp(text).toISOString();
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, '0').slice(0, 3)}Z`;
+}
+
 // Rows come out as the API spells them: instants and days as ISO text, counts and money as numbers.
 const types = new pg.TypeOverrides();
-types.setTypeParser(TIMESTAMPTZ, (text) => readTimestamp(text).toISOString());
+types.setTypeParser(TIMESTAMPTZ, readInstant);
 types.setTypeParser(DATE, String);
 types.setTypeParser(INT8, Number);
 types.setTypeParser(NUMERIC, Number);

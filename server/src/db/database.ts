@@ -1,8 +1,9 @@
 import { Socket } from 'node:net';
 import { limits } from '@cab/core/api/limits';
-import { CamelCasePlugin, Kysely, PostgresDialect, sql, type Transaction } from 'kysely';
+import { type IsolationLevel, Kysely, PostgresDialect, PostgresDriver, sql, type Transaction } from 'kysely';
 import pg from 'pg';
 import Cursor from 'pg-cursor';
+import { CamelCaseColumns } from './camel-case.ts';
 import { CONNECT_WITHIN_MS, connectionOptions } from './connection.ts';
 import type { DB } from './schema.ts';
 import { takingTurns } from './turns.ts';
@@ -19,7 +20,7 @@ export interface Scope {
 export interface Database {
   url: string;
   /** A transaction that sees one company's rows, whatever its queries ask for. */
-  inCompany<T>(companyId: string, work: (tx: Tx) => Promise<T>): Promise<T>;
+  inCompany<T>(companyId: string, work: (tx: Tx) => Promise<T>, isolation?: IsolationLevel): Promise<T>;
   /** Sees every company. Only for sessions, joining, ingest and housekeeping. */
   acrossCompanies: Queries;
   /** The connections of `acrossCompanies`, for prepared statements and COPY. */
@@ -53,31 +54,40 @@ function openPool(url: string, max: number, ...setUp: string[]): pg.Pool {
     onConnect: async (client) => {
       // A broken connection fails its next query, and the pool replaces it.
       client.on('error', ignore);
-      await client.query([PLAIN_ROLE, SHORT_WORK, ...setUp].join(';'));
+      await client.query([PLAIN_ROLE, SHORT_WORK, "set timezone = 'UTC'", ...setUp].join(';'));
     },
   });
   return pool.on('error', ignore);
 }
 
-function queriesOn(pool: pg.Pool): Queries {
-  return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool, cursor: Cursor }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+/** Leaves `begin` to the caller, who can then send more in the same round trip. */
+class LateBeginner extends PostgresDriver {
+  override async beginTransaction(): Promise<void> {}
+}
+
+function queriesOn(pool: pg.Pool, Driver = PostgresDriver): Queries {
+  const config = { pool, cursor: Cursor };
+  class Dialect extends PostgresDialect {
+    override createDriver(): PostgresDriver {
+      return new Driver(config);
+    }
+  }
+  return new Kysely<DB>({ dialect: new Dialect(config), plugins: [new CamelCaseColumns()] });
 }
 
 export function openDatabase(url: string): Database {
   const companyPool = openPool(url, limits.connections.shared);
   const crossingPool = openPool(url, 6, ALL_COMPANIES);
   const geoPool = openPool(url, 6);
-  const companies = queriesOn(companyPool);
+  const companies = queriesOn(companyPool, LateBeginner);
   const inTurn = takingTurns(limits.connections.perCompany, CONNECT_WITHIN_MS);
   return {
     url,
-    inCompany: (companyId, work) =>
+    inCompany: (companyId, work, isolation = 'read committed') =>
       inTurn(companyId, () =>
         companies.transaction().execute(async (tx) => {
-          await sql`select set_config('app.company_id', ${companyId}, true)`.execute(tx);
+          const confine = `select set_config('app.company_id', ${pg.escapeLiteral(companyId)}, true)`;
+          await sql.raw(`begin isolation level ${isolation}; ${confine}`).execute(tx);
           return work(tx);
         }),
       ),

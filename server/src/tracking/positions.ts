@@ -25,5 +25,5 @@ export async function listFleet(scope: Scope): Promise<FleetDriver[]> {
   const tripOf = new Map(started.map(({ driverId, id }) => [driverId, id]));
   return drivers
     .filter((driver) => driver.userId)
-    .map((driver) => ({ ...driver, startedTripId: tripOf.get(driver.id) ?? null }));
+    .map((driver) => Object.assign(driver, { startedTripId: tripOf.get(driver.id) ?? null }));
 }
