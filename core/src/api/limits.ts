@@ -24,6 +24,7 @@ export const limits = {
   importAddresses: 100,
   importReaders: { processes: 2, seconds: 30, heapMegabytes: 300, filesHeld: 24 },
   unpackedBytes: 64 * 1024 * 1024,
+  exportSnapshots: { atOnce: 2, minutes: 5, stallSeconds: 30 },
   statementLines: 10_000,
   chartDays: 366,
   socketsPerSession: 20,

@@ -12,7 +12,8 @@ import { rowsOf } from '@cab/test/support/site';
 import { parse } from 'csv-parse/sync';
 import * as fc from 'fast-check';
 import { unzipSync } from 'fflate';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
+import { snapshotTaker } from './snapshots.ts';
 import { markAsText, unmark } from './spreadsheet-text.ts';
 
 const server = await startServer();
@@ -150,4 +151,41 @@ test("the owner's one download has every row of the company, past any page, and 
   const everything = Buffer.concat(Object.values(files)).toString();
   for (const secret of [inviteCode!, invited.id, hotel.id]) expect(everything).not.toContain(secret);
   expect((await download(server, await large.addStaff(), exportCompany)).status).toBe(403);
+});
+
+test("the files of the owner's download agree, though trips are booked while it is read", async () => {
+  const busy = await registerFirm(server);
+  await busy.bookTrip();
+  const { inCompany } = server.database;
+  vi.spyOn(server.database, 'inCompany').mockImplementationOnce((id, work, isolation) =>
+    inCompany(id, (tx) => busy.bookTrip().then(() => work(tx)), isolation),
+  );
+  const files = unzipSync(await (await download(server, busy.owner, exportCompany, {}, '*/*')).bytes());
+  vi.restoreAllMocks();
+  expect((await busy.owner.call(listTrips)).items).toHaveLength(2);
+  for (const path of ['trips.csv', 'tables/trips.csv', 'tables/events.csv'])
+    expect(table(files[path]!), path).toHaveLength(1);
+  expect(Buffer.from(files['about.txt']!).toString()).toMatch(/^These files show .* at \S+Z\.\s*$/);
+  const held =
+    "select from pg_locks where relation = 'location_points'::regclass and database = (select oid from pg_database where datname = current_database())";
+  await expect.poll(() => rowsOf(server, held)).toEqual([]);
+});
+
+const isLate = async (snapshot) =>
+  (await snapshot.read((tx) => tx.selectFrom('cars').select('id').execute())).late;
+
+test('downloads hold two connections at most, one for a company, and the rest read without a snapshot', async () => {
+  const take = snapshotTaker(server.database);
+  const [a, b, c] = [1, 2, 3].map(() => crypto.randomUUID());
+  const snapshots = await Promise.all([a, a, b, c].map((id) => take(id)));
+  expect(await Promise.all(snapshots.map(isLate))).toEqual([false, true, false, true]);
+  for (const snapshot of snapshots) snapshot.giveUp();
+});
+
+test.each([
+  { minutes: 0, stallSeconds: 30 },
+  { minutes: 5, stallSeconds: 0 },
+])('a download goes on after its snapshot has run out of time (%o)', async (limits) => {
+  const snapshot = await snapshotTaker(server.database, { atOnce: 1, ...limits })(firm.company.id);
+  await expect.poll(() => isLate(snapshot)).toBe(true);
 });

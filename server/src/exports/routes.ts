@@ -6,6 +6,7 @@ import type { Api, Asked } from '../http/api.ts';
 import { companyArchive } from './company-archive.ts';
 import { listedFields } from './layouts.ts';
 import { type List, sheetOfList } from './sheets.ts';
+import { snapshotTaker } from './snapshots.ts';
 
 function isList(endpoint: Endpoint): endpoint is List {
   return !['public', 'user'].includes(endpoint.access) && listedFields(endpoint) !== undefined;
@@ -29,8 +30,9 @@ export function exportRoutes(api: Api): void {
     });
   }
 
+  const takeSnapshot = snapshotTaker(api.services.database);
   api.bareRoute(exportCompany, async (asked) => {
-    const archive = await companyArchive(api, asked);
+    const archive = await companyArchive(asked, await takeSnapshot(asked.caller.company.id));
     nameFile(asked, exportCompany, 'zip');
     return asked.reply.type(exportCompany.download).send(archive);
   });

@@ -1,7 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Endpoint } from '@cab/core/api/endpoint';
 import type { Page } from '@cab/core/api/fields';
-import { limits } from '@cab/core/api/limits';
 import { DECIMAL_COMMA } from '@cab/core/exports/schema';
 import { reportCustomers } from '@cab/core/reports/schema';
 import type { Api, Asked } from '../http/api.ts';
@@ -10,7 +9,13 @@ import { type Layout, layoutOf } from './layouts.ts';
 
 export type List = Endpoint & { access: 'member' };
 
-const ROWS_PER_TURN = 500;
+export interface PageWanted {
+  cursor?: string;
+  limit: number;
+}
+
+const ROWS_PER_PAGE = 1000;
+const ROWS_PER_TURN = 200;
 
 export function dialectOf({ request }: Pick<Asked<List>, 'request'>): Dialect {
   return request.headers.accept?.includes(DECIMAL_COMMA) ? SEMICOLONS : COMMAS;
@@ -36,21 +41,32 @@ export async function* sheetOf(
   }
 }
 
+/** Every page of a list. The database reads each one while the one before is written out. */
+export async function* pagesOf(
+  read: (page: PageWanted) => Promise<Page<unknown>>,
+  limit = ROWS_PER_PAGE,
+): AsyncGenerator<unknown[]> {
+  let next: Promise<Page<unknown>> | undefined = read({ cursor: undefined, limit });
+  while (next) {
+    const { items, nextCursor }: Page<unknown> = await next;
+    next = nextCursor ? read({ cursor: nextCursor, limit }) : undefined;
+    // A failure is thrown when its page is asked for, which may be much later or never.
+    next?.catch(() => {});
+    yield items;
+  }
+}
+
 /**
  * All of a list, read through its own route, so that it holds just what the caller may see. Each page has a
  * transaction of its own, and a slow download therefore holds no connection.
  */
 export function sheetOfList(api: Api, list: List, asked: Asked<List>): AsyncGenerator<string, void> {
+  const read = (page: PageWanted): Promise<Page<unknown>> =>
+    api.answer(list, {
+      ...asked,
+      query: { ...(asked.query as object | undefined), ...page },
+    } as never) as never;
   // Each page of this report sums the whole period again, so it is read in few.
-  const limit = Object.is(list, reportCustomers) ? 5000 : limits.page.most;
-  async function* pages(): AsyncGenerator<unknown[]> {
-    let cursor: string | null | undefined;
-    do {
-      const query = { ...(asked.query as object | undefined), cursor, limit };
-      const page = (await api.answer(list, { ...asked, query } as never)) as unknown as Page<unknown>;
-      yield page.items;
-      cursor = page.nextCursor;
-    } while (cursor);
-  }
-  return sheetOf(pages(), layoutOf(list, asked.caller.company), dialectOf(asked));
+  const pages = Object.is(list, reportCustomers) ? pagesOf(read, 5000) : pagesOf(read);
+  return sheetOf(pages, layoutOf(list, asked.caller.company), dialectOf(asked));
 }
