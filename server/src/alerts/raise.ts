@@ -1,5 +1,5 @@
 import type { AlertType } from '@cab/core/alerts/schema';
-import type { Scope } from '../db/database.ts';
+import type { Scope, Tx } from '../db/database.ts';
 import { inserting, type Write, writeTogether } from '../db/writes.ts';
 import type { CompanyWork } from '../live/work.ts';
 import { toAlert } from './unread.ts';
@@ -17,14 +17,18 @@ export function forDriver(driverId: string, news: News): Addressed {
   return { ...news, recipientId: driverId, forDriver: true };
 }
 
+// A phone's backlog has news for the office in every other tap.
+const staffSeenIn = new WeakMap<Tx, { id: string }[]>();
+
 /** The news once for each owner and dispatcher. */
 export async function forOffice({ tx, companyId }: Scope, news: News): Promise<Addressed[]> {
-  const staff = await tx
+  const joined = tx
     .selectFrom('members')
     .select('id')
     .where((is) => is.and({ companyId, driverId: null }))
-    .where('userId', 'is not', null)
-    .execute();
+    .where('userId', 'is not', null);
+  const staff = staffSeenIn.get(tx) ?? (await joined.execute());
+  staffSeenIn.set(tx, staff);
   return staff.map(({ id }) => ({ ...news, recipientId: id, forDriver: false }));
 }
 

@@ -12,9 +12,10 @@ export function recordsOf<Row>(
   fields: (keyof Row & string)[],
 ): RawBuilder<Row> {
   const columns = fields.map((field) => ({ field, name: field.replace(/[A-Z]/g, '_$&').toLowerCase() }));
+  const blank = Object.fromEntries(columns.map(({ name }) => [name, undefined]));
   const records = rows.map((row) => {
-    const record: Record<string, unknown> = {};
-    for (const { field, name } of columns) if (row[field] !== null) record[name] = row[field];
+    const record: Record<string, unknown> = { ...blank };
+    for (const { field, name } of columns) record[name] = row[field] ?? undefined;
     return record;
   });
   return sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})`;

@@ -1,7 +1,9 @@
+import { limits } from '@cab/core/api/limits';
 import { invalid } from '@cab/core/api/problem';
 import { type Booking, bookingErrors, seriesTimes } from '@cab/core/trips/booking';
 import type { Trip, TripFields } from '@cab/core/trips/schema';
 import type { Work } from '../live/work.ts';
+import { giveWay } from './give-way.ts';
 import { loadNamedRecords, withCustomerId } from './named-records.ts';
 import { newReferences } from './references.ts';
 import { revise } from './revise.ts';
@@ -48,6 +50,7 @@ export async function bookTrips(work: Work, bookings: NewTrip[]): Promise<Trip[]
   );
   const records = await loadNamedRecords(work, wanted);
   const references = await newReferences(work, wanted.length);
+  await giveWay(wanted.length);
   const trips = wanted.map(({ id, seriesId = null, ...fields }, index) =>
     revise(blankTrip(work, { id, seriesId, reference: references[index] }), fields, records, work.now),
   );
@@ -62,6 +65,7 @@ export async function book(work: Work, id: string, booking: Booking): Promise<Tr
   const { timezone } = work.company;
   refuseErrors(bookingErrors(booking, timezone));
   const { repeat, ...fields } = await withCustomerId(work, booking);
+  if (repeat) await giveWay(limits.seriesDays);
   const times = repeat ? seriesTimes(fields.scheduledAt, repeat, timezone) : [fields.scheduledAt];
   const trips = times.map((scheduledAt, index) => ({
     ...fields,

@@ -6,6 +6,7 @@ import type { Trip, TripFields } from '@cab/core/trips/schema';
 import { changesBetween } from '@cab/core/trips/timeline';
 import type { Work } from '../live/work.ts';
 import { refuseErrors } from './book.ts';
+import { giveWay } from './give-way.ts';
 import { loadNamedRecords, withCustomerId } from './named-records.ts';
 import { eventsOfEdit, revise } from './revise.ts';
 import { saveTrips, type TripChange } from './save-trips.ts';
@@ -49,6 +50,7 @@ export async function editTrip(work: Work, id: string, sent: TripEdit): Promise<
 
   const first = edited(trip, edit.scheduledAt);
   requireAllowed(trip, first.after);
+  await giveWay(following.length);
   const moved = movingAlike(trip.scheduledAt, first.after.scheduledAt, work.company.timezone);
   const rest = following.map((later) => edited(later, moved(later.scheduledAt)));
   const [saved] = await saveTrips(work, [first, ...rest]);

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { raising } from '../alerts/raise.ts';
 import { inserting, type Write, writeTogether } from '../db/writes.ts';
 import type { CompanyWork, Work } from '../live/work.ts';
+import { giveWay } from './give-way.ts';
 import { alertsAbout, type Happening } from './trip-alerts.ts';
 import { concernsDriver } from './trip-queries.ts';
 import { addingTrips, changingTrips, type Revision } from './trip-rows.ts';
@@ -98,6 +99,7 @@ export async function saveTrips<const Changes extends TripChange[]>(
   work: Work,
   changes: Changes,
 ): Promise<{ [Index in keyof Changes]: Trip }> {
+  await giveWay(changes.length);
   const all = changes.map((change) => (change.events.length > 0 ? stamped(work, change) : change));
   const real = all.filter(({ events }) => events.length > 0);
   const happenings = real.flatMap((change) => change.events.map((event) => happeningOf(work, change, event)));
