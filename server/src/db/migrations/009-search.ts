@@ -2,6 +2,7 @@ import { wall } from '../wall.ts';
 
 // docs/trips.md explains this index. Its tables have no foreign keys, which would cost more than their rows do.
 export const search: string = `
+  lock table trips in share row exclusive mode;
   drop table trip_words;
   drop function word_mark;
 
@@ -26,7 +27,8 @@ export const search: string = `
     slot integer not null,
     primary key (company_id, block, slot)
   );
-  create index slots_by_time on search_slots (company_id, scheduled_at, trip_id);
+  -- Partial, or for a company that its statistics lack the planner would read through this to find one slot.
+  create index slots_by_time on search_slots (company_id, scheduled_at, trip_id) where isfinite(scheduled_at);
   ${wall('search_slots')}
 
   -- One bit for each slot of the block.

@@ -37,7 +37,7 @@ function queued({ q, state, order }: Search, inRange: Condition): Query {
 function blocksFor(companyId: string, search: Search, inRange: Condition): Query {
   const { q, state = tripState.options, order, finish } = search;
   const edge = (side: Search['order']): Query =>
-    sql`select * from search_slots where ${inRange} order by ${inOrder(side)} limit 1`;
+    sql`select * from search_slots where ${inRange} and isfinite(scheduled_at) order by ${inOrder(side)} limit 1`;
   return sql`
     with first as materialized (${edge('asc')}), last as materialized (${edge('desc')})
     select block,
