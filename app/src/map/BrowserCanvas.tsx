@@ -51,13 +51,13 @@ export function BrowserCanvas({
   useImperativeHandle(
     ref,
     () => ({
-      fit: (bounds) => map?.fitBounds(bounds, { padding: FIT_PADDING, duration: GLIDE_MS }),
-      centreOn: (center, covered, leastZoom) =>
+      fit: (bounds, duration) => map?.fitBounds(bounds, { padding: FIT_PADDING, duration }),
+      centreOn: (center, covered, leastZoom, duration) =>
         map?.easeTo({
           center,
           zoom: Math.max(map.getZoom(), leastZoom),
           offset: [0, -covered / 2],
-          duration: GLIDE_MS,
+          duration,
         }),
       zoomBy: (levels) => map?.zoomTo(map.getZoom() + levels, { duration: GLIDE_MS / 2 }),
       centre: () => Promise.resolve(map?.getCenter().wrap()),

@@ -63,11 +63,13 @@ export function Canvas({
   useImperativeHandle(
     loaded ? ref : null,
     () => ({
-      fit: (bounds) => camera.current?.fitBounds(bounds, { ...glide, padding: FIT_PADDING }),
-      centreOn: ({ lat, lng }, covered, leastZoom) =>
+      fit: (bounds, duration) =>
+        camera.current?.fitBounds(bounds, { ...glide, duration, padding: FIT_PADDING }),
+      centreOn: ({ lat, lng }, covered, leastZoom, duration) =>
         void map.current?.getZoom().then((zoom) =>
           camera.current?.easeTo({
             ...glide,
+            duration,
             center: [lng, lat],
             zoom: Math.max(zoom, leastZoom),
             padding: { top: 0, right: 0, bottom: covered, left: 0 },

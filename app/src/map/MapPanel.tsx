@@ -13,7 +13,7 @@ import { Text } from '../ui/Text';
 import { makeStyles } from '../ui/theme';
 import { useAim, type Aim } from './aim';
 import { Canvas } from './Canvas';
-import type { Camera, CanvasProps } from './canvas-contract';
+import { GLIDE_MS, type Camera, type CanvasProps } from './canvas-contract';
 import type { Streets } from './streets';
 
 type Props = Pick<CanvasProps, 'label' | 'overlays' | 'cars' | 'onPress'> & {
@@ -49,7 +49,7 @@ export function MapPanel({ streets, aim, everything, instead, children, ...canva
   };
   const showAll = (): void => {
     hold();
-    camera?.fit(frameAround(everything) ?? streets.home);
+    camera?.fit(frameAround(everything) ?? streets.home, GLIDE_MS);
   };
   const withoutMap = (title: string, action: string, onPress: () => void): ReactNode => (
     <View style={styles.panel}>

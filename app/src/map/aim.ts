@@ -2,7 +2,7 @@ import type { LatLng } from '@cab/core/geo/schema';
 import type { Bounds } from '@cab/core/map/bounds';
 import { frameAround, muchTheSame } from '@cab/core/map/frame';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import type { Camera } from './canvas-contract';
+import { GLIDE_MS, type Camera } from './canvas-contract';
 
 const STREET_NAMES_ZOOM = 13;
 
@@ -27,12 +27,14 @@ export function useAim(camera: Camera | null, { points, subject, revision, follo
   const look = useEffectEvent((picked: boolean) => {
     const frame = frameAround(points);
     if (!frame || !camera) return;
-    const anew = picked || last.current?.camera !== camera;
+    const opening = last.current?.camera !== camera;
+    const anew = picked || opening;
     // In a large fleet somebody comes on duty every few seconds, and the map would never stand still.
     if (!anew && followAbove === undefined && muchTheSame(last.current!.frame, frame)) return;
     last.current = { camera, frame };
-    if (followAbove === undefined) camera.fit(frame);
-    else camera.centreOn(points[0]!, followAbove, anew ? STREET_NAMES_ZOOM : 0);
+    const glideMs = opening ? 0 : GLIDE_MS;
+    if (followAbove === undefined) camera.fit(frame, glideMs);
+    else camera.centreOn(points[0]!, followAbove, anew ? STREET_NAMES_ZOOM : 0, glideMs);
   });
 
   useEffect(() => {

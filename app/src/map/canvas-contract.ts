@@ -31,9 +31,9 @@ export type Car = LatLng & {
 export type Overlay = { id: string; data: FeatureCollection; layers: OverlayLayer[] };
 
 export type Camera = {
-  fit: (bounds: Bounds) => void;
+  fit: (bounds: Bounds, glideMs: number) => void;
   /** `covered` is how much of the map's foot something else hides. */
-  centreOn: (point: LatLng, covered: number, leastZoom: number) => void;
+  centreOn: (point: LatLng, covered: number, leastZoom: number, glideMs: number) => void;
   zoomBy: (levels: number) => void;
   centre: () => Promise<LatLng | undefined>;
 };
