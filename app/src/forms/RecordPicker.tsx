@@ -34,7 +34,7 @@ export function RecordPicker<E extends Endpoint>({
   ...field
 }: Props<E, RecordOf<E>>): ReactNode {
   const [typed, setTyped] = useState<string>();
-  const q = useDebounced(typed ?? '', 120);
+  const q = useDebounced(typed ?? '');
   const read = useRead(list, { query: { q: q || undefined, limit: 6 } } as unknown as Input<E>);
   const records =
     q === (typed ?? '') ? (read.data as { items: RecordOf<E>[] } | undefined)?.items : undefined;

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme, type Tone } from './theme';
 
@@ -8,11 +8,11 @@ export type Glyph = LucideIcon;
 
 type Props = { icon: Glyph; tone?: Tone; size?: number };
 
-export function Icon({ icon: Shape, tone = 'ink', size }: Props): ReactNode {
+export const Icon = memo(function Icon({ icon: Shape, tone = 'ink', size }: Props): ReactNode {
   const { colors, desk } = useTheme();
   return (
     <View aria-hidden>
       <Shape color={colors[tone]} size={size ?? (desk ? 16 : 20)} />
     </View>
   );
-}
+});

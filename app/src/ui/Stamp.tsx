@@ -1,6 +1,6 @@
 import { statusNames } from '@cab/core/fleet/drivers';
 import { stateNames } from '@cab/core/trips/schema';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
@@ -24,7 +24,7 @@ export const driverStamps = {
 
 export const unsentStamp = { label: 'Not sent yet', tone: 'amber' } as const satisfies Props;
 
-export function Stamp({ label, tone = 'ink', icon }: Props): ReactNode {
+export const Stamp = memo(function Stamp({ label, tone = 'ink', icon }: Props): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -37,7 +37,7 @@ export function Stamp({ label, tone = 'ink', icon }: Props): ReactNode {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(() => ({
   hug: { flexDirection: 'row' },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { faces } from './fonts';
 import { makeStyles, useTheme, type Tone } from './theme';
@@ -13,7 +13,15 @@ type Props = TextProps & {
   grow?: boolean;
 };
 
-export function Text({ variant = 'body', tone, size, align, grow, style, ...props }: Props): ReactNode {
+export const Text = memo(function Text({
+  variant = 'body',
+  tone,
+  size,
+  align,
+  grow,
+  style,
+  ...props
+}: Props): ReactNode {
   const styles = useStyles();
   const color = useTheme().colors[tone ?? (variant === 'label' ? 'faint' : 'ink')];
   return (
@@ -30,7 +38,7 @@ export function Text({ variant = 'body', tone, size, align, grow, style, ...prop
       ]}
     />
   );
-}
+});
 
 const useStyles = makeStyles(({ desk }) => {
   const body = desk ? { fontSize: 14, lineHeight: 20 } : { fontSize: 16, lineHeight: 22 };

@@ -1,12 +1,14 @@
 import { useEffect, useState } from 'react';
 
+const TYPING_PAUSE_MS = 120;
+
 /** The value, once it has stopped changing for a moment. */
-export function useDebounced<T>(value: T, delayMs = 300): T {
+export function useDebounced<T>(value: T): T {
   const [settled, setSettled] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(value), delayMs);
+    const timer = setTimeout(() => setSettled(value), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [value, delayMs]);
+  }, [value]);
   return settled;
 }
 

@@ -1,5 +1,5 @@
 import type { LatLng } from '@cab/core/geo/schema';
-import { useEffect, useImperativeHandle, type ReactNode, type Ref } from 'react';
+import { memo, useEffect, useImperativeHandle, type ReactNode, type Ref } from 'react';
 import { ScrollView } from 'react-native';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -21,7 +21,7 @@ type Props = {
 };
 
 /** The booking form, always at hand and ready for the next call as soon as one is saved. */
-export function BookingPane({ ref, hidden, onSketch }: Props): ReactNode {
+export const BookingPane = memo(function BookingPane({ ref, hidden, onSketch }: Props): ReactNode {
   const styles = useStyles();
   const startAgain = (): void => {
     form.reset();
@@ -56,7 +56,7 @@ export function BookingPane({ ref, hidden, onSketch }: Props): ReactNode {
       </Stack>
     </Pane>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   pane: { width: '27%', minWidth: 330, maxWidth: 440, borderRightWidth: 1, borderRightColor: colors.edge },

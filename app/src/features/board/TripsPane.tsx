@@ -27,7 +27,7 @@ export function TripsPane({ selectedId, onlyOf, onSelect }: Props): ReactNode {
   const search = useRef<TextInputInstance>(null);
   const [state, setState] = useState<Filters['state']>('open');
   const [typed, setTyped] = useState('');
-  const q = useDebounced(typed.trim(), 200);
+  const q = useDebounced(typed.trim());
   const trips = useTripList(q ? { q } : { state, driverId: onlyOf?.id });
   useShortcuts({ '/': () => search.current?.focus(), ...steppingKeys(trips.items, selectedId, onSelect) });
 

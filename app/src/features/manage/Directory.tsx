@@ -2,7 +2,7 @@ import type { Customer } from '@cab/core/customers/schema';
 import type { Car } from '@cab/core/fleet/cars';
 import type { Driver } from '@cab/core/fleet/drivers';
 import FileUp from 'lucide-react-native/icons/file-up';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useGo } from '../../navigation/go';
 import type { ManageList } from '../../navigation/routes';
 import { useFormat } from '../../store/member';
@@ -29,7 +29,7 @@ export function Directory({ list, openId, onOpen }: Props): ReactNode {
   const { gutter } = useTheme();
   const [search, setSearch] = useState('');
   const [archived, setArchived] = useState(false);
-  const query = { q: useDebounced(search.trim(), 120) || undefined, archived };
+  const query = { q: useDebounced(search.trim()) || undefined, archived };
   const pages = usePages(endpoint, query);
 
   let empty = (
@@ -74,9 +74,7 @@ export function Directory({ list, openId, onOpen }: Props): ReactNode {
         look="rows"
         source={pages}
         keyOf={({ id }) => id}
-        renderItem={(entry) => (
-          <EntryRow entry={entry} selected={entry.id === openId} onPress={() => onOpen(entry.id)} />
-        )}
+        renderItem={(entry) => <EntryRow entry={entry} selected={entry.id === openId} onOpen={onOpen} />}
         header={<UnsentRows path={endpoint.path} />}
         empty={empty}
       />
@@ -84,7 +82,10 @@ export function Directory({ list, openId, onOpen }: Props): ReactNode {
   );
 }
 
-function EntryRow({ entry, ...row }: { entry: Entry; selected: boolean; onPress: () => void }): ReactNode {
+type RowProps = Pick<Props, 'onOpen'> & { entry: Entry; selected: boolean };
+
+const EntryRow = memo(function EntryRow({ entry, selected, onOpen }: RowProps): ReactNode {
+  const row = { selected, onPress: () => onOpen(entry.id) };
   const format = useFormat();
   const line = (...parts: (string | null)[]): string => parts.filter(Boolean).join(' · ');
   if ('plate' in entry) {
@@ -113,4 +114,4 @@ function EntryRow({ entry, ...row }: { entry: Entry; selected: boolean; onPress:
     );
   }
   return <ListRow {...row} title={entry.name} detail={format.phone(entry.phone)} />;
-}
+});

@@ -20,7 +20,7 @@ export function PlacesScreen(): ReactNode {
   const go = useGo();
   const { desk } = useTheme();
   const [search, setSearch] = useState('');
-  const query = { q: useDebounced(search.trim(), 120) || undefined };
+  const query = { q: useDebounced(search.trim()) || undefined };
   const pages = usePages(savedPlaces.list, query);
   const add = <Button label="Add place" icon={Plus} onPress={() => go.to('PlaceForm')} />;
   return (

@@ -9,6 +9,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { useFormat } from '../../store/member';
 import { Docket, DocketRow } from '../../ui/Docket';
 import { Icon, type Glyph } from '../../ui/Icon';
@@ -56,6 +57,11 @@ export function TripStamps({ trip, unsent }: { trip: Trip; unsent?: boolean }): 
 
 type Props = { trip: Trip; unsent?: boolean; selected?: boolean; onOpen: (trip: Trip) => void };
 
+/** When a trip leaves a list, those below it come back as new objects, though nothing about them has changed. */
+function sameProps({ trip, ...rest }: Props, { trip: next, ...nextRest }: Props): boolean {
+  return shallowEqual(trip, next) && shallowEqual(rest, nextRest);
+}
+
 export const TripItem = memo(function TripItem({ trip, unsent, selected, onOpen }: Props): ReactNode {
   const format = useFormat();
   const { desk } = useTheme();
@@ -77,4 +83,4 @@ export const TripItem = memo(function TripItem({ trip, unsent, selected, onOpen 
       onPress={() => onOpen(trip)}
     />
   );
-});
+}, sameProps);

@@ -24,7 +24,7 @@ import { useFleetForOffline } from './suggestions';
 function useSearchText(): [string, (text: string) => void] {
   const [{ q = '' }, setParams] = useParams<'Trips'>();
   const [typed, setTyped] = useState<string>();
-  const settled = useDebounced(typed, 200);
+  const settled = useDebounced(typed);
   useEffect(() => {
     if (settled !== undefined) setParams({ q: settled || undefined });
   }, [settled, setParams]);
