@@ -1,3 +1,4 @@
+import { MINUTE } from '@cab/core/time/calendar';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
@@ -30,6 +31,11 @@ const dayFormat = new Intl.DateTimeFormat(undefined, {
   timeZone: 'UTC',
 });
 
+function wallClock(): Date {
+  const now = new Date();
+  return new Date(now.getTime() - now.getTimezoneOffset() * MINUTE);
+}
+
 export function DateField({ value, onChange, ...field }: DateFieldProps): ReactNode {
   const styles = useFieldStyles();
   const day = value ? new Date(`${value}T12:00:00Z`) : undefined;
@@ -40,7 +46,7 @@ export function DateField({ value, onChange, ...field }: DateFieldProps): ReactN
       <Press
         aria-label={field.label}
         accessibilityValue={{ text }}
-        onPress={() => picker.open(day ?? new Date())}
+        onPress={() => picker.open(day ?? wallClock())}
         style={[styles.box, styles.padded, !!field.error && styles.invalid]}
       >
         <Text tone={day ? 'ink' : 'faint'} grow>
@@ -59,12 +65,7 @@ export function TimeField(props: TimeFieldProps): ReactNode {
   );
   const open = (): void => {
     const typed = new Date(`2000-01-01T${props.value}:00Z`);
-    const now = new Date();
-    picker.open(
-      Number.isNaN(typed.getTime())
-        ? new Date(Date.UTC(2000, 0, 1, now.getHours(), now.getMinutes()))
-        : typed,
-    );
+    picker.open(Number.isNaN(typed.getTime()) ? wallClock() : typed);
   };
   return (
     <TextField
