@@ -78,6 +78,7 @@ const expectations = {
 const nothing = async () => {};
 const yes = async () => true;
 const never = () => () => {};
+const refuse = () => Promise.reject(new Error('The system refused.'));
 let store;
 
 async function launch(token, link = null) {
@@ -106,6 +107,7 @@ async function launch(token, link = null) {
       onReadings: never,
     },
     setup: { checks: {}, batteryPct: async () => 80, openSettings: nothing },
+    files: { pick: refuse, download: refuse, print: refuse },
   });
   await render(<App store={store} />);
 }
@@ -153,4 +155,16 @@ describe.each(Object.entries(audiences))('%s', (audience, { tabs, above }) => {
       await fireEvent.press(await screen.findByRole('button', { name: /Continue|Allow location/ }, PATIENCE));
     await shown(text);
   });
+});
+
+test.each([
+  ['Import', 'Choose a file', /file couldn’t be opened/],
+  ['Statement', 'Print', /couldn’t be printed/],
+  ['Statement', 'Export', /file couldn’t be saved/],
+])('%s says so when the phone fails at “%s”', async (name, button, message) => {
+  const [text, params] = expectations[name];
+  await launch(tokens.office, linkTo(name, params));
+  await shown(text);
+  await fireEvent.press(await screen.findByRole('button', { name: button }, PATIENCE));
+  await shown(message);
 });

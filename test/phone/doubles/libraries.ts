@@ -55,12 +55,12 @@ const doubles = {
   },
   'expo-clipboard': { setStringAsync: null },
   'expo-audio': {},
-  'expo-document-picker': {},
+  'expo-document-picker': { getDocumentAsync: null },
   'expo-file-system': {},
   'expo-intent-launcher': { ActivityAction: {} },
   'expo-localization': {},
-  'expo-print': {},
-  'expo-sharing': {},
+  'expo-print': { printAsync: null },
+  'expo-sharing': { shareAsync: null },
   'expo/fetch': {},
 };
 

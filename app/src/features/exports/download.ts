@@ -1,5 +1,6 @@
-import { pathOf } from '@cab/client/api/caller';
+import { pathOf, Unreachable } from '@cab/client/api/caller';
 import type { Endpoint, Input } from '@cab/core/api/endpoint';
+import { Refusal } from '@cab/core/api/problem';
 import { DECIMAL_COMMA } from '@cab/core/exports/schema';
 import { useState } from 'react';
 import { useServices } from '../../store/hooks';
@@ -9,6 +10,12 @@ import { useToast } from '../../ui/toast';
 /** A name that every file system takes. */
 export function fileNameOf(name: string, extension: string): string {
   return `${name.replace(/[^\p{L}\p{N}]+/gu, '-').toLowerCase()}.${extension}`;
+}
+
+export function whyNotSaved(error: unknown): string {
+  return error instanceof Refusal || error instanceof Unreachable
+    ? problemFrom(error).detail
+    : 'The file couldn’t be saved. Check that this device has free space.';
 }
 
 /** Saves a list as CSV, or the file that an endpoint gives. The second value says that it is on its way. */
@@ -29,7 +36,7 @@ export function useDownload<E extends Endpoint>(
         accept: (endpoint.download ?? 'text/csv') + (decimalComma ? `; ${DECIMAL_COMMA}` : ''),
         fileName: fileNameOf(name, endpoint.download ? 'zip' : 'csv'),
       })
-      .catch((error: unknown) => toast(problemFrom(error).detail, { tone: 'red' }))
+      .catch((error: unknown) => toast(whyNotSaved(error), { tone: 'red' }))
       .finally(() => setBusy(false));
   }
 

@@ -14,6 +14,7 @@ import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
+import { useToast } from '../../ui/toast';
 import { AddressesStep } from './AddressesStep';
 import { ColumnsStep } from './ColumnsStep';
 import { FileStep } from './FileStep';
@@ -27,6 +28,10 @@ import { RejectedRows } from './RejectedRows';
 
 const STEPS = ['File', 'Columns', 'Addresses', 'Preview'] as const;
 type Step = (typeof STEPS)[number];
+
+// A picker also lists a cloud drive's files, which may be out of reach.
+const UNREADABLE =
+  'That file couldn’t be opened. Save it on this device as CSV or Excel, and choose it again.';
 
 export function ImportScreen(): ReactNode {
   const [params, setParams] = useParams<'Import'>();
@@ -71,6 +76,7 @@ function ImportOf({ kind, onStart }: { kind: ImportKind; onStart: (kind: ImportK
   const { files } = useServices();
   const { desk } = useTheme();
   const format = useFormat();
+  const toast = useToast();
   const [reached, setStep] = useState<Step>('Columns');
   useLeaveGuard(importing);
 
@@ -86,7 +92,7 @@ function ImportOf({ kind, onStart }: { kind: ImportKind; onStart: (kind: ImportK
   }
 
   async function pick(): Promise<void> {
-    const picked = await files.pick();
+    const picked = await files.pick().catch(() => toast(UNREADABLE, { tone: 'red' }));
     if (picked) await importing.open(picked);
   }
   async function leaveColumns(): Promise<void> {

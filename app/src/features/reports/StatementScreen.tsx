@@ -13,6 +13,7 @@ import { Section } from '../../ui/Section';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
+import { useToast } from '../../ui/toast';
 import { ExportButton } from '../exports/ExportButton';
 import { workFigures, type Figure } from './measures';
 import { PeriodPicker } from './PeriodPicker';
@@ -40,6 +41,7 @@ function StatementOf({ id, isDriver }: { id: string; isDriver: boolean }): React
   const { period, spelled } = usePeriod(params);
   const { desk, gutter } = useTheme();
   const { files } = useServices();
+  const toast = useToast();
   const company = useCompany();
   const format = useFormat();
   const endpoint = isDriver ? getDriverStatement : getCustomerStatement;
@@ -55,7 +57,9 @@ function StatementOf({ id, isDriver }: { id: string; isDriver: boolean }): React
       label="Print"
       icon={Printer}
       onPress={() =>
-        files.print(statementPage({ title, period: spelled, company, statement, figures }, format))
+        files
+          .print(statementPage({ title, period: spelled, company, statement, figures }, format))
+          .catch(() => toast('The statement couldn’t be printed. Try again, or export it.', { tone: 'red' }))
       }
     />
   );
