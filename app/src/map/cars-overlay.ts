@@ -53,7 +53,7 @@ function carLayers({ colors, font }: Ink, crowded: boolean): OverlayLayer[] {
           ICON_SCALE,
         ],
         // Names keep clear of the cars, but not of the empty margin of their icons.
-        'icon-padding': -12,
+        'icon-padding': [-12],
         'icon-image': ['case', ['<', ['get', 'headingDeg'], 0], 'cab-disc', 'cab-arrow'],
         'icon-rotate': ['get', 'headingDeg'],
         'symbol-z-order': 'source',

@@ -4,7 +4,8 @@ import type { Feature, FeatureCollection } from 'geojson';
 import type { Ink, Overlay } from './canvas-contract';
 
 export const ICON_SCALE = 0.68;
-export const ON_TOP = { 'icon-allow-overlap': true, 'icon-size': ICON_SCALE, 'icon-padding': 0 };
+// Android crashes on a padding that is not an array.
+export const ON_TOP = { 'icon-allow-overlap': true, 'icon-size': ICON_SCALE, 'icon-padding': [0] };
 
 export function collection(features: Feature[]): FeatureCollection {
   return { type: 'FeatureCollection', features };
