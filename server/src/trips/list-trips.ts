@@ -100,7 +100,9 @@ function searchTrips(work: Work, query: ListQuery): Source[] {
 
 /** The index knows nothing of when trips finished. So few matches are sorted, and many are soon met in a scan. */
 async function searchByFinish(work: Work, query: ListQuery): Promise<Source> {
-  const { q, order, from, to, state = FINAL_STATES } = query;
+  const { q, order, from, to } = query;
+  const state = FINAL_STATES.filter((final) => query.state?.includes(final) ?? true);
+  if (state.length === 0) return sql`(select id, finished_at from trips where false)`;
   const { timezone } = work.company;
   const finish = {
     from: from ? startOfDay(from, timezone) : '-infinity',

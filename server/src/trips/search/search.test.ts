@@ -106,6 +106,12 @@ test('a search by the day of finishing goes by that day and order', async () => 
   await firm.cancel(early);
   const found = await firm.list({ q: 'airport', by: 'finished', to: '2031-07-14' });
   expect(found).toMatchObject([{ id: late.id }, { id: early.id }]);
+  await firm.book();
+  await indexQueuedTrips(server.database, firm.company.id);
+  expect(await firm.list({ q: 'airport', by: 'finished', from: '2031-07-14', to: '2031-07-14' })).toEqual(
+    found,
+  );
+  expect(await firm.list({ q: 'airport', by: 'finished', state: 'unassigned' })).toEqual([]);
 });
 
 test('housekeeping indexes a long queue, and leaves a short one', async () => {
