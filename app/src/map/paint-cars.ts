@@ -1,4 +1,4 @@
-import { tagPlacer, type Box } from '@cab/core/map/name-tags';
+import { overlap, tagPlacer, type Box } from '@cab/core/map/name-tags';
 import { faces } from '../ui/fonts';
 import { CORNER, type Colors } from '../ui/theme';
 import type { Car } from './canvas-contract';
@@ -59,13 +59,14 @@ function stopBox({ x, y }: Pixel): Box {
   return { x: x - 24, y: y - 27, width: 48, height: 37 };
 }
 
+function carBox({ x, y, car }: Spot, size: number): Box {
+  const side = car.selected ? 2 * RING_RADIUS : size;
+  return { x: x - side / 2, y: y - side / 2, width: side, height: side };
+}
+
 /** The selected car is always named. Another is if its tag would hide no car, stop or tag. */
 function paintTags(sheet: Sheet, spots: Spot[], stops: Pixel[], size: number): void {
   const { pen } = sheet;
-  const boxOf = ({ x, y, car }: Spot): Box => {
-    const side = car.selected ? 2 * RING_RADIUS : size;
-    return { x: x - side / 2, y: y - side / 2, width: side, height: side };
-  };
   const named = spots
     .filter(({ car }) => car.name && (car.selected || spots.length <= MOST_NAMED))
     .sort((a, b) => Number(!a.car.selected) - Number(!b.car.selected));
@@ -75,10 +76,14 @@ function paintTags(sheet: Sheet, spots: Spot[], stops: Pixel[], size: number): v
   };
   const [names, notes] = [widths(NAME_FONT, 'name'), widths(NOTE_FONT, 'note')];
   const buttons = { ...BUTTONS, x: sheet.width - BUTTONS.width, y: 0 };
-  const place = tagPlacer(sheet, [buttons, ...spots.map(boxOf), ...stops.map(stopBox)]);
+  const place = tagPlacer(sheet, [
+    buttons,
+    ...spots.map((spot) => carBox(spot, size)),
+    ...stops.map(stopBox),
+  ]);
   named.forEach((spot, index) => {
     const width = Math.ceil(Math.max(names[index]!, notes[index]!)) + 2 * TAG.padding;
-    const box = place(boxOf(spot), { width, height: TAG.height }, spot.car.selected);
+    const box = place(carBox(spot, size), { width, height: TAG.height }, spot.car.selected);
     if (box) paintTag(sheet, box, spot.car);
   });
 }
@@ -89,7 +94,12 @@ export function paintCars(sheet: Sheet, spots: Spot[], stops: Pixel[]): void {
   pen.canvas.width = Math.round(width * devicePixelRatio);
   pen.canvas.height = Math.round(height * devicePixelRatio);
   const size = markerSize(sheet, spots.length);
-  for (const spot of spots) paintMarker(sheet, spot, size);
+  for (const spot of spots) {
+    // A pickup or drop must show through the cars round it.
+    pen.globalAlpha = stops.some((stop) => overlap(stopBox(stop), carBox(spot, size / 2))) ? 0.35 : 1;
+    paintMarker(sheet, spot, size);
+  }
+  pen.globalAlpha = 1;
   for (const spot of spots.filter(({ car }) => car.selected)) {
     paintRing(sheet, spot);
     paintMarker(sheet, spot, markerSize(sheet, 1));
