@@ -72,3 +72,20 @@ test('a form that closes gives the focus back to the button that opened it', asy
   await page.getByRole('button', { name: 'Cancel', exact: true }).press('Enter');
   await expect(opener).toBeFocused();
 });
+
+test('a list may shrink while a slow browser still measures its rows', async ({ site, signedIn }) => {
+  const firm = await registerFirm(site);
+  for (const letter of 'ABCD') await firm.inviteDriver({ name: `Test Driver ${letter}` });
+  const page = await signedIn(firm.owner, PHONE);
+  // Measuring waits for a timer of no delay. These run only when the test says.
+  await page.addInitScript(`
+    const start = setTimeout;
+    window.held = [];
+    window.setTimeout = (work, ms, ...rest) => (ms === 0 ? void held.push(work) : start(work, ms, ...rest));`);
+  await page.goto('/manage');
+  const rows = page.getByRole('button', { name: 'Test Driver' });
+  await expect(rows).toHaveCount(4);
+  await field(page, 'Search drivers').fill('driver b');
+  await expect(rows).toHaveCount(1);
+  await page.evaluate('held.forEach((work) => work())');
+});

@@ -10,6 +10,7 @@ import {
 } from 'react';
 import { View } from 'react-native';
 import { Rule } from './layout';
+import { ListCell } from './ListCell';
 import { ErrorState, Loading } from './states';
 import { useTheme } from './theme';
 
@@ -71,6 +72,7 @@ export function List<T>({
       renderItem={({ item, index }) => renderItem(item, index)}
       keyExtractor={keyOf}
       getItemType={typeOf}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={separators[look]}
       ListHeaderComponent={
         <>
