@@ -27,9 +27,10 @@ test('a marker opens its card, follows the car, and turns grey as time passes', 
   await page.goto('/map');
   // A lone car is framed in the middle of the map.
   await expect(async () => {
-    await mapOf(page).click({ timeout: 2000 });
-    await expect(page).toHaveURL(/driverId/, { timeout: 1000 });
+    await mapOf(page).hover();
+    await expect(mapOf(page)).toHaveCSS('cursor', 'pointer', { timeout: 1000 });
   }).toPass();
+  await mapOf(page).click();
   for (const text of ['High Street', '36 km/h', 'E 90°', '64%', 'just now'])
     await expect(cardOf(page)).toContainText(text);
   await expect(cardOf(page).getByRole('link', { name: /^Call/ })).toHaveAttribute('href', /^tel:\+44/);
