@@ -67,15 +67,12 @@ async function headersFor(firm, { access }) {
   return sessionWith(server, token).headers;
 }
 
-// The first ends its firm. Each reply of the second would carry the hundreds of trips that other cases booked.
-const NEEDS_OWN_FIRM = ['DELETE /company', 'POST /sync'];
-
 const withInput = server.api.endpoints.filter((endpoint) => shapesOf(endpoint)[0].fields.length > 0);
 
 test.each(withInput.map((endpoint) => [nameOf(endpoint), endpoint]))(
   '%s answers any input without a server error',
   async (name, endpoint) => {
-    const firm = NEEDS_OWN_FIRM.includes(name) ? await busyFirm(server, 'Test') : sharedFirm;
+    const firm = name === 'DELETE /company' ? await busyFirm(server, 'Test') : sharedFirm;
     for (const { fields, request } of shapesOf(endpoint)) {
       const subject = { ...firm, trip: await firm.book() };
       const headers = await headersFor(firm, endpoint);
