@@ -2,7 +2,6 @@ import { Socket } from 'node:net';
 import { limits } from '@cab/core/api/limits';
 import { type IsolationLevel, Kysely, PostgresDialect, PostgresDriver, sql, type Transaction } from 'kysely';
 import pg from 'pg';
-import Cursor from 'pg-cursor';
 import { CamelCaseColumns } from './camel-case.ts';
 import { CONNECT_WITHIN_MS, connectionOptions } from './connection.ts';
 import type { DB } from './schema.ts';
@@ -66,13 +65,12 @@ class LateBeginner extends PostgresDriver {
 }
 
 function queriesOn(pool: pg.Pool, Driver = PostgresDriver): Queries {
-  const config = { pool, cursor: Cursor };
   class Dialect extends PostgresDialect {
     override createDriver(): PostgresDriver {
-      return new Driver(config);
+      return new Driver({ pool });
     }
   }
-  return new Kysely<DB>({ dialect: new Dialect(config), plugins: [new CamelCaseColumns()] });
+  return new Kysely<DB>({ dialect: new Dialect({ pool }), plugins: [new CamelCaseColumns()] });
 }
 
 export function openDatabase(url: string): Database {
