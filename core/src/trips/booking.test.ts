@@ -27,14 +27,17 @@ test('a time that the clocks skip moves forward with them, and one that occurs t
   expect(seriesInstant('2031-10-26', '02:30', 'Europe/Berlin')).toBe('2031-10-26T00:30:00.000Z');
 });
 
-test.each(['Europe/Berlin', 'America/Santiago', 'Australia/Lord_Howe', 'Africa/Casablanca'])(
-  "a series' clock agrees with the zone on every day of a year in %s",
-  (zone) => {
-    const dates = Array.from({ length: 365 }, (_, index) => addDays('2031-01-01', index));
-    for (const time of ['00:00', '01:45', '02:15', '23:30']) {
-      expect(dates.map(seriesClock(time, zone))).toEqual(
-        dates.map((date) => seriesInstant(date, time, zone)),
-      );
-    }
-  },
-);
+test.each([
+  [2031, 'Europe/Berlin'],
+  [2031, 'America/Santiago'],
+  [2031, 'Australia/Lord_Howe'],
+  [2031, 'Africa/Casablanca'],
+  // Each has a summer time of one week.
+  [2040, 'Asia/Gaza'],
+  [2072, 'Asia/Gaza'],
+])("a series' clock agrees with the zone on every day of %i in %s", (year, zone) => {
+  const dates = Array.from({ length: 365 }, (_, index) => addDays(`${year}-01-01`, index));
+  for (const time of ['00:00', '01:45', '02:15', '23:30']) {
+    expect(dates.map(seriesClock(time, zone))).toEqual(dates.map((date) => seriesInstant(date, time, zone)));
+  }
+});

@@ -14,7 +14,8 @@ import {
 import { tripFields } from './schema.ts';
 
 const WEEKDAYS = 'Choose at least one day of the week.';
-const FORTNIGHT = 14 * DAY;
+/** No zone's clocks change and change back within this. Gaza's do after an hour less than a week. */
+const STRIDE = 6 * DAY;
 
 const dateAt = (utcMidnight: number): string => toInstant(utcMidnight).slice(0, 10);
 
@@ -37,7 +38,7 @@ export function seriesInstant(date: string, clockTime: string, zone: string): st
   return first ?? toInstant(Date.parse(seriesInstant(addDays(date, -1), clockTime, zone)) + DAY);
 }
 
-/** Gives a series' time on any day. Asking a zone is slow, so it is asked once a fortnight while its answer stays the same. */
+/** Gives a series' time on any day. Asking a zone is slow, so it is asked every few days while its answer stays the same. */
 export function seriesClock(clockTime: string, zone: string): (date: string) => string {
   const known = new Map<number, number>();
   function sinceMidnight(midnight: number): number {
@@ -48,8 +49,8 @@ export function seriesClock(clockTime: string, zone: string): (date: string) => 
   }
   return (date) => {
     const midnight = Date.parse(date);
-    const before = Math.floor(midnight / FORTNIGHT) * FORTNIGHT;
-    const steady = sinceMidnight(before) === sinceMidnight(before + FORTNIGHT);
+    const before = Math.floor(midnight / STRIDE) * STRIDE;
+    const steady = sinceMidnight(before) === sinceMidnight(before + STRIDE);
     return toInstant(midnight + sinceMidnight(steady ? before : midnight));
   };
 }
