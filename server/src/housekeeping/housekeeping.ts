@@ -41,7 +41,10 @@ async function forgetExpired(tx: Tx, now: number): Promise<void> {
 }
 
 /** Does this period's housekeeping unless another process has, and says whether it did. */
-export async function keepHouse({ database, clock, settings }: Services): Promise<boolean> {
+export async function keepHouse(
+  { database, clock, settings }: Services,
+  stop?: AbortSignal,
+): Promise<boolean> {
   const now = clock();
   const claimed = await database.acrossCompanies.transaction().execute(async (tx) => {
     if (!(await claimPeriod(tx, now))) return false;
@@ -51,18 +54,25 @@ export async function keepHouse({ database, clock, settings }: Services): Promis
   });
   if (!claimed) return false;
   await purgeOffTripPoints(database.acrossCompanies, toInstant(now - settings.OFF_TRIP_RETENTION_DAYS * DAY));
-  await indexLongQueues(database);
+  await indexLongQueues(database, stop);
   return true;
 }
 
-/** Keeps house now and from here on. The function that it gives stops that, after any run under way. */
+/** Keeps house now and from here on. The function that it gives stops that, and leaves indexing to a later run. */
 export function startHousekeeping(services: Services): () => Promise<unknown> {
-  const run = (): Promise<unknown> =>
-    keepHouse(services).catch((err) => services.log.warn({ err }, 'Housekeeping failed'));
-  let latest = run();
-  const timer = setInterval(() => (latest = run()), MINUTE);
+  const stop = new AbortController();
+  let underWay: Promise<unknown> = Promise.resolve();
+  function run(): void {
+    const done = keepHouse(services, stop.signal).catch((err) =>
+      services.log.warn({ err }, 'Housekeeping failed'),
+    );
+    underWay = underWay.then(() => done);
+  }
+  run();
+  const timer = setInterval(run, MINUTE);
   return () => {
     clearInterval(timer);
-    return latest;
+    stop.abort();
+    return underWay;
   };
 }

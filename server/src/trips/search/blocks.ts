@@ -42,18 +42,38 @@ async function nextQueuedSpan(scope: Scope, from: Place): Promise<Span | undefin
     select scheduled_at::text as at, trip_id as id, (scheduled_at, trip_id) > (${queued.at}, ${queued.id}) as later
     from search_blocks where company_id = ${scope.companyId}
     order by scheduled_at, trip_id offset 1`.execute(scope.tx);
-  return [starts.findLast(({ later }) => !later) ?? BEGINNING, starts.find(({ later }) => later) ?? END];
+  const to = starts.find(({ later }) => later) ?? END;
+  // A block that ends before this place has just been written, and stays.
+  const { rows: slots } = await sql`
+    select from search_slots where ${within(scope, [from, to])} and isfinite(scheduled_at)
+    order by scheduled_at, trip_id limit 1`.execute(scope.tx);
+  return [slots.length === 0 ? from : (starts.findLast(({ later }) => !later) ?? BEGINNING), to];
 }
 
-/** The fewest equal parts of a span that each fit a block. */
-async function divide(scope: Scope, span: Span, tripsPerBlock: number): Promise<Span[]> {
-  const trips = sql`trips where ${within(scope, span, sql`id`)}`;
-  const { rows: cuts } = await sql<Place>`
-    select scheduled_at::text as at, id
-    from (select scheduled_at, id, row_number() over (order by scheduled_at, id) - 1 as n from ${trips}) numbered
-    where n > 0 and n % (select ceil(count(*) / ceil(count(*) / ${tripsPerBlock}::float))::int from ${trips}) = 0
-    order by n`.execute(scope.tx);
-  return [span[0], ...cuts].map((from, index) => [from, cuts[index] ?? span[1]]);
+/** Where the first block of a span ends. Trips for less than two blocks are halved, so that neither is small. */
+async function endOfBlock(scope: Scope, span: Span, tripsPerBlock: number): Promise<Place> {
+  const { rows } = await sql<Place>`
+    with ahead as (
+      select scheduled_at, id from trips where ${within(scope, span, sql`id`)}
+      order by scheduled_at, id limit ${2 * tripsPerBlock}
+    )
+    select scheduled_at::text as at, id from ahead where (select count(*) from ahead) > ${tripsPerBlock}
+    order by scheduled_at, id offset (select count(*) / 2 from ahead) limit 1`.execute(scope.tx);
+  return rows[0] ?? span[1];
+}
+
+/** Removes a span's block, and queues those of its trips that are at `end` or later. */
+async function removeBlock(scope: Scope, span: Span, end: Place): Promise<void> {
+  // Where there is no block, `exists` spares a plan made on stale statistics from reading both tables through.
+  const itsOwn = sql`exists (select from old) and company_id = ${scope.companyId} and block = (select block from old)`;
+  await sql`
+    with old as (delete from search_blocks where ${within(scope, span)} returning block),
+      slices as (delete from search_slices where ${itsOwn}),
+      slots as (delete from search_slots where ${itsOwn} returning *)
+    insert into search_queue
+    select company_id, scheduled_at, trip_id, state, words from slots,
+      lateral (select state, words from trips where company_id = slots.company_id and id = trip_id limit 1) trip
+    where ${within(scope, [end, span[1]])}`.execute(scope.tx);
 }
 
 /** The queue is emptied before the trips are read, so a change that commits meanwhile stays in it. */
@@ -93,32 +113,29 @@ async function renewBlock(scope: Scope, from: Place, tripsPerBlock: number): Pro
   await sql`select from companies where id = ${scope.companyId} for key share`.execute(scope.tx);
   const span = await nextQueuedSpan(scope, from);
   if (!span) return END;
-  const itsOwn = sql`company_id = ${scope.companyId} and block = (select block from old)`;
-  await sql`
-    with old as (delete from search_blocks where ${within(scope, span)} returning block),
-      slots as (delete from search_slots where ${itsOwn})
-    delete from search_slices where ${itsOwn}`.execute(scope.tx);
-  for (const part of await divide(scope, span, tripsPerBlock)) await writeBlock(scope, part);
-  return span[1];
+  const end = await endOfBlock(scope, span, tripsPerBlock);
+  await removeBlock(scope, span, end);
+  await writeBlock(scope, [span[0], end]);
+  return end;
 }
 
-/** Takes a company's queued trips into its blocks. Searches and writes go on meanwhile. */
+/** Takes a company's queued trips into its blocks, with a commit for each. Searches and writes go on meanwhile. */
 export async function indexQueuedTrips(
   database: Database,
   companyId: string,
-  tripsPerBlock = TRIPS_PER_BLOCK,
+  { tripsPerBlock = TRIPS_PER_BLOCK, stop }: { tripsPerBlock?: number; stop?: AbortSignal } = {},
 ): Promise<void> {
-  for (let place = BEGINNING; place !== END;) {
+  for (let place = BEGINNING; place !== END && !stop?.aborted;) {
     place = await database.inCompany(companyId, (tx) => renewBlock({ tx, companyId }, place, tripsPerBlock));
   }
 }
 
-export async function indexLongQueues(database: Database): Promise<void> {
+export async function indexLongQueues(database: Database, stop?: AbortSignal): Promise<void> {
   const due = await database.acrossCompanies
     .selectFrom('searchQueue')
     .select('companyId')
     .groupBy('companyId')
     .having(sql`count(*)`, '>', LONGEST_QUEUE)
     .execute();
-  for (const { companyId } of due) await indexQueuedTrips(database, companyId);
+  for (const { companyId } of due) await indexQueuedTrips(database, companyId, { stop });
 }

@@ -6,6 +6,7 @@ import { startServer } from '@cab/test/support/server';
 import { rowsOf } from '@cab/test/support/site';
 import * as fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
+import { startHousekeeping } from '../../housekeeping/housekeeping.ts';
 import { wordsOfTrip } from '../trip-words.ts';
 import { indexLongQueues, indexQueuedTrips, LONGEST_QUEUE } from './blocks.ts';
 import { sliceSignatures } from './signature.ts';
@@ -70,7 +71,7 @@ test('a search gives every match once and in order, whether its trips are queued
   const repeat = { weekdays: [1, 2, 3, 4, 5, 6, 7], until: '2031-09-12' };
   for (const fields of await fc.sample(booking, { seed: 1, numRuns: 12 }))
     await firm.book({ ...fields, repeat });
-  await indexQueuedTrips(server.database, firm.company.id, 200);
+  await indexQueuedTrips(server.database, firm.company.id, { tripsPerBlock: 200 });
   await expectSearchesToBeExact(firm, 2);
 
   const trips = await firm.list({ limit: 500 });
@@ -82,9 +83,48 @@ test('a search gives every match once and in order, whether its trips are queued
   await firm.book({ pickupText: words.join(' '), scheduledAt: '2031-07-14T12:00:00Z' });
   await expectSearchesToBeExact(firm, 4);
 
-  await indexQueuedTrips(server.database, firm.company.id, 140);
+  await indexQueuedTrips(server.database, firm.company.id, { tripsPerBlock: 140 });
   expect(await queueOf(firm)).toEqual([]);
   await expectSearchesToBeExact(firm, 4);
+});
+
+test('indexing that is stopped after any block keeps what it has done, and every trip is found meanwhile', async () => {
+  const firm = await startMorning(server);
+  const repeat = { weekdays: [1, 2, 3, 4, 5, 6, 7], until: '2031-08-30' };
+  await firm.book({ scheduledAt: '2031-08-01T10:00:00Z', repeat });
+  await indexQueuedTrips(server.database, firm.company.id);
+  await firm.book({ scheduledAt: '2031-07-20T10:00:00Z' });
+  const all = await firm.list({});
+
+  const stop = new AbortController();
+  const queued = [];
+  const watched = {
+    async inCompany(...job) {
+      const place = await server.database.inCompany(...job);
+      stop.abort();
+      queued.push((await queueOf(firm)).length);
+      expect(await everyPage(firm, { q: 'airport', limit: 7 })).toEqual(all);
+      return place;
+    },
+  };
+  await indexQueuedTrips(watched, firm.company.id, { tripsPerBlock: 10, stop: stop.signal });
+  expect(queued.splice(0)).toEqual([21]);
+  await indexQueuedTrips(watched, firm.company.id, { tripsPerBlock: 10 });
+  expect(queued).toEqual([21, 11, 6, 0]);
+});
+
+test('two processes that index one company at once leave each trip in one block', async () => {
+  const firm = await startMorning(server);
+  await firm.book({ repeat: { weekdays: [1, 2, 3, 4, 5, 6, 7], until: '2031-08-30' } });
+  await Promise.all(
+    [1, 2].map(() => indexQueuedTrips(server.database, firm.company.id, { tripsPerBlock: 15 })),
+  );
+  const all = await firm.list({});
+  expect(await queueOf(firm)).toEqual([]);
+  expect(
+    await rowsOf(server, 'select from search_slots where company_id = $1', firm.company.id),
+  ).toHaveLength(all.length);
+  expect(await everyPage(firm, { q: 'airport', limit: 7 })).toEqual(all);
 });
 
 test('a change that commits while its block is being written is still found', async () => {
@@ -114,12 +154,14 @@ test('a search by the day of finishing goes by that day and order', async () => 
   expect(await firm.list({ q: 'airport', by: 'finished', state: 'unassigned' })).toEqual([]);
 });
 
-test('housekeeping indexes a long queue, and leaves a short one', async () => {
+test('housekeeping indexes a long queue unless the server is stopping, and leaves a short one', async () => {
   const [busy, quiet] = [await startMorning(server), await startMorning(server)];
   const [{ id }] = [await busy.book(), await quiet.book()];
   const again =
     'insert into search_queue select q.* from search_queue q, generate_series(1, $2) where trip_id = $1';
   await rowsOf(server, again, id, LONGEST_QUEUE);
+  await startHousekeeping(server.api.services)();
+  expect(await queueOf(busy)).toHaveLength(LONGEST_QUEUE + 1);
   await indexLongQueues(server.database);
   expect([(await queueOf(busy)).length, (await queueOf(quiet)).length]).toEqual([0, 1]);
   expect(await busy.list({ q: 'airport' })).toMatchObject([{ id }]);
