@@ -4,6 +4,7 @@ import { authRoutes } from './auth/routes.ts';
 import { companyRoutes } from './companies/routes.ts';
 import { customerRoutes } from './customers/routes.ts';
 import { dashboardRoutes } from './dashboard/routes.ts';
+import { drainOnClose } from './drain.ts';
 import { exportRoutes } from './exports/routes.ts';
 import { fleetRoutes } from './fleet/routes.ts';
 import { mapRoutes } from './geo/map/routes.ts';
@@ -45,5 +46,6 @@ const features: ((api: Api) => void | Promise<void>)[] = [
 export async function buildServer(services: Services): Promise<Api> {
   const api = createApi(await createApp(services), services);
   for (const register of features) await register(api);
+  drainOnClose(api.app);
   return api;
 }
