@@ -171,6 +171,15 @@ test("the files of the owner's download agree, though trips are booked while it 
   await expect.poll(() => rowsOf(server, held)).toEqual([]);
 });
 
+test('a download that is broken off frees its connection, and its place for the next', async () => {
+  const transactions = vi.spyOn(server.database, 'inCompany');
+  await (await download(server, owner, exportCompany, {}, '*/*')).body!.cancel();
+  await expect.poll(() => transactions.mock.settledResults[0]?.type).toBe('fulfilled');
+  vi.restoreAllMocks();
+  const files = unzipSync(await (await download(server, owner, exportCompany, {}, '*/*')).bytes());
+  expect(Buffer.from(files['about.txt']!).toString()).not.toContain('exceptions');
+});
+
 const isLate = async (snapshot) =>
   (await snapshot.read((tx) => tx.selectFrom('cars').select('id').execute())).late;
 
