@@ -61,7 +61,6 @@ export type ImportRecords = { [K in keyof typeof importRecords]: z.output<(typeo
 export type ImportRecord = ImportRecords[keyof ImportRecords];
 
 const rowOutcome = z.enum(['new', 'duplicate', 'skipped', 'rejected']);
-export type RowOutcome = z.infer<typeof rowOutcome>;
 
 const previewRow = z.object({
   /** As a spreadsheet numbers it. */
