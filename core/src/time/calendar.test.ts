@@ -53,3 +53,17 @@ test('every instant lies within its own day, and is found again from its local t
     { seed: 1, numRuns: 500 },
   );
 });
+
+test('an instant is spelled as JavaScript spells it', async () => {
+  const dates = fc.date({ noInvalidDate: true });
+  await fc.assert(
+    fc.property(
+      fc.oneof(dates, dates.map(Number), fc.double({ min: -2e12, max: 2e12, noNaN: true })),
+      (moment) => {
+        expect(toInstant(moment)).toBe(new Date(moment).toISOString());
+      },
+    ),
+    { seed: 1, numRuns: 2000 },
+  );
+  for (const impossible of ['soon', NaN, Infinity]) expect(() => toInstant(impossible)).toThrow(RangeError);
+});

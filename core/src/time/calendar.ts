@@ -9,8 +9,24 @@ export const DAY = 24 * HOUR;
 /** An instant, as ISO text, a Date or milliseconds. */
 export type Moment = string | number | Date;
 
+const TWO_DIGITS = Array.from({ length: 100 }, (_, value) => String(value).padStart(2, '0'));
+const DAYS_KEPT = 64;
+const spelledDays: { day: number; text: string }[] = [];
+
+function digitsOf(ms: number, unit: number, most: number): string | undefined {
+  return TWO_DIGITS[Math.floor(ms / unit) % most];
+}
+
+/** What `toISOString` gives. That is slow enough to show in ingest, so it spells each day only once. */
 export function toInstant(moment: Moment): string {
-  return new Date(moment).toISOString();
+  const ms = typeof moment === 'number' ? Math.trunc(moment) : new Date(moment).getTime();
+  const day = Math.floor(ms / DAY);
+  const slot = Math.abs(day) % DAYS_KEPT;
+  if (spelledDays[slot]?.day !== day)
+    spelledDays[slot] = { day, text: new Date(ms).toISOString().slice(0, -13) };
+  const time = ms - day * DAY;
+  const clock = `${digitsOf(time, HOUR, 24)}:${digitsOf(time, MINUTE, 60)}:${digitsOf(time, SECOND, 60)}`;
+  return `${spelledDays[slot].text}${clock}.${digitsOf(time, 10, 100)}${time % 10}Z`;
 }
 
 function localIso(moment: Moment, zone: string): string {
