@@ -1,5 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
+const LONGEST_GATHERING_MS = 5;
+
 interface Group<Job, Result> extends PromiseWithResolvers<Result[]> {
   jobs: Job[];
   size: number;
@@ -25,12 +27,21 @@ export function grouped<Job, Result>(
   const waiting: Group<Job, Result>[] = [];
   let free = lanes;
 
+  /** Lets in the requests that have already arrived, for as long as each turn of the event loop brings more. */
+  async function gather(): Promise<void> {
+    const until = performance.now() + LONGEST_GATHERING_MS;
+    let size: number | undefined;
+    do {
+      size = waiting[0]?.size;
+      await setImmediate();
+    } while (size !== waiting[0]?.size && performance.now() < until);
+  }
+
   async function drive(): Promise<void> {
     free -= 1;
     // Small groups cost more per job, so a group that is still filling is left to the last busy lane.
     while (waiting.length > (free === lanes - 1 ? 0 : 1)) {
-      // Lets in the other requests that have already arrived.
-      await setImmediate();
+      await gather();
       const group = waiting.shift();
       if (group) await run(group.jobs.splice(0)).then(group.resolve, group.reject);
     }
