@@ -13,8 +13,9 @@ import { map } from './migrations/006-map.ts';
 import { places } from './migrations/007-places.ts';
 import { reports } from './migrations/008-reports.ts';
 import { search } from './migrations/009-search.ts';
+import { standings } from './migrations/010-standings.ts';
 
-const steps = [accounts, fleet, trips, tracking, gazetteer, map, places, reports, search];
+const steps = [accounts, fleet, trips, tracking, gazetteer, map, places, reports, search, standings];
 
 const migrations = Object.fromEntries(
   steps.map((step, index): [string, Migration] => [

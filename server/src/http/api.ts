@@ -63,7 +63,7 @@ export interface Api {
   ): void;
   /**
    * Opens no transaction, and may give the handler a caller from memory, whose access has since ended. The handler
-   * answers and changes nothing unless it has called `confirm`, or its own statement checks session and membership.
+   * answers and changes nothing unless it has called `confirm`, or its own statement proves session and membership unchanged.
    */
   presumingRoute<E extends CompanyEndpoint>(
     endpoint: E,

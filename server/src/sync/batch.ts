@@ -13,6 +13,7 @@ import type { Question, Standing } from './standing.ts';
 export interface Batch {
   companyId: string;
   driverId: string;
+  sessionId: string;
   now: number;
   /** Infinity for the session that tracks. */
   trackedUntil: number;
@@ -21,8 +22,8 @@ export interface Batch {
   namePlaces(fixes: Fix[]): Promise<void> | undefined;
 }
 
-export function questionOf({ companyId, driverId }: Batch, entries: FixEntry[]): Question {
-  return { companyId, driverId, fixes: entries.map(({ fix }) => fix) };
+export function questionOf({ companyId, driverId, sessionId }: Batch, entries: FixEntry[]): Question {
+  return { companyId, driverId, sessionId, fixes: entries.map(({ fix }) => fix) };
 }
 
 /** Refuses the fixes that break a rule, and gives the rest in time order. */
@@ -50,12 +51,7 @@ export function tripsToRemeasure(fixes: Fix[], { otherTrips }: Standing): string
 }
 
 /** Names the places of admitted fixes, and works out what the office is to see. */
-export async function reportOf(
-  batch: Batch,
-  fixes: Fix[],
-  { position }: Standing,
-  presumed?: Report['presumed'],
-): Promise<Report> {
+export async function reportOf(batch: Batch, fixes: Fix[], { position }: Standing): Promise<Report> {
   const { companyId, driverId, now, trackedUntil, body } = batch;
   const { permission, hindrances = [], batteryPct = null } = body;
   const sought = fixesToName(position.marker, fixes);
@@ -64,7 +60,6 @@ export async function reportOf(
     companyId,
     driverId,
     version: position.version,
-    presumed,
     receivedAt: now,
     fixes,
     marker: moveMarker(position.marker, fixes, sought),

@@ -37,6 +37,15 @@ test('a driver who was here lately needs no lookup', async () => {
 
 test.each([
   ['signs out', 401, () => driver.call(signOut)],
+  [
+    'loses their session to a statement that sees no company',
+    401,
+    () =>
+      server.database.geoPool.query(
+        'delete from sessions using users where users.id = user_id and email = $1',
+        [driver.email],
+      ),
+  ],
   ['deletes their account', 401, () => driver.call(deleteAccount)],
   ['gets a new invite', 401, () => firm.owner.call(renewInvite, { params })],
   ['is deleted', 403, () => firm.owner.call(drivers.remove, { params })],
@@ -49,6 +58,19 @@ test.each([
   await endAccess();
   expect(await refusalOf(upload(driver, [fix(0, 20)]))).toMatchObject({ status });
   expect(await rowsOf(server, 'select from location_points where recorded_at = $1', at(20))).toEqual([]);
+});
+
+test('a sign-out between the two lookups of a sync is not forgotten', async () => {
+  server.clock.advance(2 * HOUR);
+  const { crossingPool } = server.database;
+  const query = crossingPool.query.bind(crossingPool);
+  using spy = vi.spyOn(crossingPool, 'query');
+  spy.mockImplementation(async (statement) => {
+    if (statement.name === 'read-standings') await driver.call(signOut);
+    return query(statement);
+  });
+  await upload(driver, []);
+  expect(await refusalOf(upload(driver, []))).toMatchObject({ status: 401 });
 });
 
 test.each([{ permission: 'maybe' }, '{'])('a malformed sync %j is told first of a sign-out', async (body) => {

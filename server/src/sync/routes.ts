@@ -20,6 +20,7 @@ export function syncRoutes(api: Api): void {
     return {
       companyId: caller.member.companyId,
       driverId: caller.member.driverId as string,
+      sessionId: caller.sessionId,
       now: Date.parse(now),
       trackedUntil: caller.trackedUntil ? Date.parse(caller.trackedUntil) : Infinity,
       body,

@@ -17,7 +17,7 @@ import {
   tripsToRemeasure,
 } from './batch.ts';
 import { type FixEntry, isFix } from './items.ts';
-import { isPlain, type Question, readStandings, type Standing, sufficesFor } from './standing.ts';
+import { isLasting, type Question, readStandings, type Standing, sufficesFor } from './standing.ts';
 
 /** Each gives null, having stored nothing, for a batch that it can't judge. */
 interface SharedWriter {
@@ -58,7 +58,8 @@ export function sharedWriter({ crossingPool, acrossCompanies }: Database): Share
   const store = grouped((reports: Report[]) => storeReports(run, reports).catch(leaveBadData), {
     lanes: 2,
     fullAt: 1000,
-    sizeOf: (report) => report.fixes.length + 1,
+    // About 90 single fixes fill a group. Larger ones save little, and leave Node and PostgreSQL waiting for each other.
+    sizeOf: (report) => report.fixes.length + 10,
   });
   // After the commit, not within it: a transaction that notifies makes all others that do wait for its disk write.
   // If this fails the phone sends again, and the office hears then.
@@ -68,16 +69,11 @@ export function sharedWriter({ crossingPool, acrossCompanies }: Database): Share
   }, oneAtATime);
   const remembered = new WeakMap<Caller, Standing>();
 
-  async function write(
-    batch: Batch,
-    entries: FixEntry[],
-    standing: Standing,
-    presumed?: Report['presumed'],
-  ): Promise<Answer | null> {
+  async function write(batch: Batch, entries: FixEntry[], standing: Standing): Promise<Answer | null> {
     const fixes = admitFixes(batch, entries, standing);
     if (tripsToRemeasure(fixes, standing).length > 0) return null;
     const trips = lacksTrips(batch, standing) ? await openTrips(batch) : [];
-    const report = await reportOf(batch, fixes, standing, presumed);
+    const report = await reportOf(batch, fixes, standing);
     const stored = await store(report);
     if (!stored) return null;
     standing.position = { version: stored.version, marker: report.marker, phone: report.phone };
@@ -91,16 +87,13 @@ export function sharedWriter({ crossingPool, acrossCompanies }: Database): Share
       const entries = batch.entries.filter(isFix);
       const standing = remembered.get(caller);
       if (!standing || !entries.every(({ fix }) => sufficesFor(standing, fix))) return null;
-      return write(batch, entries, standing, {
-        sessionId: caller.sessionId,
-        driverVersion: standing.driverVersion,
-      });
+      return write(batch, entries, standing);
     },
     async afresh(caller, batch) {
       const entries = batch.entries.filter(isFix);
       const standing = await read(questionOf(batch, entries));
       if (!standing) return null;
-      if (isPlain(standing) && !caller.trackedUntil) remembered.set(caller, standing);
+      if (isLasting(standing)) remembered.set(caller, standing);
       return write(batch, entries, standing);
     },
   };

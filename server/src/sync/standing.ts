@@ -12,13 +12,14 @@ const ALERTS_PER_REPLY = 100;
 export interface Question {
   companyId: string;
   driverId: string;
+  sessionId: string;
   fixes: Fix[];
 }
 
 /** All that judging a driver's fixes and answering their phone takes, as of one moment. */
 export interface Standing {
-  /** Of the driver's row, which each change to their status or trips rewrites. */
-  driverVersion: string;
+  /** Whether the session was still this driver's, and the one that tracks. */
+  tracks: boolean;
   status: DriverStatus;
   /** Since when the driver has been on duty in this status, in milliseconds. Infinity while off duty. */
   onDutyFrom: number;
@@ -33,7 +34,7 @@ export interface Standing {
   position: StoredPosition;
 }
 
-/** The driver's row of `driver_positions`. */
+/** The driver's row of `driver_positions`. Triggers give it a new version whenever the rest of the standing changes. */
 interface StoredPosition {
   version: string;
   marker: Marker;
@@ -47,6 +48,7 @@ function timeOf(pick: typeof Math.min): (question: Question) => number | null {
 const QUESTIONS = parameterTable<Question>({
   company: ['uuid', (question) => question.companyId],
   driver: ['uuid', (question) => question.driverId],
+  session: ['uuid', (question) => question.sessionId],
   first: ['timestamptz', timeOf(Math.min)],
   last: ['timestamptz', timeOf(Math.max)],
   trips: ['text', ({ fixes }) => [...new Set(fixes.map((fix) => fix.tripId))].filter(Boolean).join()],
@@ -83,6 +85,10 @@ const ALERTS = `(
   ) pending
 )`;
 
+const TRACKS = `coalesce((
+  select ${OWN} from members where user_id = (select user_id from sessions where id = q.session and tracked_until is null)
+), false)`;
+
 const POSITION = `json_build_object(
   'version', xmin,
   'marker', json_build_object(
@@ -100,7 +106,7 @@ const POSITION = `json_build_object(
 const READ: Statement = {
   name: 'read-standings',
   text: `
-    select q.n, d.xmin as "driverVersion", d.status, ${toMs('d.on_duty_from')} as "onDutyFrom", d.revision,
+    select q.n, ${TRACKS} as tracks, d.status, ${toMs('d.on_duty_from')} as "onDutyFrom", d.revision,
       p.position, started.id as "startedTripId", ${ALERTS} as alerts,
       started.id is not null
         or (select true from trips where ${OWN} and state in ('assigned', 'started') limit 1) is not null as "hasOpenTrips",
@@ -108,7 +114,7 @@ const READ: Statement = {
       case when q.trips <> '' and q.trips is distinct from started.id::text then ${OTHER_TRIPS} end as "otherTrips"
     from ${QUESTIONS.sql} q
     cross join lateral (
-      select xmin, status, revision,
+      select status, revision,
         case status when 'not_available' then 'infinity' else status_at end as on_duty_from
       from drivers where company_id = q.company and id = q.driver limit 1
     ) d
@@ -121,12 +127,12 @@ export async function readStandings(run: Run, questions: Question[]): Promise<(S
   return byPosition(await run<Standing & { n: number }>(READ, QUESTIONS.values(questions)));
 }
 
-/** Whether a standing holds nothing that is meant for one request alone. */
-export function isPlain({ alerts, history, otherTrips }: Standing): boolean {
-  return !alerts && !history && !otherTrips;
+/** Whether a standing may serve the same session's next request too. */
+export function isLasting({ tracks, alerts, history, otherTrips }: Standing): boolean {
+  return tracks && !alerts && !history && !otherTrips;
 }
 
-/** Whether a plain standing is all that judging this fix takes. */
+/** Whether a lasting standing is all that judging this fix takes. */
 export function sufficesFor({ onDutyFrom, startedTripId }: Standing, { at, tripId }: Fix): boolean {
   return at >= onDutyFrom && (!tripId || tripId === startedTripId);
 }

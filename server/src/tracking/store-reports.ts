@@ -16,8 +16,6 @@ export interface Report {
   driverId: string;
   /** The version of the driver's position that this was worked out from. */
   version: string;
-  /** Set if it was worked out from memory: what else must not have changed. */
-  presumed?: { sessionId: string; driverVersion: string };
   receivedAt: number;
   fixes: Fix[];
   marker: Marker;
@@ -28,8 +26,6 @@ const REPORTS = parameterTable<Report>({
   company_id: ['uuid', (report) => report.companyId],
   driver_id: ['uuid', (report) => report.driverId],
   version: ['xid', (report) => report.version],
-  session_id: ['uuid', ({ presumed }) => presumed?.sessionId],
-  driver_version: ['xid', ({ presumed }) => presumed?.driverVersion],
   received_at: ['timestamptz', (report) => report.receivedAt],
   lat: ['float8', ({ marker }) => marker.lat],
   lng: ['float8', ({ marker }) => marker.lng],
@@ -60,16 +56,6 @@ const FIXES = parameterTable<{ report: number; fix: Fix }>(
   REPORTS.next,
 );
 
-// The session still tracks and is still this driver's, their status and trips are as they were, and no alert waits.
-const AS_PRESUMED = `
-  (select user_id from sessions where id = r.session_id and tracked_until is null)
-    = (select user_id from members where company_id = r.company_id and driver_id = r.driver_id)
-  and (select xmin from drivers where company_id = r.company_id and id = r.driver_id) = r.driver_version
-  and (
-    select true from alerts
-    where company_id = r.company_id and recipient_id = r.driver_id and for_driver and not delivered limit 1
-  ) is null`;
-
 // It skips a locked position, so that no driver's transaction can hold up, or deadlock with, everyone's write.
 const STORE: Statement = {
   name: 'store-reports',
@@ -85,7 +71,7 @@ const STORE: Statement = {
         where company_id = r.company_id and driver_id = r.driver_id and xmin = r.version
         for no key update skip locked
       ) unchanged
-      where p.ctid = unchanged.ctid and (r.session_id is null or ${AS_PRESUMED})
+      where p.ctid = unchanged.ctid
       returning r.n, r.company_id, r.driver_id, r.received_at, p.xmin
     ), added as (
       insert into location_points (
@@ -118,7 +104,7 @@ export interface Stored {
 
 /**
  * Stores reports in one statement. Gives null for one of which nothing was stored, because its driver's position is
- * locked, or because what it was worked out from has changed.
+ * locked or has a newer version.
  */
 export async function storeReports(run: Run, reports: Report[]): Promise<(Stored | null)[]> {
   const fixes = reports.flatMap(({ fixes }, report) => fixes.map((fix) => ({ report, fix })));
