@@ -64,8 +64,9 @@ test.each(['=1+1', '+442079460123', '-2', '@x', ' =1', '007', '1E5', '12/3', 'MA
   },
 );
 
-test.each(['12 High Street', 'AB12 CDE', "'s-Hertogenbosch", 'May'])('%j needs no mark', (text) =>
-  expect(markAsText(text)).toBe(text),
+test.each(['12 High Street', 'AB12 CDE', "'s-Hertogenbosch", 'May', '43e09167-20a1-5776-a689-9590a82e46a9'])(
+  '%j needs no mark',
+  (text) => expect(markAsText(text)).toBe(text),
 );
 
 test('marked text never starts a formula, and reads back as it was', async () => {

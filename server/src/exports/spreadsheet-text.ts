@@ -1,4 +1,5 @@
 const FORMULA = /^\s*[=+\-@＝＋－＠]|^[\t\r\n]/;
+const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 const MONTH = 'jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec';
 const WORD_IN_A_VALUE = new RegExp(`^(e|[ap]m?|(${MONTH})(r?uary|ch|il|e|y|ust|t|t?ember|ober)?)$`, 'i');
 
@@ -6,6 +7,8 @@ const WORD_IN_A_VALUE = new RegExp(`^(e|[ap]m?|(${MONTH})(r?uary|ch|il|e|y|ust|t
 function wouldChange(text: string): boolean {
   const bare = text.replace(/^'+/, '');
   if (FORMULA.test(bare) || /^(true|false)$/i.test(bare)) return true;
+  // One id in many thousands has no letters but a lone e or a.
+  if (UUID.test(bare)) return false;
   return /\d/.test(bare) && (bare.match(/\p{L}+/gu) ?? []).every((word) => WORD_IN_A_VALUE.test(word));
 }
 
