@@ -40,7 +40,7 @@ async function candidatesFor({ tx, companyId, company, now }: Work, wanted: Want
         select from drivers d where ${eligible} and d.status = 'available' offset ${wanted.limit}
       ))
       order by array_position(${BEST_FIRST}::text[], d.status),
-        (d.car_id in (select id from cars where company_id = ${companyId} and seats < ${passengers})) is true,
+        (${passengers > 1} and d.car_id in (select id from cars where company_id = ${companyId} and seats < ${passengers})) is true,
         point(p.last_lat, (p.last_lng + 180) * ${eastScale}) <-> point(${pickupLat}, ${pickupEast}),
         d.status_at, d.sort_key
       limit ${wanted.limit + SPARE_CANDIDATES}

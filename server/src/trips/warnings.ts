@@ -39,17 +39,15 @@ export async function clashingTrips(
     crews.flatMap((crew) => crew.driverId ?? []),
     crews.flatMap((crew) => crew.carId ?? []),
   ];
-  const held = tx
-    .selectFrom('trips')
-    .select(COLUMNS)
-    .where('companyId', '=', companyId)
-    .where(IS_HELD)
-    .where((is) =>
-      is('state', '=', 'started').or('scheduledAt', '<', toInstant(Date.parse(scheduledAt) + LONGEST_TRIP)),
-    );
-  const trips = await held
-    .where('driverId', '=', anyOf(driverIds))
-    .unionAll(held.where('carId', '=', anyOf(carIds)))
+  const horizon = toInstant(Date.parse(scheduledAt) + LONGEST_TRIP);
+  const held = tx.selectFrom('trips').select(COLUMNS).where('companyId', '=', companyId).where(IS_HELD);
+  const ofDrivers = held.where('driverId', '=', anyOf(driverIds));
+  const ofCars = held.where('carId', '=', anyOf(carIds));
+  // Asked apart from the started ones, a driver's later trips are not even read.
+  const trips = await ofDrivers
+    .where('scheduledAt', '<', horizon)
+    .unionAll(ofDrivers.where('state', '=', 'started').where('scheduledAt', '>=', horizon))
+    .unionAll(ofCars.where((is) => is('state', '=', 'started').or('scheduledAt', '<', horizon)))
     .orderBy('scheduledAt')
     .execute();
   return trips.filter((trip) => trip.id !== tripId && clash(trip, { ...planned, scheduledAt }, now));
