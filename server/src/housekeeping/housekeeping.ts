@@ -1,6 +1,6 @@
 import { DAY, MINUTE, toInstant } from '@cab/core/time/calendar';
 import { sql } from 'kysely';
-import type { Tx } from '../db/database.ts';
+import type { Queries, Tx } from '../db/database.ts';
 import { remindOfLongShifts } from '../fleet/long-shifts.ts';
 import { SESSION_LIFE_MS } from '../http/find-caller.ts';
 import type { Services } from '../services.ts';
@@ -19,11 +19,14 @@ async function claimPeriod(tx: Tx, now: number): Promise<boolean> {
   return rows.length > 0;
 }
 
+/** Each in its own transaction: its end locks its driver's position, and two such locks could deadlock with a desk. */
+async function endExpiredSessions(queries: Queries, now: number): Promise<void> {
+  const expired = queries.selectFrom('sessions').where('lastUsedAt', '<', toInstant(now - SESSION_LIFE_MS));
+  for (const { id } of await expired.select('id').execute())
+    await queries.deleteFrom('sessions').where('id', '=', id).execute();
+}
+
 async function forgetExpired(tx: Tx, now: number): Promise<void> {
-  await tx
-    .deleteFrom('sessions')
-    .where('lastUsedAt', '<', toInstant(now - SESSION_LIFE_MS))
-    .execute();
   await tx
     .deleteFrom('writeOutcomes')
     .where('createdAt', '<', toInstant(now - KEPT_MS))
@@ -53,6 +56,7 @@ export async function keepHouse(
     return true;
   });
   if (!claimed) return false;
+  await endExpiredSessions(database.acrossCompanies, now);
   await purgeOffTripPoints(database.acrossCompanies, toInstant(now - settings.OFF_TRIP_RETENTION_DAYS * DAY));
   await indexLongQueues(database, stop);
   return true;

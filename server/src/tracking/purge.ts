@@ -67,7 +67,12 @@ export async function purgeOffTripPoints(queries: Queries, before: string): Prom
       lastPlace: null,
       lastFixAt: null,
     })
-    .where('lastFixAt', '<', before)
+    // Waiting for one position while holding another could deadlock, so a locked one is left to the next run.
+    .where(
+      sql<boolean>`(company_id, driver_id) in (
+        select company_id, driver_id from driver_positions where last_fix_at < ${before} for no key update skip locked
+      )`,
+    )
     .execute();
   const holders = await driversWithPoints(queries);
   const deleted = holders.filter((holder) => holder.deleted);
