@@ -73,6 +73,20 @@ test('a sign-out between the two lookups of a sync is not forgotten', async () =
   expect(await refusalOf(upload(driver, []))).toMatchObject({ status: 401 });
 });
 
+test('a phone that becomes the tracker between the two lookups learns of it at its next sync', async () => {
+  const newer = await signIn(server, driver.email);
+  const { crossingPool } = server.database;
+  const query = crossingPool.query.bind(crossingPool);
+  using spy = vi.spyOn(crossingPool, 'query');
+  spy.mockImplementation(async (statement) => {
+    if (statement.name === 'read-standings') await newer.call(signOut);
+    return query(statement);
+  });
+  await upload(driver, []);
+  spy.mockRestore();
+  expect((await upload(driver, [])).driver.tracks).toBe(true);
+});
+
 test.each([{ permission: 'maybe' }, '{'])('a malformed sync %j is told first of a sign-out', async (body) => {
   const send = () => post(server.api, body, { 'content-type': 'application/json' });
   expect([400, 422]).toContain((await send()).json().status);

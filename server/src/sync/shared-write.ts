@@ -93,7 +93,8 @@ export function sharedWriter({ crossingPool, acrossCompanies }: Database): Share
       const entries = batch.entries.filter(isFix);
       const standing = await read(questionOf(batch, entries));
       if (!standing) return null;
-      if (isLasting(standing)) remembered.set(caller, standing);
+      // The session may have become the one that tracks since the caller was looked up.
+      if (isLasting(standing) && !caller.trackedUntil) remembered.set(caller, standing);
       return write(batch, entries, standing);
     },
   };
