@@ -69,7 +69,15 @@ export async function closeSession(
   if (!member) return;
   await publishing({ tx, companyId: member.companyId, now }, async (work) => {
     work.publish({ sessionId }, { type: 'access_ended' });
-    if (member.driverId && closed?.trackedUntil === null)
-      await setDriverStatus(work, member.driverId, 'not_available');
+    if (!member.driverId || closed?.trackedUntil !== null) return;
+    // The driver, or the whole company, may be deleted while this waits for the lock.
+    const driver = await tx
+      .selectFrom('drivers')
+      .select('id')
+      .where('companyId', '=', member.companyId)
+      .where('id', '=', member.driverId)
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+    if (driver) await setDriverStatus(work, driver.id, 'not_available');
   });
 }

@@ -1,7 +1,8 @@
+import { getMe, signOut } from '@cab/core/auth/schema';
 import { deleteCompany } from '@cab/core/companies/schema';
 import { registerFirm } from '@cab/test/support/firm';
 import { startServer } from '@cab/test/support/server';
-import { rowsOf } from '@cab/test/support/site';
+import { refusalOf, rowsOf } from '@cab/test/support/site';
 import { afterAll, expect, test } from 'vitest';
 
 const server = await startServer();
@@ -21,4 +22,19 @@ test("a company with more points than one statement can delete is erased, and no
   expect(await rowsOf(server, 'select company_id, count(*) from location_points group by 1')).toEqual([
     { company_id: staying.company.id, count: 21_000 },
   ]);
+});
+
+test('a driver who signs out while the company is being erased is signed out', async () => {
+  const firm = await registerFirm(server);
+  const driver = await firm.addDriver();
+  const waiters =
+    'select from pg_stat_activity join pg_locks using (pid) where datname = current_database() and not granted';
+  let signingOut;
+  await server.database.inCompany(firm.company.id, async (tx) => {
+    await tx.deleteFrom('companies').execute();
+    signingOut = driver.call(signOut);
+    await expect.poll(() => rowsOf(server, waiters)).toHaveLength(1);
+  });
+  await signingOut;
+  expect(await refusalOf(driver.call(getMe))).toMatchObject({ status: 401 });
 });
