@@ -83,6 +83,8 @@ export async function openDepot(options?: Parameters<typeof startServer>[0]) {
           drive(phone, stepMs, speedMs);
           await phone.tick();
         }
+        // Or on a quick machine the next tap's own fix would share the last reading's millisecond.
+        site.clock.advance(1);
       },
     };
   }
